@@ -1,0 +1,8 @@
+export interface KeyValueStorage {
+  /** A missing key maps to null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Atomic: stores every item or rejects and stores none. */
+  setMany(items: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
