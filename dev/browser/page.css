@@ -1,0 +1,38 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+
+html {
+  height: 100%;
+  color-scheme: light dark;
+  background: light-dark(#e4e4ee, #000);
+}
+
+body {
+  height: 100%;
+  margin: 0 auto;
+  /* Clips the closed drawer and confines fixed-position modals to the frame. */
+  contain: paint;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+@media (min-width: 600px) {
+  body {
+    width: 390px;
+  }
+}
