@@ -26,6 +26,8 @@ const defineNodeProject = (displayName, directories) => ({
 });
 
 module.exports = {
+  // The first call of each emulated function starts a process.
+  testTimeout: 60_000,
   projects: [
     defineNodeProject('unit', ['ledger', 'app', 'simulation', 'scripts']),
     defineNodeProject('server', ['rules', 'server']),

@@ -1,0 +1,144 @@
+import {rm} from 'node:fs/promises';
+import {getEmulatorEnvironment} from '../../dev/backend/settings';
+import {formatLogTail, getLogFile} from '../../dev/backend/startEmulators';
+import {getLoopbackUrl} from '../../dev/ports';
+import {CommandError, runCommand} from '../../dev/process/runCommand';
+import {buildApp, serveApp} from './browserBuild';
+import {findChromium} from './findChromium';
+import {runProgram} from './runProgram';
+import {
+  allocateStack,
+  findServedStack,
+  publishServedStack,
+  refreshStack,
+  startStack,
+  type TestStack,
+} from './testStack';
+
+interface TestRun {
+  stack: TestStack;
+  /** Whether a `serve` command owns the stack. */
+  isStackServed: boolean;
+  /** Passed on to Jest or Playwright. */
+  extraArguments: string[];
+}
+
+function getTestEnvironment({ports}: TestStack) {
+  return {
+    ...getEmulatorEnvironment(ports),
+    TALLYPOT_TEST_PORTS: JSON.stringify(ports),
+  };
+}
+
+function runJest(
+  {stack, extraArguments}: TestRun,
+  projects: string[],
+  options: string[],
+) {
+  // `options` ends the list of projects, which would swallow a path pattern.
+  return runProgram(
+    'jest',
+    ['--selectProjects', ...projects, ...options, ...extraArguments],
+    getTestEnvironment(stack),
+  );
+}
+
+function runPlaywright({stack, extraArguments}: TestRun, project: string) {
+  return runProgram(
+    'playwright',
+    ['test', ...extraArguments, `--project=${project}`],
+    getTestEnvironment(stack),
+  );
+}
+
+// Server tests share per-IP counters, and tampering tests switch triggers off
+// for the whole stack, so the files of both projects run serially.
+function runEmulatorProject(run: TestRun, project: string) {
+  return runJest(run, [project], ['--runInBand']);
+}
+
+async function prepareBackend({stack, isStackServed}: TestRun) {
+  await (isStackServed ? refreshStack(stack) : startStack(stack));
+}
+
+async function prepareBackendAndApp(run: TestRun) {
+  await Promise.all([prepareBackend(run), buildApp(run.stack)]);
+  if (!run.isStackServed) {
+    await serveApp(run.stack);
+  }
+}
+
+async function runServerSuite(run: TestRun, project: string) {
+  await prepareBackend(run);
+  return runEmulatorProject(run, project);
+}
+
+async function runBrowserSuite(run: TestRun, project: string) {
+  findChromium();
+  await prepareBackendAndApp(run);
+  return runPlaywright(run, project);
+}
+
+async function runAllSuites(run: TestRun) {
+  findChromium();
+  const [unitResult] = await Promise.all([
+    runJest(run, ['unit', 'native'], ['--maxWorkers=50%']),
+    prepareBackendAndApp(run),
+  ]);
+  const concurrentResults = await Promise.all([
+    runEmulatorProject(run, 'server'),
+    runPlaywright(run, 'browser'),
+  ]);
+  const tamperingResult = await runEmulatorProject(run, 'tampering');
+  return [unitResult, ...concurrentResults, tamperingResult].every(Boolean);
+}
+
+const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {
+  all: runAllSuites,
+  server: run => runServerSuite(run, 'server'),
+  tampering: run => runServerSuite(run, 'tampering'),
+  browser: run => runBrowserSuite(run, 'browser'),
+  screenshots: run => runBrowserSuite(run, 'screenshots'),
+};
+
+async function serveStack() {
+  if (await findServedStack()) {
+    throw new CommandError('This checkout already serves a test stack.');
+  }
+  const stack = await allocateStack();
+  const emulators = await startStack(stack);
+  await serveApp(stack);
+  await publishServedStack(stack);
+  console.log(`Test runs in this checkout reuse this stack until Ctrl-C (pid ${process.pid}).
+  App    ${getLoopbackUrl(stack.ports.app)} (built by each browser run)
+  Inbox  ${getLoopbackUrl(stack.ports.inbox)}
+  Log    ${getLogFile(stack.projectDirectory)}`);
+  return emulators.waitForCrash();
+}
+
+runCommand(async () => {
+  const [command = '', ...extraArguments] = process.argv.slice(2);
+  if (command === 'serve') {
+    return serveStack();
+  }
+  const runSuite = SUITES[command];
+  if (!runSuite) {
+    throw new CommandError(
+      `Usage: runTests.ts <${Object.keys(SUITES).join('|')}|serve> [arguments]`,
+    );
+  }
+
+  const servedStack = await findServedStack();
+  const stack = servedStack ?? (await allocateStack());
+  const isStackServed = servedStack !== null;
+  if (!(await runSuite({stack, isStackServed, extraArguments}))) {
+    console.error(
+      `\n${formatLogTail(stack.projectDirectory)}\n\nTests failed.`,
+    );
+    return 1;
+  }
+  if (!isStackServed) {
+    await rm(getLogFile(stack.projectDirectory));
+  }
+  return 0;
+});
