@@ -53,12 +53,18 @@ function pickFields<Field extends string>(
   );
 }
 
-/** RFC 8785. A value that has no JSON form, such as NaN, gives an empty string. */
+/** RFC 8785. */
 function toCanonicalJson(value: unknown): string {
+  return canonicalize(value) ?? 'null';
+}
+
+/** False for a value that has no JSON form, such as one that contains NaN. */
+export function isHashable(value: unknown): boolean {
   try {
-    return canonicalize(value) ?? '';
+    toCanonicalJson(value);
+    return true;
   } catch {
-    return '';
+    return false;
   }
 }
 

@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import {parseDocument} from './documents';
+import {timestampSchema} from './fields';
+
+const membershipSchema = v.object({
+  fundId: v.string(),
+  userId: v.string(),
+  /** Null once the account is deleted. */
+  displayName: v.nullable(v.string()),
+  role: v.picklist(['organizer', 'member']),
+  status: v.picklist(['active', 'removed']),
+  joinedAt: timestampSchema,
+});
+
+const guestSchema = v.object({
+  id: v.string(),
+  displayName: v.string(),
+  /** Oldest first; each rename entry appends one. */
+  formerNames: v.array(v.string()),
+});
+
+export type Membership = v.InferOutput<typeof membershipSchema>;
+export type Role = Membership['role'];
+
+/** A person without the app: they have totals and no access. */
+export type Guest = v.InferOutput<typeof guestSchema>;
+
+const MEMBERSHIP_DEFAULTS: Membership = {
+  fundId: '',
+  userId: '',
+  displayName: null,
+  role: 'member',
+  status: 'active',
+  joinedAt: 0,
+};
+
+const GUEST_DEFAULTS: Guest = {id: '', displayName: '?', formerNames: []};
+
+export function parseMembership(document: unknown): Membership {
+  return parseDocument(membershipSchema, MEMBERSHIP_DEFAULTS, document);
+}
+
+export function parseGuest(document: unknown): Guest {
+  return parseDocument(guestSchema, GUEST_DEFAULTS, document);
+}
