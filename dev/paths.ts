@@ -2,4 +2,3 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');
-export const VITE_CONFIG_FILE = path.join(__dirname, 'browser/vite.config.mts');

@@ -4,8 +4,13 @@ import {createServer, type Server} from 'node:http';
 import path from 'node:path';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
+import {createEmitter} from '../createEmitter';
 import {LOOPBACK_HOST, type Ports} from '../ports';
 import {MAIL_ENDPOINT, type Mail} from './mail';
+
+interface Inbox {
+  onMail(listener: (mail: Mail) => void): void;
+}
 
 function createSmtpServer(onMail: (mail: Mail) => void): SMTPServer {
   return new SMTPServer({
@@ -44,14 +49,12 @@ function createPageServer(mailbox: Mail[]): Server {
 }
 
 /** Accepts mail on `ports.smtp` and serves it, from memory, on `ports.inbox`. */
-export async function startInbox(
-  ports: Ports,
-  onMail?: (mail: Mail) => void,
-): Promise<void> {
+export async function startInbox(ports: Ports): Promise<Inbox> {
+  const arrivals = createEmitter<Mail>();
   const mailbox: Mail[] = [];
   const smtpServer = createSmtpServer(mail => {
     mailbox.unshift(mail);
-    onMail?.(mail);
+    arrivals.emit(mail);
   });
   smtpServer.on('error', error => console.error(`Inbox: ${error.message}`));
   await once(smtpServer.listen(ports.smtp, LOOPBACK_HOST), 'listening');
@@ -59,4 +62,5 @@ export async function startInbox(
     createPageServer(mailbox).listen(ports.inbox, LOOPBACK_HOST),
     'listening',
   );
+  return {onMail: arrivals.subscribe};
 }

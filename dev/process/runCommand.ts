@@ -34,10 +34,17 @@ function exitWithError(error: unknown): void {
   void cleanUpAndExit(1);
 }
 
+function exitOnSignal(signal: NodeJS.Signals): void {
+  if (!isExiting) {
+    console.log('\nStopping…');
+  }
+  void cleanUpAndExit(128 + constants.signals[signal]);
+}
+
 /** Runs `main` as the whole process; its result is the exit code. */
 export function runCommand(main: () => Promise<number>): void {
   for (const signal of STOP_SIGNALS) {
-    process.on(signal, () => cleanUpAndExit(128 + constants.signals[signal]));
+    process.on(signal, exitOnSignal);
   }
   process.on('uncaughtException', exitWithError);
   main().then(cleanUpAndExit, exitWithError);

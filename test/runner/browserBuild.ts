@@ -1,43 +1,24 @@
 import path from 'node:path';
-import {VITE_CONFIG_FILE} from '../../dev/paths';
-import {LOOPBACK_HOST} from '../../dev/ports';
-import {CommandError} from '../../dev/process/runCommand';
-import {getViteEnvironment} from '../../dev/viteEnvironment';
-import {runProgram} from './runProgram';
+import {runVite, startViteServer} from '../../dev/process/vite';
 import type {TestStack} from './testStack';
 
-function getOutputDirectory(stack: TestStack) {
-  return path.join(stack.projectDirectory, 'app');
+function getOutputOption({projectDirectory}: TestStack) {
+  return `--outDir=${path.join(projectDirectory, 'app')}`;
+}
+
+function getBrowserSettings({ports}: TestStack) {
+  return {ports, dataSetId: 'test'};
 }
 
 /** Makes a production build of the browser entry that connects to `stack`. */
-export async function buildApp(stack: TestStack) {
-  const hasSucceeded = await runProgram(
-    'vite',
-    [
-      'build',
-      `--config=${VITE_CONFIG_FILE}`,
-      `--outDir=${getOutputDirectory(stack)}`,
-      '--emptyOutDir',
-      '--logLevel=error',
-    ],
-    {
-      ...getViteEnvironment({ports: stack.ports, dataSetId: 'test'}),
-      NODE_ENV: 'production',
-    },
-  );
-  if (!hasSucceeded) {
-    throw new CommandError('The browser build failed.');
-  }
+export function buildApp(stack: TestStack) {
+  return runVite(['build', getOutputOption(stack)], getBrowserSettings(stack));
 }
 
-/** Serves the output of `buildApp` on `stack.ports.app` until the command ends. */
-export async function serveApp(stack: TestStack) {
-  const {preview} = await import('vite');
-  await preview({
-    configFile: false,
-    logLevel: 'error',
-    build: {outDir: getOutputDirectory(stack)},
-    preview: {host: LOOPBACK_HOST, port: stack.ports.app, strictPort: true},
-  });
+/** Serves the output of `buildApp` until the command ends. */
+export function serveApp(stack: TestStack) {
+  return startViteServer(
+    ['preview', getOutputOption(stack)],
+    getBrowserSettings(stack),
+  );
 }

@@ -3,9 +3,9 @@ import {getEmulatorEnvironment} from '../../dev/backend/settings';
 import {formatLogTail, getLogFile} from '../../dev/backend/startEmulators';
 import {getLoopbackUrl} from '../../dev/ports';
 import {CommandError, runCommand} from '../../dev/process/runCommand';
+import {runProgram} from '../../dev/process/runProgram';
 import {buildApp, serveApp} from './browserBuild';
 import {findChromium} from './findChromium';
-import {runProgram} from './runProgram';
 import {
   allocateStack,
   findServedStack,
@@ -63,9 +63,7 @@ async function prepareBackend({stack, isStackServed}: TestRun) {
 
 async function prepareBackendAndApp(run: TestRun) {
   await Promise.all([prepareBackend(run), buildApp(run.stack)]);
-  if (!run.isStackServed) {
-    await serveApp(run.stack);
-  }
+  await serveApp(run.stack);
 }
 
 async function runServerSuite(run: TestRun, project: string) {
@@ -107,10 +105,8 @@ async function serveStack() {
   }
   const stack = await allocateStack();
   const emulators = await startStack(stack);
-  await serveApp(stack);
   await publishServedStack(stack);
   console.log(`Test runs in this checkout reuse this stack until Ctrl-C (pid ${process.pid}).
-  App    ${getLoopbackUrl(stack.ports.app)} (built by each browser run)
   Inbox  ${getLoopbackUrl(stack.ports.inbox)}
   Log    ${getLogFile(stack.projectDirectory)}`);
   return emulators.waitForCrash();

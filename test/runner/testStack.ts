@@ -8,12 +8,8 @@ import {startEmulators} from '../../dev/backend/startEmulators';
 import {writeEmulatorProject} from '../../dev/backend/writeEmulatorProject';
 import {startInbox} from '../../dev/inbox/startInbox';
 import {CACHE_DIRECTORY} from '../../dev/paths';
-import {
-  DEVELOPMENT_PORTS,
-  getLoopbackUrl,
-  LOOPBACK_HOST,
-  type Ports,
-} from '../../dev/ports';
+import {DEVELOPMENT_PORTS, LOOPBACK_HOST, type Ports} from '../../dev/ports';
+import {isHttpServerUp} from '../../dev/process/httpServers';
 import {assertEmulatorsInstalled} from '../../dev/process/prerequisites';
 import {addCleanup} from '../../dev/process/runCommand';
 
@@ -68,10 +64,7 @@ export async function findServedStack(): Promise<TestStack | null> {
     await readFile(SERVED_STACK_FILE, 'utf8'),
   );
   // The file outlives a killed `serve` command.
-  return fetch(getLoopbackUrl(stack.ports.inbox)).then(
-    () => stack,
-    () => null,
-  );
+  return (await isHttpServerUp(stack.ports.inbox)) ? stack : null;
 }
 
 /** Loads the current rules and functions into a running stack. */

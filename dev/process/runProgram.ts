@@ -1,22 +1,22 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
-import {ROOT_DIRECTORY} from '../../dev/paths';
-import {addCleanup} from '../../dev/process/runCommand';
+import {ROOT_DIRECTORY} from '../paths';
+import {addCleanup} from './runCommand';
 
 /** Runs a program from node_modules/.bin and resolves to whether it succeeded. */
 export async function runProgram(
   name: string,
   programArguments: string[],
   environment: Record<string, string> = {},
-) {
+): Promise<boolean> {
   const child = spawn(
     path.join(ROOT_DIRECTORY, 'node_modules/.bin', name),
     programArguments,
     {
       cwd: ROOT_DIRECTORY,
       env: {...process.env, METADATA_SERVER_DETECTION: 'none', ...environment},
-      stdio: 'inherit',
+      stdio: ['ignore', 'inherit', 'inherit'],
     },
   );
   const exited = once(child, 'exit');

@@ -1,0 +1,11 @@
+/// <reference types="vite/client" />
+import type {BrowserServices} from './services/createBrowserServices';
+
+declare global {
+  interface Window {
+    /** What browser tests, and developers in the console, observe and trigger. */
+    tallypotDev: BrowserServices & {
+      signInWithToken(customToken: string): Promise<void>;
+    };
+  }
+}

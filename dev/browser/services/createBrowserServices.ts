@@ -1,0 +1,52 @@
+import type {DeviceServices} from '@services/DeviceServices';
+import {createAppStateLifecycle} from '@services/lifecycle/createAppStateLifecycle';
+import {createBrowserConnectivity} from './createBrowserConnectivity';
+import {createBrowserFilePicker} from './createBrowserFilePicker';
+import {createBrowserLinks, type BrowserLinks} from './createBrowserLinks';
+import {
+  createBrowserNotifications,
+  type BrowserNotifications,
+} from './createBrowserNotifications';
+import {createBrowserPdfRenderer} from './createBrowserPdfRenderer';
+import {
+  createBrowserSharing,
+  type BrowserSharing,
+} from './createBrowserSharing';
+import {createBrowserStorage} from './createBrowserStorage';
+import {
+  createConsoleCrashReporter,
+  type ConsoleCrashReporter,
+} from './createConsoleCrashReporter';
+import {
+  createLocalPushGateway,
+  type LocalPushGateway,
+} from './createLocalPushGateway';
+
+/** The device services, plus the methods that observe and trigger them. */
+export interface BrowserServices extends DeviceServices {
+  crashReporter: ConsoleCrashReporter;
+  links: BrowserLinks;
+  notifications: BrowserNotifications;
+  push: LocalPushGateway;
+  sharing: BrowserSharing;
+}
+
+export function createBrowserServices(
+  storageScope: string,
+  launchUrl: string | null,
+): BrowserServices {
+  return {
+    clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+    connectivity: createBrowserConnectivity(),
+    crashReporter: createConsoleCrashReporter(),
+    filePicker: createBrowserFilePicker(),
+    lifecycle: createAppStateLifecycle(),
+    links: createBrowserLinks(launchUrl),
+    locale: {getLanguageTags: () => [...navigator.languages]},
+    notifications: createBrowserNotifications(storageScope),
+    pdf: createBrowserPdfRenderer(),
+    push: createLocalPushGateway(),
+    sharing: createBrowserSharing(),
+    storage: createBrowserStorage(storageScope),
+  };
+}

@@ -1,0 +1,30 @@
+import {defineConfig} from '@playwright/test';
+import {getLoopbackUrl} from './dev/ports';
+import {findChromium} from './test/runner/findChromium';
+import {ports} from './test/support/ports';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  tsconfig: './tsconfig.json',
+  outputDir: '.cache/playwright',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    baseURL: getLoopbackUrl(ports.app),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+  projects: [
+    {name: 'browser', testDir: 'test/browser'},
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      use: {deviceScaleFactor: 2},
+    },
+  ],
+});

@@ -1,0 +1,39 @@
+import {COLLECTIONS} from '@ledger/collections';
+import {createCallableClient} from '../../dev/client/createCallableClient';
+import {
+  openSession,
+  openSessionByMail,
+  type Session,
+} from '../../dev/client/sessions';
+import {adminAuth, adminFirestore} from './admin';
+import {createUniqueAddress} from './inbox';
+import {ports} from './ports';
+
+export interface Account extends Session {
+  email: string;
+  displayName: string;
+}
+
+export const signedOutClient = createCallableClient(ports);
+
+/** Signs in through both callables and the inbox. Counts towards the send limits. */
+export function signInByMail(address: string) {
+  return openSessionByMail(ports, address);
+}
+
+/** Mints the custom token that `confirmSignInCode` would return. */
+export function createSessionToken(userId: string) {
+  return adminAuth.createCustomToken(userId);
+}
+
+/** Creates a signed-in account with a display name, without sending mail. */
+export async function createAccount(displayName = 'Ana'): Promise<Account> {
+  const email = createUniqueAddress();
+  const {uid} = await adminAuth.createUser({email, emailVerified: true});
+  await adminFirestore
+    .collection(COLLECTIONS.users)
+    .doc(uid)
+    .set({displayName, email, createdAt: Date.now()});
+  const session = await openSession(ports, await createSessionToken(uid));
+  return {...session, email, displayName};
+}

@@ -1,0 +1,69 @@
+import type {Page} from '@playwright/test';
+import {getLoopbackUrl} from '../../../dev/ports';
+import {ports} from '../ports';
+import type {DeviceProxy} from './startDeviceProxy';
+
+const APP_FILES = `${getLoopbackUrl(ports.app)}/**`;
+
+/** One person's phone: a page in its own browser context. */
+export class Device {
+  readonly page: Page;
+  private readonly proxy: DeviceProxy;
+
+  constructor(page: Page, proxy: DeviceProxy) {
+    this.page = page;
+    this.proxy = proxy;
+  }
+
+  /** Airplane mode. The app's own files still load, as they do on a phone. */
+  async goOffline() {
+    await this.page.route(APP_FILES, async route => {
+      const response = await fetch(route.request().url());
+      await route.fulfill({
+        contentType: response.headers.get('Content-Type') ?? undefined,
+        body: Buffer.from(await response.arrayBuffer()),
+      });
+    });
+    await this.page.context().setOffline(true);
+    this.setBackendReachable(false);
+  }
+
+  async goOnline() {
+    this.setBackendReachable(true);
+    await this.page.context().setOffline(false);
+    await this.page.unroute(APP_FILES);
+  }
+
+  /** Drops backend connections while the device still reports a network. */
+  setBackendReachable(isReachable: boolean) {
+    this.proxy.setBackendReachable(isReachable);
+  }
+
+  /** A cold start, with the session and the storage kept. */
+  async restartApp(launchLink?: string) {
+    await this.page.goto(
+      launchLink ? `/?link=${encodeURIComponent(launchLink)}` : '/',
+    );
+  }
+
+  /** Waits for the share sheet, closes it and returns what it was given. */
+  async takeSharedItem() {
+    await this.page
+      .getByRole('dialog', {name: 'Share sheet'})
+      .getByRole('button', {name: 'Close'})
+      .click();
+    return this.page.evaluate(() =>
+      window.tallypotDev.sharing.getLastSharedItem()!,
+    );
+  }
+
+  readClipboard() {
+    return this.page.evaluate(() => navigator.clipboard.readText());
+  }
+
+  getScheduledNotifications() {
+    return this.page.evaluate(
+      () => window.tallypotDev.notifications.getState().scheduled,
+    );
+  }
+}
