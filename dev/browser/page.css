@@ -31,6 +31,12 @@ body {
   height: 100%;
 }
 
+/* Phones draw no focus ring around the text inside a field. */
+input,
+textarea {
+  outline: none;
+}
+
 @media (min-width: 600px) {
   body {
     width: 390px;

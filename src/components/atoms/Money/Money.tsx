@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {TYPOGRAPHY, type TextVariant} from '@constants/theme';
+import {useFormatters} from '@hooks/useFormatters';
+import {Text, type TextProps} from '../Text';
+
+interface MoneyProps extends Omit<TextProps, 'children' | 'numberOfLines'> {
+  amountMinor: number;
+  currency: string;
+  signed?: boolean;
+  struckThrough?: boolean;
+}
+
+const MAX_FULL_SIZE_LENGTH = 10;
+const MIN_FONT_SIZE = 11;
+
+function getFontSize(variant: TextVariant, textLength: number): number {
+  const scale = Math.min(1, MAX_FULL_SIZE_LENGTH / textLength);
+  return Math.max(MIN_FONT_SIZE, TYPOGRAPHY[variant].fontSize * scale);
+}
+
+/** A long amount shrinks and then wraps; it is never truncated. */
+export function Money({
+  amountMinor,
+  currency,
+  signed = false,
+  struckThrough = false,
+  variant = 'bodyStrong',
+  style,
+  ...textProps
+}: MoneyProps): ReactElement {
+  const {formatMoney, formatSignedMoney} = useFormatters();
+  const text = signed
+    ? formatSignedMoney(amountMinor, currency)
+    : formatMoney(amountMinor, currency);
+  return (
+    <Text
+      {...textProps}
+      variant={variant}
+      style={[
+        styles.amount,
+        {fontSize: getFontSize(variant, text.length)},
+        struckThrough && styles.struckThrough,
+        style,
+      ]}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: {
+    fontVariant: ['tabular-nums'],
+    letterSpacing: -0.3,
+    maxWidth: '100%',
+    flexShrink: 1,
+  },
+  struckThrough: {textDecorationLine: 'line-through'},
+});

@@ -1,0 +1,2 @@
+export * from './FieldFrame';
+export * from './styles';

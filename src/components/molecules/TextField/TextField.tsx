@@ -1,0 +1,94 @@
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
+import type {FieldMessageProps} from '@components/atoms/FieldMessage';
+import {Input} from '@components/atoms/Input';
+import {Text} from '@components/atoms/Text';
+import {useStyles} from '@hooks/useStyles';
+import {countCharacters} from '@ledger/text';
+import {FieldFrame, fieldStyles} from '../FieldFrame';
+
+export interface TextFieldProps
+  extends FieldMessageProps, Omit<TextInputProps, 'style' | 'maxLength'> {
+  label: string;
+  value: string;
+  /** Shows a counter. Longer text is kept, so that a paste is never truncated. */
+  characterLimit?: number;
+  /** A unit after the value, such as a currency code. */
+  suffix?: string;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  characterLimit,
+  suffix,
+  ref,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const frameStyles = useStyles(fieldStyles);
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCharacters(inputProps.value.trim());
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({focus: focusInput}));
+
+  return (
+    <FieldFrame focused={isFocused} error={error} hint={hint}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={focusInput}
+        style={frameStyles.content}>
+        <View style={frameStyles.labelAndValue}>
+          <Text aria-hidden variant="caption" color="muted">
+            {label}
+          </Text>
+          <Input
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? hint}
+            {...inputProps}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={inputProps.multiline && styles.multiline}
+          />
+        </View>
+        {suffix ? <Text color="muted">{suffix}</Text> : null}
+        {characterLimit !== undefined && (
+          <Text
+            variant="caption"
+            color={characterCount > characterLimit ? 'alarm' : 'muted'}>
+            {characterCount}/{characterLimit}
+          </Text>
+        )}
+      </Pressable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
+});

@@ -1,0 +1,53 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  SelectField,
+  type SelectFieldProps,
+} from '@components/molecules/SelectField';
+import {useFormatters} from '@hooks/useFormatters';
+import {DatePicker, type DatePickerProps} from '../DatePicker';
+
+interface DateFieldProps
+  extends
+    Pick<SelectFieldProps, 'error' | 'hint' | 'placeholder' | 'disabled'>,
+    Omit<DatePickerProps, 'visible' | 'onClose'> {
+  /** Shows a button that calls `onChange` with an empty string. */
+  clearable?: boolean;
+}
+
+export function DateField({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  clearable = false,
+  placeholder,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatCalendarDate} = useFormatters();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        {...fieldProps}
+        label={label}
+        icon="calendar"
+        value={value && formatCalendarDate(value)}
+        placeholder={placeholder ?? t('common.selectDate')}
+        onPress={() => setIsOpen(true)}
+        onClear={clearable ? () => onChange('') : undefined}
+      />
+      <DatePicker
+        visible={isOpen}
+        label={label}
+        value={value}
+        min={min}
+        max={max}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

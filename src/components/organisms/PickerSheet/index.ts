@@ -1,0 +1,2 @@
+export * from './PickerSheet';
+export type {PickerOption} from './searchOptions';

@@ -1,0 +1,29 @@
+import type {IconName} from '@icons/icons';
+import {foldText} from '@ledger/text';
+
+export interface PickerOption<Value extends string = string> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+}
+
+/** Keeps the options whose label and description contain every word of `query`. */
+export function searchOptions<Value extends string>(
+  options: readonly PickerOption<Value>[],
+  query: string,
+): PickerOption<Value>[] {
+  const words = foldText(query).split(' ');
+  return options.filter(({label, description = ''}) => {
+    const searchText = foldText(`${label} ${description}`);
+    return words.every(word => searchText.includes(word));
+  });
+}
+
+export function containsLabel(
+  options: readonly PickerOption[],
+  label: string,
+): boolean {
+  const foldedLabel = foldText(label);
+  return options.some(option => foldText(option.label) === foldedLabel);
+}

@@ -1,0 +1,91 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '@components/atoms/IconButton';
+import {Text} from '@components/atoms/Text';
+import {SPACING} from '@constants/theme';
+
+export interface ScreenHeaderProps {
+  /** The bold first line. */
+  title: string;
+  /** The regular second line. */
+  subtitle?: string;
+  onBack?: () => void;
+  onMenu?: () => void;
+  /** Moves below the heading when both do not fit. */
+  trailing?: ReactNode;
+}
+
+const MAX_FULL_SIZE_LENGTH = 22;
+
+// The header does not scroll, so its already large text scales less than the body.
+const MAX_FONT_SCALE = 1.3;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  onMenu,
+  trailing,
+}: ScreenHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.header, (onBack ?? onMenu) && styles.withButton]}>
+      {onBack && (
+        <IconButton
+          icon="chevronLeft"
+          size={26}
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      {onMenu && (
+        <IconButton
+          icon="barsStaggered"
+          size={26}
+          label={t('common.openMenu')}
+          onPress={onMenu}
+        />
+      )}
+      <View style={styles.content}>
+        <View accessible role="heading" style={styles.heading}>
+          <Text
+            variant={title.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'heading'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant={
+                subtitle.length > MAX_FULL_SIZE_LENGTH ? 'body' : 'subheading'
+              }
+              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  withButton: {paddingLeft: SPACING.md},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  heading: {flexGrow: 1, flexBasis: 160},
+  trailing: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center'},
+});

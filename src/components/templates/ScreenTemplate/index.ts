@@ -1,0 +1,2 @@
+export * from './ScreenTemplate';
+export {LIST_CONTENT_STYLE} from './styles';

@@ -1,0 +1,53 @@
+import {
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {Snackbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RADIUS, SPACING} from '@constants/theme';
+import {ToastContext, type ShowToast} from '@context/ToastContext';
+
+interface Toast {
+  id: number;
+  message: string;
+}
+
+const TOAST_DURATION_MS = 4000;
+
+/** Shows toasts at the top, where the keyboard cannot cover them. */
+export function ToastProvider({children}: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  const showToast = useCallback<ShowToast>(message => {
+    AccessibilityInfo.announceForAccessibility(message);
+    setToast(previous => ({id: (previous?.id ?? 0) + 1, message}));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.id}
+          visible
+          role="status"
+          accessibilityLiveRegion="none"
+          pointerEvents="none"
+          duration={TOAST_DURATION_MS}
+          onDismiss={() => setToast(null)}
+          wrapperStyle={{top: insets.top}}
+          style={styles.toast}>
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {marginHorizontal: SPACING.lg, borderRadius: RADIUS.button},
+});

@@ -1,0 +1,47 @@
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {I18nextProvider} from 'react-i18next';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {FormattersContext} from '@context/FormattersContext';
+import {createFormatters} from '@utils/formatters';
+import {createI18n, type Language} from '@utils/i18n';
+import {ConfirmProvider} from './ConfirmProvider';
+import {ThemeProvider} from './ThemeProvider';
+import {ToastProvider} from './ToastProvider';
+
+interface UiProviderProps {
+  language: Language;
+  deviceLocale: string;
+  children: ReactNode;
+}
+
+/** Everything that the components and their hooks need above them. */
+export function UiProvider({
+  language,
+  deviceLocale,
+  children,
+}: UiProviderProps): ReactElement {
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const formatters = useMemo(
+    () => createFormatters({language, deviceLocale}),
+    [language, deviceLocale],
+  );
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <FormattersContext value={formatters}>
+            <ThemeProvider>
+              <ToastProvider>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </ToastProvider>
+            </ThemeProvider>
+          </FormattersContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

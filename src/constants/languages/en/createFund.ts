@@ -1,0 +1,1 @@
+export const createFund = {} as const;

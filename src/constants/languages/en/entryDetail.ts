@@ -1,0 +1,1 @@
+export const entryDetail = {} as const;

@@ -1,0 +1,4 @@
+import type {entryDetail as english} from '../en/entryDetail';
+import type {Translation} from '../Translation';
+
+export const entryDetail: Translation<typeof english> = {};

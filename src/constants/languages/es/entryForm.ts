@@ -1,0 +1,4 @@
+import type {entryForm as english} from '../en/entryForm';
+import type {Translation} from '../Translation';
+
+export const entryForm: Translation<typeof english> = {};
