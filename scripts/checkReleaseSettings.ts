@@ -1,0 +1,18 @@
+// Gradle and Xcode run this in every release build.
+import {existsSync, readFileSync} from 'node:fs';
+import {parseEnv} from 'node:util';
+import {parseReleaseSettings} from '@services/settings/parseReleaseSettings';
+
+// react-native-config selects its file the same way.
+const settingsPath = process.env.ENVFILE || '.env';
+
+try {
+  if (!existsSync(settingsPath)) {
+    throw new Error(`${settingsPath} does not exist. Copy .env.example to it.`);
+  }
+  parseReleaseSettings(parseEnv(readFileSync(settingsPath, 'utf8')));
+} catch (error) {
+  // Xcode lists lines that start with "error:" as build errors.
+  console.error(`error: ${error instanceof Error ? error.message : error}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,31 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {initializeApp, type FirebaseOptions} from 'firebase/app';
+import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
+import {getFirestore} from 'firebase/firestore';
+import {getFirestore as getFirestoreLite} from 'firebase/firestore/lite';
+import {getFunctions} from 'firebase/functions';
+import type {FirebaseClients} from './FirebaseClients';
+
+const FUNCTIONS_REGION = 'us-central1';
+
+export function createFirebaseClients(settings: {
+  firebase: FirebaseOptions & {projectId: string};
+}): FirebaseClients {
+  const {projectId} = settings.firebase;
+  const app = initializeApp(settings.firebase);
+
+  return {
+    projectId,
+    auth: initializeAuth(app, {
+      persistence: getReactNativePersistence(createAsyncStorage('auth')),
+    }),
+    firestore: getFirestore(app),
+    firestoreLite: getFirestoreLite(app),
+    // The SDK recognizes a region by `new URL(region)` throwing. React Native's
+    // URL never throws, so with a bare region the callable URLs have no host.
+    functions: getFunctions(
+      app,
+      `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
+    ),
+  };
+}
