@@ -9,7 +9,7 @@ import {writeEmulatorProject} from './writeEmulatorProject';
 const LOG_TAIL_LINE_COUNT = 40;
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 const ROUTINE_LOG_LINE =
-  /Beginning execution|Finished "|verification passed|Loaded environment variables/;
+  /Beginning execution|Finished "|verification passed|Loaded environment variables|function initialized/;
 
 const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
