@@ -1,0 +1,65 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import type {CallableResponse} from '@ledger/api';
+import {requireUserId, type Caller} from '../calls/caller';
+import {parseRequest} from '../calls/parseRequest';
+import {getUserMembershipsQuery, getUsersRef} from '../firestore/references';
+import type {Dependencies} from '../dependencies';
+import {requireOtherOrganizer} from '../funds/access';
+import {readFundConsistently} from '../funds/fundTransaction';
+import {readActiveFundIds} from '../funds/userFunds';
+import {deleteAuthUser} from '../signIn/accounts';
+import {leaveFund} from './leaveFund';
+
+/**
+ * Deletes the user document and every copy of the name, unless the user is in
+ * an active fund. Returns the ids of the funds that blocked it. Creating and
+ * joining read the user document, so neither can interleave with this.
+ */
+function tryEraseProfile(
+  firestore: Firestore,
+  userId: string,
+): Promise<string[]> {
+  return firestore.runTransaction(async transaction => {
+    const user = await transaction.get(getUsersRef(firestore).doc(userId));
+    const memberships = await transaction.get(
+      getUserMembershipsQuery(firestore, userId),
+    );
+    const activeFundIds = await readActiveFundIds(transaction, memberships);
+    if (activeFundIds.length === 0) {
+      for (const membership of memberships.docs) {
+        transaction.update(membership.ref, {displayName: null});
+      }
+      transaction.delete(user.ref);
+    }
+    return activeFundIds;
+  });
+}
+
+/** Every step is idempotent, and the sign-in is deleted last, so a retry completes it. */
+export async function deleteAccount(
+  dependencies: Dependencies,
+  caller: Caller,
+  data: unknown,
+): Promise<CallableResponse<'deleteAccount'>> {
+  const {firestore, auth} = dependencies;
+  const userId = requireUserId(caller);
+  parseRequest('deleteAccount', data);
+
+  let blockingFundIds = await tryEraseProfile(firestore, userId);
+  while (blockingFundIds.length > 0) {
+    // Every fund is checked before any is left, so that a refusal changes nothing.
+    await Promise.all(
+      blockingFundIds.map(fundId =>
+        readFundConsistently(firestore, fundId, context =>
+          requireOtherOrganizer(context, userId),
+        ),
+      ),
+    );
+    for (const fundId of blockingFundIds) {
+      await leaveFund(dependencies, caller, {fundId});
+    }
+    blockingFundIds = await tryEraseProfile(firestore, userId);
+  }
+  await deleteAuthUser(auth, userId);
+  return null;
+}

@@ -1,0 +1,40 @@
+import type {CallableResponse} from '@ledger/api';
+import {requireUserId, type Caller} from '../calls/caller';
+import {parseRequest} from '../calls/parseRequest';
+import {createRefusal} from '../calls/refusals';
+import type {Dependencies} from '../dependencies';
+import {
+  readMembership,
+  requireActiveFund,
+  requireOtherOrganizer,
+} from '../funds/access';
+import {runFundTransaction} from '../funds/fundTransaction';
+import {writeMembershipChange} from '../funds/writeMemberships';
+
+/** Does nothing if the caller has already left. */
+export async function leaveFund(
+  dependencies: Dependencies,
+  caller: Caller,
+  data: unknown,
+): Promise<CallableResponse<'leaveFund'>> {
+  const userId = requireUserId(caller);
+  const {fundId} = parseRequest('leaveFund', data);
+  await runFundTransaction(dependencies.firestore, fundId, async context => {
+    const membership = await readMembership(context, userId);
+    if (!membership) {
+      throw createRefusal('permission-denied');
+    }
+    if (membership.status === 'removed') {
+      return;
+    }
+    requireActiveFund(context.fund);
+    if (membership.role === 'organizer') {
+      await requireOtherOrganizer(context, userId);
+    }
+    writeMembershipChange(dependencies, context, userId, {
+      kind: 'leave',
+      personId: userId,
+    });
+  });
+  return null;
+}

@@ -1,0 +1,62 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
+import {COLLECTIONS} from '@ledger/collections';
+
+export function getUsersRef(firestore: Firestore): CollectionReference {
+  return firestore.collection(COLLECTIONS.users);
+}
+
+export function getFundRef(
+  firestore: Firestore,
+  fundId: string,
+): DocumentReference {
+  return firestore.collection(COLLECTIONS.funds).doc(fundId);
+}
+
+export function getEntriesRef(fundRef: DocumentReference): CollectionReference {
+  return fundRef.collection(COLLECTIONS.entries);
+}
+
+export function getMembershipsRef(
+  fundRef: DocumentReference,
+): CollectionReference {
+  return fundRef.collection(COLLECTIONS.memberships);
+}
+
+export function getGuestsRef(fundRef: DocumentReference): CollectionReference {
+  return fundRef.collection(COLLECTIONS.guests);
+}
+
+export function getUserMembershipsQuery(
+  firestore: Firestore,
+  userId: string,
+): Query {
+  return firestore
+    .collectionGroup(COLLECTIONS.memberships)
+    .where('userId', '==', userId);
+}
+
+export function getInviteCodeRef(
+  firestore: Firestore,
+  code: string,
+): DocumentReference {
+  return firestore.collection('inviteCodes').doc(code);
+}
+
+export function getSignInCodeRef(
+  firestore: Firestore,
+  emailHash: string,
+): DocumentReference {
+  return firestore.collection('signInCodes').doc(emailHash);
+}
+
+export function getRateLimitRef(
+  firestore: Firestore,
+  subjectHash: string,
+): DocumentReference {
+  return firestore.collection('rateLimits').doc(subjectHash);
+}

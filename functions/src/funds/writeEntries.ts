@@ -1,0 +1,68 @@
+import {appendEntry} from '@ledger/chain';
+import {EMPTY_CONTENT, type Entry} from '@ledger/entries';
+import {HEAD_FAULT} from '@ledger/faults';
+import type {Fund} from '@ledger/funds';
+import {createUuid} from '@ledger/ids';
+import type {SettingsChange} from '@ledger/payloads';
+import {getEntriesRef} from '../firestore/references';
+import type {Dependencies} from '../dependencies';
+import {isHeadSealed, sealHead} from '../integrity/seal';
+import type {FundContext} from './fundTransaction';
+import {listChangedFields} from './listChangedFields';
+
+/** Sealing an extension of an unsealed head would legitimize a forged chain. */
+function sealOrRaiseAlarm(
+  {sealKeys, getTime}: Dependencies,
+  previousFund: Fund,
+  fund: Fund,
+): Fund {
+  if (isHeadSealed(sealKeys, previousFund)) {
+    return {...fund, headSeal: sealHead(sealKeys, fund)};
+  }
+  return {
+    ...fund,
+    alarm: fund.alarm ?? {...HEAD_FAULT, raisedAt: getTime(), checkpoints: []},
+  };
+}
+
+/** Writes `entries` and the head of `extendedFund`, the result of appending them. */
+export function writeEntries(
+  dependencies: Dependencies,
+  {transaction, fundRef, fund}: FundContext,
+  extendedFund: Fund,
+  entries: readonly Entry[],
+): void {
+  for (const entry of entries) {
+    transaction.create(getEntriesRef(fundRef).doc(entry.clientId), entry);
+  }
+  // Writing the whole fund would replace tampered values with parser defaults.
+  const nextFund = sealOrRaiseAlarm(dependencies, fund, extendedFund);
+  transaction.update(
+    fundRef,
+    Object.fromEntries(
+      listChangedFields(fund, nextFund).map(field => [field, nextFund[field]]),
+    ),
+  );
+}
+
+export function writeSettingsEntry(
+  dependencies: Dependencies,
+  context: FundContext,
+  actorId: string,
+  change: SettingsChange,
+): void {
+  const now = dependencies.getTime();
+  const {fund, entry} = appendEntry(
+    context.fund,
+    {
+      ...EMPTY_CONTENT,
+      clientId: createUuid(),
+      type: 'settings',
+      actorId,
+      payload: change,
+      createdAt: now,
+    },
+    now,
+  );
+  writeEntries(dependencies, context, fund, [entry]);
+}
