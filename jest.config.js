@@ -22,7 +22,7 @@ const defineNodeProject = (displayName, directories) => ({
   testMatch: directories.map(name => `<rootDir>/test/${name}/**/*.test.ts`),
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/functions/dist'],
   transform,
-  transformIgnorePatterns: ['node_modules/(?!crypto-es/)'],
+  transformIgnorePatterns: ['node_modules/(?!(crypto-es|@formatjs)/)'],
 });
 
 module.exports = {
