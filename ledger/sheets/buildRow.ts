@@ -1,0 +1,84 @@
+import {MONEY_TYPES, type MoneyType} from '../entries';
+import {MAX_LENGTH} from '../limits';
+import {countCharacters} from '../text';
+import type {CellAmount} from './readAmounts';
+import type {ColumnMeaning, SheetRow, SkipReason} from './types';
+import {matchStatus, matchType} from './vocabulary';
+
+/** A record's text by column meaning; undefined where no column has that meaning. */
+export type Fields = Partial<Record<ColumnMeaning, string>>;
+
+type RowContent = Omit<SheetRow, 'line' | 'date' | 'isYearAssumed'>;
+
+function resolveType(
+  fields: Fields,
+  {amountMinor, columnType}: CellAmount,
+  defaultType: MoneyType,
+): {type: MoneyType} | SkipReason {
+  const match = matchType(fields.type || fields.status || '');
+  const statedType = columnType ?? MONEY_TYPES.find(type => type === match);
+  if (amountMinor < 0) {
+    return (statedType ?? 'spending') === 'spending'
+      ? {type: 'spending'}
+      : 'ambiguousSign';
+  }
+  if (fields.type && !match && !statedType) {
+    return 'unknownType';
+  }
+  return {type: statedType ?? defaultType};
+}
+
+function checkText(row: RowContent): SkipReason | null {
+  if (row.name === '' && row.type !== 'contribution') {
+    return 'missingName';
+  }
+  const limits: [string | null, number, SkipReason][] = [
+    row.type === 'spending'
+      ? [row.name, MAX_LENGTH.recipient, 'recipientTooLong']
+      : [row.name, MAX_LENGTH.displayName, 'nameTooLong'],
+    [row.memo, MAX_LENGTH.memo, 'memoTooLong'],
+    [row.category, MAX_LENGTH.category, 'categoryTooLong'],
+    [row.receiptNote, MAX_LENGTH.receiptNote, 'receiptNoteTooLong'],
+  ];
+  const [, , reason = null] =
+    limits.find(
+      ([text, maxLength]) => countCharacters(text ?? '') > maxLength,
+    ) ?? [];
+  return reason;
+}
+
+/** Combines one amount with its record's text, or returns why it cannot be recorded. */
+export function buildRow(
+  fields: Fields,
+  amount: CellAmount,
+  defaultType: MoneyType,
+): RowContent | SkipReason {
+  const resolved = resolveType(fields, amount, defaultType);
+  if (typeof resolved === 'string') {
+    return resolved;
+  }
+  const {type} = resolved;
+  if (type !== 'pledge' && matchStatus(fields.status ?? '') === 'unpaid') {
+    return 'notPaid';
+  }
+
+  const row: RowContent = {
+    type,
+    name: fields.name || fields.recipient || '',
+    amountMinor: Math.abs(amount.amountMinor),
+    memo: fields.memo || null,
+    category: null,
+    receiptNote: null,
+    entryId: fields.entryId || null,
+    personId: fields.personId || null,
+  };
+  if (type === 'spending') {
+    const recipient = fields.recipient || fields.name;
+    // A bank statement names the recipient only in its description.
+    row.name = recipient || fields.memo || fields.category || '';
+    row.memo = recipient ? row.memo : null;
+    row.category = fields.category || null;
+    row.receiptNote = fields.receiptNote || null;
+  }
+  return checkText(row) ?? row;
+}

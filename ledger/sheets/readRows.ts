@@ -1,0 +1,231 @@
+import type {CalendarDate} from '../calendar';
+import type {MoneyType} from '../entries';
+import {matchCurrencySign} from '../money/currencySigns';
+import {buildRow, type Fields} from './buildRow';
+import {isAmountColumn} from './detectColumns';
+import {parseDate, type DateCandidates} from './parseDate';
+import {createAmountReader, type CellAmount} from './readAmounts';
+import type {
+  ColumnMeaning,
+  DateOrder,
+  Sheet,
+  SheetContext,
+  SheetProblem,
+  SheetRecord,
+  SheetRow,
+  SkippedRow,
+  SkipReason,
+} from './types';
+import {
+  isExactTotalLabel,
+  isSummaryLabel,
+  matchStatus,
+  matchType,
+} from './vocabulary';
+
+export interface ReadOptions extends SheetContext {
+  /** One for each of `sheet.columns`; defaults to the detected meanings. */
+  meanings?: readonly ColumnMeaning[];
+  /** For rows that state no type; defaults to contribution. */
+  defaultType?: MoneyType;
+  /** The answer to `dateQuestion`. */
+  dateOrder?: DateOrder;
+}
+
+/** The first date that the sheet leaves ambiguous, with both of its readings. */
+export interface DateQuestion extends Record<DateOrder, CalendarDate> {
+  line: number;
+  text: string;
+}
+
+export interface SheetReading {
+  rows: SheetRow[];
+  skipped: SkippedRow[];
+  /** Stays set once answered, so that the answer can be changed. */
+  dateQuestion: DateQuestion | null;
+  /** Set exactly when `rows` is empty. */
+  problem: SheetProblem | null;
+}
+
+interface MappedRecord extends SheetRecord {
+  fields: Fields;
+  dates: DateCandidates | null;
+}
+
+const BLANK_DATE = /^(?:[?–—-]*|n\/a)$/i;
+const SPLIT_AMOUNT = /^\D*\d{1,3},\d{3}(?:\.\d+)?$/;
+
+function mapRecord(
+  record: SheetRecord,
+  meanings: readonly ColumnMeaning[],
+  today: CalendarDate,
+): MappedRecord {
+  const fields: Fields = {};
+  meanings.forEach((meaning, index) => {
+    if (meaning !== 'ignored') {
+      fields[meaning] =
+        `${fields[meaning] ?? ''} ${record.cells[index] ?? ''}`.trim();
+    }
+  });
+  return {...record, fields, dates: parseDate(fields.date ?? '', today)};
+}
+
+/** The order under which every date is valid, if there is exactly one. */
+function detectDateOrder(records: MappedRecord[]): DateOrder | undefined {
+  const orders = (['dayFirst', 'monthFirst'] as const).filter(order =>
+    records.every(({dates}) => dates === null || dates[order] !== null),
+  );
+  return orders.length === 1 ? orders[0] : undefined;
+}
+
+function findAmbiguousDate(records: MappedRecord[]): DateQuestion | null {
+  for (const {line, fields, dates} of records) {
+    const {dayFirst, monthFirst} = dates ?? {};
+    if (dayFirst && monthFirst && dayFirst !== monthFirst) {
+      return {line, text: fields.date ?? '', dayFirst, monthFirst};
+    }
+  }
+  return null;
+}
+
+/** Detects an unquoted delimiter inside a value, as in `Ana,1,250.00`. */
+function hasExtraCells(
+  {cells}: SheetRecord,
+  sheet: Sheet,
+  meanings: readonly ColumnMeaning[],
+): boolean {
+  const isSplitAmount = (meaning: ColumnMeaning, index: number): boolean =>
+    isAmountColumn(meaning) &&
+    SPLIT_AMOUNT.test(`${cells[index]}${sheet.delimiter}${cells[index + 1]}`) &&
+    (cells.length > meanings.length ||
+      meanings[index + 1] === 'memo' ||
+      (meanings[index + 1] === 'ignored' && !sheet.columns[index + 1]?.header));
+  return (
+    cells.slice(meanings.length).some(Boolean) || meanings.some(isSplitAmount)
+  );
+}
+
+function isTotalRow({cells, fields, dates}: MappedRecord): boolean {
+  const name = fields.name || fields.recipient;
+  const labels = name ? [name, fields.date ?? '', fields.type ?? ''] : cells;
+  return dates === null
+    ? labels.some(isSummaryLabel)
+    : !fields.type && labels.some(isExactTotalLabel);
+}
+
+function checkRecord(
+  record: MappedRecord,
+  {currency, locale}: SheetContext,
+): SkipReason | null {
+  const {fields} = record;
+  if (isTotalRow(record)) {
+    return 'total';
+  }
+  if (
+    matchType(fields.type ?? '') === 'reversal' ||
+    matchStatus(fields.status ?? '') === 'reversed'
+  ) {
+    return 'reversed';
+  }
+  if (
+    fields.currency &&
+    matchCurrencySign(fields.currency, currency, locale) !== 'same'
+  ) {
+    return 'otherCurrency';
+  }
+  return null;
+}
+
+/** In a column that only ticks off who has paid, a blank means unpaid. */
+function markBlankStatusesUnpaid(records: MappedRecord[]): void {
+  const statuses = records.flatMap(({fields}) => fields.status || []);
+  if (
+    statuses.length > 0 &&
+    statuses.every(status => matchStatus(status) === 'paid')
+  ) {
+    for (const {fields} of records) {
+      fields.status ||= 'unpaid';
+    }
+  }
+}
+
+function readRecord(
+  {line, fields, dates}: MappedRecord,
+  amounts: (CellAmount | SkipReason)[],
+  dateOrder: DateOrder,
+  defaultType: MoneyType,
+): (SheetRow | SkipReason)[] {
+  if (amounts.length === 0) {
+    return ['noAmount'];
+  }
+  if (dates === null && !BLANK_DATE.test(fields.date ?? '')) {
+    return ['invalidDate'];
+  }
+  const date =
+    dates && (dates[dateOrder] ?? dates.dayFirst ?? dates.monthFirst);
+  const isYearAssumed = dates?.isYearAssumed ?? false;
+  return amounts.map(amount => {
+    const row =
+      typeof amount === 'string'
+        ? amount
+        : buildRow(fields, amount, defaultType);
+    return typeof row === 'string' ? row : {...row, line, date, isYearAssumed};
+  });
+}
+
+/** Interprets a parsed sheet under the user's choices. Ignored columns reach no row. */
+export function readRows(sheet: Sheet, options: ReadOptions): SheetReading {
+  const meanings =
+    options.meanings ?? sheet.columns.map(({meaning}) => meaning);
+  if (sheet.records.length > 0 && !meanings.some(isAmountColumn)) {
+    return {
+      rows: [],
+      skipped: [],
+      dateQuestion: null,
+      problem: 'noAmountColumn',
+    };
+  }
+  const records = sheet.records.map(record =>
+    mapRecord(record, meanings, options.today),
+  );
+  const detectedOrder = detectDateOrder(records);
+  const dateQuestion = detectedOrder ? null : findAmbiguousDate(records);
+  if (dateQuestion && !options.dateOrder) {
+    return {rows: [], skipped: [], dateQuestion, problem: 'ambiguousDates'};
+  }
+  if (sheet.delimiter !== null) {
+    markBlankStatusesUnpaid(records);
+  }
+
+  const dateOrder = detectedOrder ?? options.dateOrder ?? 'dayFirst';
+  const readAmounts = createAmountReader(sheet, meanings, options);
+  const rows: SheetRow[] = [];
+  const skipped = [...sheet.skipped];
+  for (const record of records) {
+    const reason = hasExtraCells(record, sheet, meanings)
+      ? 'extraCells'
+      : checkRecord(record, options);
+    const results = reason
+      ? [reason]
+      : readRecord(
+          record,
+          readAmounts(record),
+          dateOrder,
+          options.defaultType ?? 'contribution',
+        );
+    for (const result of results) {
+      if (typeof result === 'string') {
+        skipped.push({line: record.line, text: record.text, reason: result});
+      } else {
+        rows.push(result);
+      }
+    }
+  }
+  skipped.sort((first, second) => first.line - second.line);
+  return {
+    rows,
+    skipped,
+    dateQuestion,
+    problem: rows.length === 0 ? 'noRows' : null,
+  };
+}

@@ -1,0 +1,135 @@
+import {matchCurrencySign} from '../money/currencySigns';
+import {isAmountLike} from './cells';
+import type {SheetContext} from './types';
+
+export interface SplitLine {
+  amount: string;
+  /** The text around the amount, in order. */
+  phrases: string[];
+}
+
+type SplitResult = SplitLine | 'noAmount' | 'ambiguousAmount';
+
+const SEPARATOR = / [-–—]+>? |[:=|;→—]|, |\.{2,}|…/;
+const ATTACHED_SEPARATOR =
+  /(\p{L}\.?)[-–,]+(?=[ \d\p{Sc}])|(\d)[-–]+(?=[ \p{L}])/gu;
+const PARENTHESES = /\(([^()]*)\)/g;
+const PLAIN_NUMBER = /^[\d.,]+$/;
+/** Currency codes and signs that are more often a name, an initial or a word. */
+const WORD_LIKE_SIGN =
+  /^(?:[a-z]{1,2}|all|bam|bob|cup|gel|mad|mop|pen|ron|rub|sos|top|try|yen|yuan|rand|franc)\.?$/i;
+/** A flat or room, such as "2R" or "N4". */
+const UNIT_LABEL = /^(?:[a-z]\d{1,2}|\d{1,2}[a-jl-z])$/i;
+
+function isCurrencyWord(
+  word: string | undefined,
+  {currency, locale}: SheetContext,
+): boolean {
+  if (word === undefined || /\d/.test(word)) {
+    return false;
+  }
+  const match = matchCurrencySign(word, currency, locale);
+  return match === 'same' || (match === 'other' && !WORD_LIKE_SIGN.test(word));
+}
+
+/** Takes the words from `first` to `last`, and a currency beside them, as the amount. */
+function extractAmount(
+  words: string[],
+  first: number,
+  last: number,
+  context: SheetContext,
+): SplitLine {
+  const start = isCurrencyWord(words[first - 1], context) ? first - 1 : first;
+  const end = isCurrencyWord(words[last + 1], context) ? last + 2 : last + 1;
+  return {
+    amount: words.slice(start, end).join(' '),
+    phrases: [
+      words.slice(0, start).join(' '),
+      words.slice(end).join(' '),
+    ].filter(Boolean),
+  };
+}
+
+function splitSegment(segment: string, context: SheetContext): SplitResult {
+  const words = segment.split(' ');
+  const numberIndexes = words.flatMap((word, index) =>
+    /\d/.test(word) && !UNIT_LABEL.test(word) && isAmountLike(word, context)
+      ? index
+      : [],
+  );
+  const first = numberIndexes[0];
+  const last = numberIndexes[numberIndexes.length - 1];
+  if (first === undefined || last === undefined) {
+    return 'noAmount';
+  }
+
+  const joined = extractAmount(words, first, last, context);
+  if (first === last) {
+    return joined;
+  }
+  if (isAmountLike(joined.amount, context)) {
+    // "Shop 14 500" is 500 or 14,500, whereas "Ana 2 000" has one reading.
+    const isGrouped =
+      joined.phrases.length === 0 || words[first + 1]?.startsWith('0');
+    return isGrouped ? joined : 'ambiguousAmount';
+  }
+  const [withCurrency, ...others] = numberIndexes
+    .map(index => extractAmount(words, index, index, context))
+    .filter(({amount}) => !PLAIN_NUMBER.test(amount));
+  if (withCurrency && others.length === 0) {
+    return withCurrency;
+  }
+  // In "Flat 2 50" and "Flat 2 EUR 50", the first number ends the name.
+  const isAfterNumberedName =
+    first > 0 &&
+    /^\d{1,3}$/.test(words[first] ?? '') &&
+    words.slice(first + 1, last).every(word => isCurrencyWord(word, context));
+  return isAfterNumberedName
+    ? extractAmount(words, last, last, context)
+    : 'ambiguousAmount';
+}
+
+function splitSegments(text: string, context: SheetContext): SplitResult {
+  const segments = text
+    .replace(ATTACHED_SEPARATOR, '$1$2:')
+    .split(SEPARATOR)
+    .map(segment => segment.trim().replace(/ +/g, ' '))
+    .filter(Boolean);
+  const results = segments.map(segment => splitSegment(segment, context));
+  const withNumbers = results.filter(result => result !== 'noAmount');
+  // A segment that holds only an amount outranks a number inside a name.
+  const standalone = withNumbers.filter(
+    result => typeof result !== 'string' && result.phrases.length === 0,
+  );
+  const [best = 'noAmount', ...others] =
+    standalone.length > 0 ? standalone : withNumbers;
+  if (others.length > 0) {
+    return 'ambiguousAmount';
+  }
+  return typeof best === 'string'
+    ? best
+    : {
+        amount: best.amount,
+        phrases: segments.flatMap((segment, index) =>
+          results[index] === best ? best.phrases : segment,
+        ),
+      };
+}
+
+/** Finds the one amount in a line of a chat list, or returns why there is none. */
+export function splitListLine(
+  text: string,
+  context: SheetContext,
+): SplitResult {
+  const line = text.replace(/(\d) ?\/[=-]/g, '$1');
+  const result = splitSegments(line.replace(PARENTHESES, ':'), context);
+  if (result === 'noAmount') {
+    return splitSegments(line.replace(PARENTHESES, ':$1:'), context);
+  }
+  const remarks = (line.match(PARENTHESES) ?? []).map(remark =>
+    remark.slice(1, -1),
+  );
+  return typeof result === 'string'
+    ? result
+    : {...result, phrases: [...result.phrases, ...remarks]};
+}

@@ -1,0 +1,181 @@
+import type {EntryType} from '../entries';
+import {foldText} from '../text';
+import type {ColumnMeaning} from './types';
+
+// Each list holds comma-separated English and Spanish phrases in `toKeyword` form.
+
+/**
+ * Earlier phrases win when two columns claim one meaning. Earlier meanings win
+ * when a header matches only by its words, as "Payment date" does.
+ */
+const HEADER_PHRASES: Record<ColumnMeaning, string> = {
+  ignored: `balance, saldo, account, cuenta, iban, bic, card, tarjeta, phone, mobile,
+    tel, telefono, movil, celular, email, e mail, correo, address, direccion, id,
+    dni, nif, number, numero, code, codigo, ref, reference, referencia, method,
+    metodo, mode, forma, bank, banco, due, owed, owes, outstanding, remaining,
+    pendiente, expected, target, budget, presupuesto, quantity, qty, hash, seq,
+    recorded, registrado, reverses, anula`,
+  date: 'date, fecha, paid on, day, dia, when, timestamp',
+  type: `type, tipo, kind, debit credit, credit debit, dr cr, cr dr, in out,
+    direction, income expense, ingreso gasto`,
+  status: 'status, estado, state',
+  currency: 'currency, moneda, divisa, ccy, currency code',
+  category: 'category, categoria, rubro',
+  receiptNote: 'receipt note, nota del recibo, receipt, recibo, factura',
+  recipient: `recipient, paid to, payee, destinatario, pagado a, beneficiario, vendor,
+    supplier, proveedor, merchant, comercio, to`,
+  pledge: `pledged, pledge, pledges, promised, prometido, promesa, promesas,
+    compromiso, comprometido`,
+  spending: `spent, gastado, debit, debits, money out, paid out, out, outflow,
+    withdrawal, withdrawals, withdrawn, spending, expense, expenses, gasto, gastos,
+    debe, debito, cargo, cargos, egreso, egresos, salida, salidas, cost, coste, costo`,
+  contribution: `collected, recaudado, credit, credits, money in, paid in, in, inflow,
+    deposit, deposits, received, contributed, contribution, contributions, donation,
+    income, ingreso, ingresos, haber, credito, abono, abonos, entrada, entradas,
+    recibido, aportado, aportacion, aportaciones, aporte, aportes, contribucion, donacion`,
+  amount: `amount paid, paid, importe pagado, pagado, amount, importe, monto, cantidad,
+    amt, sum, suma, value, valor, payment, pago, total, cuota, price, precio`,
+  name: `name, names, full name, nombre, nombres, member, miembro, person, persona,
+    contributor, donor, donante, giver, payer, paid by, pagado por, from, who,
+    quien, socio, vecino, family, familia, flat, piso`,
+  memo: `memo, concepto, description, descripcion, details, detalle, detalles, narrative,
+    particulars, item, purpose, motivo, note, notes, nota, notas, comment, comments,
+    comentario, comentarios, remarks, observaciones`,
+  entryId: 'entry id, id del movimiento',
+  personId: 'person id, id de la persona',
+};
+
+/** `unstated` words fit money in and money out alike. */
+const TYPE_PHRASES: Record<EntryType | 'unstated', string> = {
+  pledge: `${HEADER_PHRASES.pledge}, promise, promises, compromisos, promete, prometio`,
+  contribution: `${HEADER_PHRASES.contribution}, cr, donations, donated, gave,
+    contribuciones, donaciones, donativo, cuota, cuotas, aporto`,
+  spending: `${HEADER_PHRASES.spending}, dr, spend, spendings, expenditure, costs,
+    purchase, purchases, compra, compras`,
+  reversal: 'reversal, anulacion, reversion',
+  settings: 'settings, ajustes',
+  unstated:
+    'payment, paid, pago, pagado, transfer, transferencia, cash, efectivo',
+};
+
+const STATUS_PHRASES = {
+  paid: `paid, yes, y, true, x, ok, done, complete, completed, cleared, sent, si,
+    pagado, pagada, pago, completado`,
+  unpaid: `unpaid, not paid, not yet, not yet paid, not paid yet, no, n, false, pending,
+    owes, due, to pay, will pay, pendiente, pendientes, no pagado, sin pagar, por pagar, debe`,
+  reversed: `reversed, reverted, cancelled, canceled, void, failed, declined, refunded,
+    anulado, anulada, rechazado, devuelto`,
+};
+
+const MONTH_NAMES = [
+  'january enero',
+  'february febrero',
+  'march marzo',
+  'april abril',
+  'may mayo',
+  'june junio',
+  'july julio',
+  'august agosto',
+  'september septiembre setiembre',
+  'october octubre',
+  'november noviembre',
+  'december diciembre',
+].map(names => names.split(' '));
+
+const MIN_PARTIAL_MATCH_LENGTH = 3;
+const SURNAME_HEADER = /\b(?:surname|last name|family name|apellidos?)$/;
+const TOTAL_WORD = '(?:(?:sub ?)?total(?:s|es)?|balance|saldo)';
+const EXACT_TOTAL_LABEL = new RegExp(
+  `^(?:grand |opening |closing )?${TOTAL_WORD}$`,
+);
+const SUMMARY_LABEL = new RegExp(
+  `^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}$|^(?:our |amount )?` +
+    '(?:sum|suma|bal|target|goal|budget|remaining|deficit|raised|collected|' +
+    'meta|objetivo|presupuesto|faltan?|quedan?|restante|recaudado|llevamos)(?: so far| is)?$',
+);
+const UNPAID_SYMBOLS = /[❌✗✘⏳⌛☐]/;
+const PAID_SYMBOLS = /[✅✓✔☑]/;
+
+export interface PhraseMatch<Meaning> {
+  meaning: Meaning;
+  /** Lower is better. */
+  rank: number;
+}
+
+function indexPhrases<Meaning extends string>(
+  phrasesByMeaning: Record<Meaning, string>,
+): ReadonlyMap<string, PhraseMatch<Meaning>> {
+  const pairs = (Object.keys(phrasesByMeaning) as Meaning[]).flatMap(meaning =>
+    phrasesByMeaning[meaning].split(/,\s*/).map(phrase => ({phrase, meaning})),
+  );
+  return new Map(
+    pairs.map(({phrase, meaning}, rank) => [phrase, {meaning, rank}]),
+  );
+}
+
+const HEADER_INDEX = indexPhrases(HEADER_PHRASES);
+const TYPE_INDEX = indexPhrases(TYPE_PHRASES);
+const STATUS_INDEX = indexPhrases(STATUS_PHRASES);
+
+/** Lower-case words without accents or punctuation. */
+export function toKeyword(text: string): string {
+  return foldText(text)
+    .replace(/[^\p{L}\d]+/gu, ' ')
+    .trim();
+}
+
+/** Matches the whole header or, with a worse rank, one of its words. */
+export function matchHeader(
+  header: string,
+): PhraseMatch<ColumnMeaning> | undefined {
+  const keyword = toKeyword(header.replace(/\(.*\)/, ''));
+  const [wordMatch] = keyword
+    .split(' ')
+    .filter(word => word.length >= MIN_PARTIAL_MATCH_LENGTH || word === 'id')
+    .flatMap(word => HEADER_INDEX.get(word) ?? [])
+    .sort((first, second) => first.rank - second.rank);
+  return (
+    HEADER_INDEX.get(keyword) ??
+    (wordMatch && {...wordMatch, rank: wordMatch.rank + HEADER_INDEX.size})
+  );
+}
+
+export function isSurnameHeader(header: string): boolean {
+  return SURNAME_HEADER.test(toKeyword(header));
+}
+
+export function matchType(text: string): keyof typeof TYPE_PHRASES | undefined {
+  return TYPE_INDEX.get(toKeyword(text))?.meaning;
+}
+
+export function matchStatus(
+  text: string,
+): keyof typeof STATUS_PHRASES | undefined {
+  if (UNPAID_SYMBOLS.test(text)) {
+    return 'unpaid';
+  }
+  return PAID_SYMBOLS.test(text)
+    ? 'paid'
+    : STATUS_INDEX.get(toKeyword(text))?.meaning;
+}
+
+/** Returns 1 to 12 for a month's name or abbreviation. */
+export function matchMonth(word: string): number | undefined {
+  const keyword = toKeyword(word);
+  const index = MONTH_NAMES.findIndex(names =>
+    names.some(name => name.startsWith(keyword)),
+  );
+  return index >= 0 && keyword.length >= MIN_PARTIAL_MATCH_LENGTH
+    ? index + 1
+    : undefined;
+}
+
+/** "Total" or "Closing balance", but not "Total Energies". */
+export function isExactTotalLabel(text: string): boolean {
+  return EXACT_TOTAL_LABEL.test(toKeyword(text));
+}
+
+/** Any label of a derived figure, such as "Total for March" or "Target". */
+export function isSummaryLabel(text: string): boolean {
+  return SUMMARY_LABEL.test(toKeyword(text));
+}

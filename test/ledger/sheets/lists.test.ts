@@ -1,0 +1,99 @@
+import {readFixture, readText} from './readText';
+
+describe('chat lists', () => {
+  it('reads chat-list.txt', () => {
+    expect(
+      readFixture('chat-list.txt', {currency: 'KES', locale: 'en-KE'}),
+    ).toMatchObject({
+      rows: [
+        {
+          type: 'contribution',
+          name: 'Choir group',
+          amountMinor: 200000,
+          memo: null,
+        },
+        {type: 'contribution', name: 'Shop 14', amountMinor: 50000},
+        {type: 'contribution', name: 'Youth team', amountMinor: 150000},
+        {type: 'contribution', name: 'Neighbours', amountMinor: 100000},
+      ],
+      skipped: [
+        {line: 1, reason: 'heading'},
+        {line: 7, reason: 'noAmount'},
+        {line: 9, reason: 'total'},
+      ],
+    });
+  });
+
+  it.each([
+    ['1.Ana-50', {name: 'Ana'}],
+    ['1 Ana 50', {name: 'Ana'}],
+    ['• *Ana*.....€50', {name: 'Ana'}],
+    ['50 - Ana', {name: 'Ana'}],
+    ['Ana, 50', {name: 'Ana'}],
+    ['Bob 50', {name: 'Bob'}],
+    ['Dr Ana-Maria 50 euros', {name: 'Dr Ana-Maria'}],
+    ['Flat 2 50', {name: 'Flat 2'}],
+    ['Ana 0712 345 678 - 50', {name: 'Ana'}],
+    ['[13/12/2026, 10:15] Ben: Ana 50', {name: 'Ana'}],
+    ['Ana paid 50', {name: 'Ana'}],
+    ['Ana 50 (2 tickets)', {name: 'Ana', memo: '2 tickets'}],
+    ['Ana - 50 - 13/12', {name: 'Ana', date: '2026-12-13'}],
+    ['Ana pledged 50', {name: 'Ana', type: 'pledge'}],
+    ['Spent 50 on tiles', {name: 'tiles', type: 'spending'}],
+    ['Tiles -50', {name: 'Tiles', type: 'spending'}],
+  ])('reads %s', (text, expected) => {
+    expect(readText(text).rows).toMatchObject([
+      {
+        type: 'contribution',
+        amountMinor: 5000,
+        memo: null,
+        date: null,
+        ...expected,
+      },
+    ]);
+  });
+
+  it('does not split a list at thousands commas', () => {
+    expect(readText('Ana 1,000\nBen 2,500').rows).toMatchObject([
+      {amountMinor: 100000},
+      {amountMinor: 250000},
+    ]);
+  });
+
+  it('takes the type from section headings', () => {
+    expect(
+      readText('Ana 5\n*Gastos:*\nTejas 3\nPledges\nBen 2').rows,
+    ).toMatchObject([
+      {type: 'contribution'},
+      {type: 'spending'},
+      {type: 'pledge'},
+    ]);
+  });
+
+  it.each(['Funeral expenses', 'Class trip 2027'])(
+    'takes neither type nor amount from the title %s',
+    title => {
+      expect(readText(`${title}\nAna 5`).rows).toMatchObject([
+        {type: 'contribution', name: 'Ana'},
+      ]);
+    },
+  );
+
+  it.each([
+    ['Shop 14 500', 'ambiguousAmount'],
+    ['Ana pledged 100 paid 50', 'ambiguousAmount'],
+    ['Ana -50', 'ambiguousSign'],
+    ['Ana USD 50', 'otherCurrency'],
+    ['Ana 50 not paid', 'notPaid'],
+    ['Ana 50 ❌', 'notPaid'],
+    ['~Ana 50~', 'reversed'],
+    ['Target: 5,000', 'total'],
+    ['Paybill 247247', 'paymentDetails'],
+    ['We meet at 5', 'noAmount'],
+    ['500', 'missingName'],
+  ])('skips %s as %s', (text, reason) => {
+    expect(readText(`Ben - 5\n${text}`).skipped).toMatchObject([
+      {line: 2, reason},
+    ]);
+  });
+});
