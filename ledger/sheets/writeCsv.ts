@@ -1,0 +1,123 @@
+import Papa from 'papaparse';
+import {toCalendarDate} from '../calendar';
+import {findEntry, getEntryTime, type Entry, type EntryType} from '../entries';
+import {replayLinks, resolvePersonId} from '../links';
+import {formatDecimal, getDecimalMark} from '../money/formatMoney';
+import {getMoneyDetails} from '../payloads';
+import {
+  computeRunningBalances,
+  getMoneyEffect,
+  indexReversals,
+} from '../totals';
+import {cleanCell, escapeFormula} from './cells';
+
+const COLUMNS = [
+  'seq',
+  'date',
+  'type',
+  'name',
+  'pledge',
+  'contribution',
+  'spending',
+  'balance',
+  'currency',
+  'memo',
+  'category',
+  'receiptNote',
+  'status',
+  'reversesSeq',
+  'actor',
+  'entryId',
+  'personId',
+] as const;
+
+type Column = (typeof COLUMNS)[number];
+
+const AMOUNT_COLUMNS: readonly Column[] = [
+  'pledge',
+  'contribution',
+  'spending',
+  'balance',
+];
+
+/** The reader must know these words; see `vocabulary.ts`. */
+interface CsvLabels {
+  columns: Record<Column, string>;
+  types: Record<EntryType, string>;
+  reversed: string;
+}
+
+export interface CsvOptions {
+  entries: readonly Entry[];
+  currency: string;
+  /** Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */
+  locale: string;
+  labels: CsvLabels;
+  getPersonName: (personId: string) => string;
+  /** A row above the header, for a Broken fund. */
+  notice?: string;
+}
+
+function toTextCell(text: string): string {
+  // The reader takes U+FFFD as a sign of a wrong encoding.
+  return escapeFormula(cleanCell(text).replace(/\uFFFD/g, '?'));
+}
+
+/** One row for each entry. A reversal is negative, so each amount column sums to its total. */
+export function writeCsv({
+  entries,
+  currency,
+  locale,
+  labels,
+  getPersonName,
+  notice,
+}: CsvOptions): string {
+  const decimalMark = getDecimalMark(locale);
+  const links = replayLinks(entries);
+  const reversals = indexReversals(entries);
+  const balances = computeRunningBalances(entries);
+  const formatAmount = (amountMinor: number): string =>
+    formatDecimal(amountMinor, currency).replace('.', decimalMark);
+
+  const rows = entries.map((entry, index) => {
+    const {paidOn, category} = getMoneyDetails(entry);
+    const effect = getMoneyEffect(entry, entries);
+    const personId = entry.memberId && resolvePersonId(links, entry.memberId);
+    const original =
+      entry.reversesSeq === null
+        ? entry
+        : findEntry(entries, entry.reversesSeq);
+    const name = personId ? getPersonName(personId) : original?.recipient;
+    const values: Partial<Record<Column, string | null>> = {
+      seq: String(entry.seq),
+      date: paidOn ?? toCalendarDate(getEntryTime(entry)),
+      type: labels.types[entry.type],
+      // A name made only of invisible characters must not become a missing one.
+      name: name && (cleanCell(name) || '?'),
+      ...(effect && {[effect.type]: formatAmount(effect.amountMinor)}),
+      balance: formatAmount(balances[index] ?? 0),
+      currency,
+      memo: entry.memo,
+      category,
+      receiptNote: entry.receiptNote,
+      status: reversals.has(entry.seq) ? labels.reversed : null,
+      reversesSeq: entry.reversesSeq?.toString(),
+      actor: getPersonName(entry.actorId),
+      entryId: entry.clientId,
+      personId,
+    };
+    return COLUMNS.map(column => {
+      const value = values[column] ?? '';
+      return AMOUNT_COLUMNS.includes(column) ? value : toTextCell(value);
+    });
+  });
+
+  const noticeRows = notice ? [[toTextCell(notice)]] : [];
+  const header = COLUMNS.map(column => labels.columns[column]);
+  const table = Papa.unparse([...noticeRows, header, ...rows], {
+    delimiter: decimalMark === ',' ? ';' : ',',
+    // Some spreadsheets split at commas and semicolons alike.
+    quotes: (value: string) => /[,;]/.test(value),
+  });
+  return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;
+}

@@ -1,0 +1,135 @@
+import {readFileSync, statSync} from 'node:fs';
+import {resolve} from 'node:path';
+import {parseArgs} from 'node:util';
+import {createInstance} from 'i18next';
+import * as v from 'valibot';
+import {sheetImport} from '@constants/languages/en/sheetImport';
+import {toCalendarDate} from '@ledger/calendar';
+import {MONEY_TYPES} from '@ledger/entries';
+import {LIMITS} from '@ledger/limits';
+import {isCurrencyCode} from '@ledger/money/currencies';
+import {parseSheet} from '@ledger/sheets/parseSheet';
+import {readRows} from '@ledger/sheets/readRows';
+import type {SheetProblem} from '@ledger/sheets/types';
+
+const USAGE =
+  'Usage: npm run -s import:preview -- FILE --currency EUR --locale en-US ' +
+  '[--type pledge|contribution|spending] [--date-order dayFirst|monthFirst]';
+const DATE_ORDER_HINT =
+  'Pass --date-order dayFirst or --date-order monthFirst.';
+const MAX_REPORTED_SKIP_COUNT = 10;
+
+const optionsSchema = v.object(
+  {
+    currency: v.pipe(
+      v.string(),
+      v.toUpperCase(),
+      v.check(
+        isCurrencyCode,
+        '--currency must be an ISO 4217 code, such as EUR.',
+      ),
+    ),
+    locale: v.pipe(
+      v.string(),
+      v.regex(
+        /^[a-z]{2,3}(-[a-z\d]+)*$/i,
+        '--locale must be a BCP 47 tag, such as en-US.',
+      ),
+    ),
+    type: v.optional(v.picklist(MONEY_TYPES, USAGE)),
+    'date-order': v.optional(
+      v.picklist(['dayFirst', 'monthFirst'], DATE_ORDER_HINT),
+    ),
+  },
+  USAGE,
+);
+
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  resources: {en: {translation: {sheetImport}}},
+  interpolation: {escapeValue: false},
+});
+
+function createProblemError(
+  problem: SheetProblem,
+  {line = 0, text = ''} = {},
+  details: string[] = [],
+): Error {
+  const message = i18n.t(`sheetImport.problems.${problem}`, {line, text});
+  return new Error([message, ...details].join('\n'));
+}
+
+function readSheetText(filePath: string): string {
+  // INIT_CWD is the directory that npm was called from.
+  const absolutePath = resolve(process.env.INIT_CWD ?? '', filePath);
+  if (statSync(absolutePath).size > LIMITS.sheetBytes) {
+    throw createProblemError('tooLarge');
+  }
+  return readFileSync(absolutePath, 'utf8');
+}
+
+function printPreview(): void {
+  const {values, positionals} = parseArgs({
+    allowPositionals: true,
+    options: {
+      currency: {type: 'string'},
+      locale: {type: 'string'},
+      type: {type: 'string'},
+      'date-order': {type: 'string'},
+    },
+  });
+  const [filePath] = v.parse(
+    v.strictTuple([v.string(USAGE)], USAGE),
+    positionals,
+  );
+  const {
+    currency,
+    locale,
+    type: defaultType,
+    'date-order': dateOrder,
+  } = v.parse(optionsSchema, values);
+  const options = {
+    currency,
+    locale,
+    defaultType,
+    dateOrder,
+    today: toCalendarDate(Date.now()),
+  };
+
+  const parsed = parseSheet(readSheetText(filePath), options);
+  if (!parsed.ok) {
+    throw createProblemError(parsed.problem, parsed);
+  }
+  const reading = readRows(parsed.sheet, options);
+  if (reading.dateQuestion && !dateOrder) {
+    throw createProblemError('ambiguousDates', reading.dateQuestion, [
+      DATE_ORDER_HINT,
+    ]);
+  }
+  const skipped = reading.skipped.map(({line, reason}) => ({
+    line,
+    reason: sheetImport.skipReasons[reason],
+  }));
+  if (reading.problem) {
+    const details = skipped
+      .slice(0, MAX_REPORTED_SKIP_COUNT)
+      .map(({line, reason}) => `Line ${line}: ${reason}`);
+    throw createProblemError(reading.problem, {}, details);
+  }
+  const rows = reading.rows.map(({type, name, amountMinor, memo, date}) => ({
+    type,
+    name,
+    amountMinor,
+    memo,
+    date,
+  }));
+  console.log(JSON.stringify({rows, skipped}, null, 2));
+}
+
+try {
+  printPreview();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
