@@ -1,0 +1,214 @@
+import {Mutex} from 'async-mutex';
+import * as v from 'valibot';
+import type {StoredDraft} from '@db/local/DraftStorage';
+import type {DraftResult} from '@ledger/api';
+import {draftSchema, type NewDraft} from '@ledger/drafts';
+import type {Entry} from '@ledger/entries';
+import type {Fund} from '@ledger/funds';
+import {LIMITS} from '@ledger/limits';
+import {RetryingTask} from '@utils/RetryingTask';
+import type {SessionContext} from '../session/SessionContext';
+import {selectIsRecorded} from './draftSelectors';
+import {
+  addDrafts,
+  removeDrafts,
+  replaceDrafts,
+  type QueuedDraft,
+} from './draftsSlice';
+
+function toQueuedDraft(stored: StoredDraft): QueuedDraft {
+  return {
+    ...stored,
+    state: stored.refusal ? 'failed' : 'pending',
+    attempts: 0,
+    lastError: null,
+  };
+}
+
+function applyResult(queued: QueuedDraft, results: DraftResult[]): QueuedDraft {
+  const result = results.find(
+    ({clientId}) => clientId === queued.draft.clientId,
+  );
+  if (!result) {
+    throw new Error(
+      `commitEntry returned no result for clientId ${queued.draft.clientId}`,
+    );
+  }
+  return result.status === 'committed'
+    ? {...queued, state: 'committed'}
+    : {...queued, state: 'failed', refusal: result.reason};
+}
+
+/** Stores drafts and sends each fund's in order, until committed or refused. */
+export class DraftQueue {
+  private readonly sendTasks = new Map<string, RetryingTask>();
+  private readonly writeLock = new Mutex();
+  private lastCreatedAt = 0;
+  private isStopped = false;
+
+  constructor(private readonly context: SessionContext) {}
+
+  start(storedDrafts: StoredDraft[], lastCreatedAt: number): void {
+    this.lastCreatedAt = lastCreatedAt;
+    this.context.dispatch(addDrafts(storedDrafts.map(toQueuedDraft)));
+    new Set(storedDrafts.map(({fundId}) => fundId)).forEach(fundId =>
+      this.startSending(fundId),
+    );
+  }
+
+  resume(): void {
+    this.sendTasks.forEach(task => task.restartBackOff());
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.sendTasks.forEach(task => task.stop());
+  }
+
+  /** Resolves once all of `drafts` are on disk. Skips a clientId that is already recorded. */
+  add(fund: Fund, drafts: readonly NewDraft[]): Promise<void> {
+    return this.writeLock.runExclusive(async () => {
+      const {storage, dispatch, getState} = this.context;
+      const isRecorded = selectIsRecorded(getState(), fund.id);
+      const queuedDrafts = drafts
+        .filter(({clientId}) => !isRecorded(clientId))
+        .map(draft =>
+          toQueuedDraft({
+            fundId: fund.id,
+            fundName: fund.name,
+            currency: fund.currency,
+            draft: v.parse(draftSchema, {
+              ...draft,
+              createdAt: this.takeCreatedAt(),
+            }),
+            refusal: null,
+          }),
+        );
+      await storage.drafts.write(queuedDrafts, this.lastCreatedAt);
+      // Importing a row again replaces its failed draft.
+      dispatch(removeDrafts(queuedDrafts.map(({draft}) => draft.clientId)));
+      dispatch(addDrafts(queuedDrafts));
+      this.startSending(fund.id);
+    });
+  }
+
+  deleteFailed(clientIds: readonly string[]): Promise<void> {
+    const selectedIds = new Set(clientIds);
+    return this.removeWhere(
+      ({draft, state}) => state === 'failed' && selectedIds.has(draft.clientId),
+    );
+  }
+
+  /** Call once `entries` are on disk, so that a restart finds the draft or its entry. */
+  async removeSettled(
+    fundId: string,
+    entries: readonly Entry[],
+  ): Promise<void> {
+    if (
+      this.context.getState().drafts.some(queued => queued.fundId === fundId)
+    ) {
+      const clientIds = new Set(entries.map(entry => entry.clientId));
+      await this.removeWhere(
+        queued =>
+          queued.fundId === fundId && clientIds.has(queued.draft.clientId),
+      );
+    }
+  }
+
+  /** A removed member will never see the entries of their committed drafts. */
+  removeUnobservable(): Promise<void> {
+    return this.removeWhere(
+      ({fundId, state}) =>
+        state === 'committed' &&
+        this.context.getState().funds.access[fundId] === 'removed',
+    );
+  }
+
+  /** Rises strictly, even when the device clock goes back. */
+  private takeCreatedAt(): number {
+    this.lastCreatedAt = Math.max(Date.now(), this.lastCreatedAt + 1);
+    return this.lastCreatedAt;
+  }
+
+  private removeWhere(
+    predicate: (queued: QueuedDraft) => boolean,
+  ): Promise<void> {
+    return this.writeLock.runExclusive(async () => {
+      const clientIds = this.context
+        .getState()
+        .drafts.filter(predicate)
+        .map(({draft}) => draft.clientId);
+      if (clientIds.length > 0) {
+        await this.context.storage.drafts.remove(clientIds);
+        this.context.dispatch(removeDrafts(clientIds));
+      }
+    });
+  }
+
+  private startSending(fundId: string): void {
+    if (this.isStopped) {
+      return;
+    }
+    const task =
+      this.sendTasks.get(fundId) ??
+      new RetryingTask(
+        () => this.sendNextBatch(fundId),
+        error => this.context.reportError(error, {operation: 'commit', fundId}),
+      );
+    this.sendTasks.set(fundId, task);
+    task.run();
+  }
+
+  private async sendNextBatch(fundId: string): Promise<void> {
+    const {server, userId, dispatch, getState} = this.context;
+    const batch = getState()
+      .drafts.filter(
+        queued => queued.fundId === fundId && queued.state === 'pending',
+      )
+      .slice(0, LIMITS.draftsPerCommit)
+      .map((queued): QueuedDraft => ({
+        ...queued,
+        state: 'syncing',
+        attempts: queued.attempts + 1,
+      }));
+    if (batch.length === 0) {
+      await this.removeUnobservable();
+      return;
+    }
+    dispatch(replaceDrafts(batch));
+    try {
+      const drafts = batch.map(({draft}) => draft);
+      const {results} = await server.call('commitEntry', {
+        fundId,
+        actorId: userId,
+        drafts,
+      });
+      const answered = batch.map(queued => applyResult(queued, results));
+      await this.storeRefusals(
+        answered.filter(({state}) => state === 'failed'),
+      );
+      dispatch(replaceDrafts(answered));
+    } catch (error) {
+      dispatch(
+        replaceDrafts(
+          batch.map(queued => ({
+            ...queued,
+            state: 'pending',
+            lastError: String(error),
+          })),
+        ),
+      );
+      throw error;
+    }
+    this.startSending(fundId);
+  }
+
+  /** A draft is shown as Failed only once a restart can no longer send it again. */
+  private async storeRefusals(failedDrafts: QueuedDraft[]): Promise<void> {
+    if (failedDrafts.length > 0 && !this.isStopped) {
+      await this.writeLock.runExclusive(() =>
+        this.context.storage.drafts.write(failedDrafts, this.lastCreatedAt),
+      );
+    }
+  }
+}

@@ -1,0 +1,69 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {toEntryContents} from '@ledger/draftEffects';
+import {findEntry, type Entry, type EntryContent} from '@ledger/entries';
+import {selectEntries} from '../funds/fundSelectors';
+import {selectUserId} from '../session/sessionSlice';
+import type {RootState} from '../types';
+import type {QueuedDraft} from './draftsSlice';
+
+const NO_DRAFTS: readonly QueuedDraft[] = [];
+const NO_CONTENTS: readonly EntryContent[] = [];
+
+const selectAllDrafts = (state: RootState): QueuedDraft[] => state.drafts;
+const selectFundIdArgument = (_state: RootState, fundId: string): string =>
+  fundId;
+
+const getClientIds = weakMapMemoize(
+  (entries: readonly Entry[]) => new Set(entries.map(entry => entry.clientId)),
+);
+
+/** The fund's drafts that its entries do not show yet, failed ones included. */
+export const selectFundDrafts = createSelector(
+  [selectAllDrafts, selectEntries, selectFundIdArgument],
+  (drafts, entries, fundId): readonly QueuedDraft[] => {
+    const unsettled = drafts.filter(
+      queued =>
+        queued.fundId === fundId &&
+        !getClientIds(entries).has(queued.draft.clientId),
+    );
+    return unsettled.length > 0 ? unsettled : NO_DRAFTS;
+  },
+);
+
+export const selectPendingDrafts = createSelector(
+  [selectFundDrafts],
+  (drafts): readonly QueuedDraft[] =>
+    drafts.filter(({state}) => state !== 'failed'),
+);
+
+/** The entries that the pending drafts will become. */
+export const selectPendingContents = createSelector(
+  [selectPendingDrafts, selectEntries, selectUserId],
+  (drafts, entries, userId): readonly EntryContent[] =>
+    drafts.length === 0
+      ? NO_CONTENTS
+      : drafts.flatMap(({draft}) =>
+          toEntryContents(draft, userId ?? '', seq => findEntry(entries, seq)),
+        ),
+);
+
+/** Tests whether a clientId is among the fund's entries or pending drafts. */
+export const selectIsRecorded = createSelector(
+  [selectPendingDrafts, selectEntries],
+  (drafts, entries) => {
+    const pendingIds = new Set(drafts.map(({draft}) => draft.clientId));
+    return (clientId: string): boolean =>
+      pendingIds.has(clientId) || getClientIds(entries).has(clientId);
+  },
+);
+
+/** Drafts of every fund that the server has not accepted. */
+export const selectUnsentDrafts = createSelector([selectAllDrafts], drafts =>
+  drafts.filter(({state}) => state !== 'committed'),
+);
+
+/** Unsent drafts of funds that are not on the list, such as one the user was removed from. */
+export const selectOrphanedDrafts = createSelector(
+  [selectUnsentDrafts, (state: RootState) => state.funds.byId],
+  (drafts, fundsById) => drafts.filter(({fundId}) => !fundsById[fundId]),
+);

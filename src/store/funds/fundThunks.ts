@@ -1,0 +1,47 @@
+import type {CallableRequest} from '@ledger/api';
+import {callServer} from '../callServer';
+import type {AppThunk} from '../types';
+
+/** Resolves to the fund id. Retrying with the same request creates one fund. */
+export function createFund(
+  request: CallableRequest<'createFund'>,
+): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, {sessions}) => {
+    const {funds} = sessions.requireCurrent();
+    const {fundId} = await dispatch(callServer('createFund', request));
+    funds.applyAccess({[fundId]: 'active'});
+    return fundId;
+  };
+}
+
+/** Resolves to the fund id. */
+export function joinFund(code: string): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, {sessions}) => {
+    const {funds} = sessions.requireCurrent();
+    const {fundId} = await dispatch(
+      callServer('joinFund', {code, step: 'confirm'}),
+    );
+    funds.applyAccess({[fundId]: 'active'});
+    return fundId;
+  };
+}
+
+export function leaveFund(fundId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {sessions}) => {
+    const {funds} = sessions.requireCurrent();
+    await dispatch(callServer('leaveFund', {fundId}));
+    funds.applyAccess({[fundId]: 'removed'});
+  };
+}
+
+/** Tells sync which fund is on screen. */
+export function openFund(fundId: string): AppThunk {
+  return (_dispatch, _getState, {sessions}) =>
+    sessions.current?.funds.openFund(fundId);
+}
+
+/** Starts a full audit; follow it with `selectSyncActivity`. */
+export function recheckFund(fundId: string): AppThunk {
+  return (_dispatch, _getState, {sessions}) =>
+    sessions.current?.funds.getSync(fundId)?.requestAudit();
+}

@@ -1,0 +1,39 @@
+import type {Fault} from '@ledger/faults';
+import {getFault, isVerified} from '@ledger/replica';
+import {selectPendingDrafts} from '../drafts/draftSelectors';
+import type {RootState} from '../types';
+import {selectFundState, selectSyncActivity} from './fundSelectors';
+
+export type IntegrityStatus = 'verified' | 'pending' | 'broken';
+
+export function selectFault(state: RootState, fundId: string): Fault | null {
+  const verdict = selectFundState(state, fundId)?.verdict;
+  return verdict ? getFault(verdict) : null;
+}
+
+/** The status of the committed entries alone, as exports state it. */
+export function selectChainStatus(
+  state: RootState,
+  fundId: string,
+): IntegrityStatus {
+  if (selectFault(state, fundId)) {
+    return 'broken';
+  }
+  const verdict = selectFundState(state, fundId)?.verdict;
+  const isSettled =
+    verdict &&
+    isVerified(verdict) &&
+    !selectSyncActivity(state, fundId).isConfirming;
+  return isSettled ? 'verified' : 'pending';
+}
+
+/** Broken outranks Pending sync, which outranks Verified. */
+export function selectIntegrityStatus(
+  state: RootState,
+  fundId: string,
+): IntegrityStatus {
+  const status = selectChainStatus(state, fundId);
+  return status === 'verified' && selectPendingDrafts(state, fundId).length > 0
+    ? 'pending'
+    : status;
+}

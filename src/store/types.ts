@@ -1,0 +1,18 @@
+import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {rootReducer} from './rootReducer';
+import type {Services} from './Services';
+import type {SessionManager} from './session/SessionManager';
+
+export interface ThunkContext {
+  services: Services;
+  sessions: SessionManager;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkContext,
+  UnknownAction
+>;
