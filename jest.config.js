@@ -1,6 +1,7 @@
 // These packages publish only ES modules or untranspiled React Native source.
 const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
+  '@?firebase',
   '@formatjs',
   '@fortawesome',
   '@react-navigation',

@@ -1,1 +1,31 @@
-export const navigation = {} as const;
+export const navigation = {
+  tabs: {
+    Dashboard: 'Overview',
+    Trail: 'Trail',
+    Members: 'Members',
+    FundSettings: 'Settings',
+  },
+  backToFunds: 'Back to your funds',
+  formerMember: 'Former member',
+  offline: 'You’re offline. New entries will sync later.',
+  broken: 'Broken: this fund’s record was altered. See what changed.',
+  statusChanged: '{{name}}: {{status}}',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  fundGate: {
+    title: 'Fund',
+    loading: 'Downloading and checking the record…',
+    removedTitle: 'You’re no longer in this fund',
+    removedMessage:
+      'Your entries stay in its record. You can rejoin with a current invite code.',
+    missingTitle: 'This fund isn’t available',
+    missingMessage: 'The server has no such fund for your account.',
+    waitingTitle: 'This fund isn’t on your phone yet',
+    waitingMessage:
+      'It will download as soon as Tallypot can reach the server.',
+  },
+} as const;

@@ -1,1 +1,21 @@
-export const validation = {} as const;
+export const validation = {
+  email: 'Enter an e-mail address, like name@example.com.',
+  code: 'Enter all six digits.',
+  displayName: 'Enter a name of up to {{displayName}} characters.',
+  fundName: 'Enter a name of {{minFundName}} to {{fundName}} characters.',
+  description: 'Use at most {{description}} characters.',
+  currency: 'Choose a currency.',
+  date: 'Choose a date.',
+  deadline: 'Choose a date after today.',
+  recipient: 'Say who was paid, in up to {{recipient}} characters.',
+  receiptNote: 'Use at most {{receiptNote}} characters.',
+  memo: 'Use at most {{memo}} characters.',
+  category: 'Use at most {{category}} characters.',
+  empty: 'Enter an amount.',
+  notANumber: 'That isn’t an amount. Use digits and one decimal mark.',
+  notPositive: 'The amount must be more than zero.',
+  tooManyDecimals: 'That is too many decimals for this amount.',
+  otherCurrency:
+    'That is another currency. Enter the amount in the fund’s currency.',
+  tooLarge: 'That amount is too large.',
+} as const;

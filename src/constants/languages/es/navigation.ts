@@ -1,4 +1,33 @@
 import type {navigation as english} from '../en/navigation';
 import type {Translation} from '../Translation';
 
-export const navigation: Translation<typeof english> = {};
+export const navigation: Translation<typeof english> = {
+  tabs: {
+    Dashboard: 'Resumen',
+    Trail: 'Registro',
+    Members: 'Miembros',
+    FundSettings: 'Ajustes',
+  },
+  backToFunds: 'Volver a tus fondos',
+  formerMember: 'Antiguo miembro',
+  offline: 'Sin conexión. Los movimientos se enviarán después.',
+  broken: 'Alterado: el registro de este fondo ha cambiado. Mira en qué.',
+  statusChanged: '{{name}}: {{status}}',
+  discard: {
+    title: '¿Descartar lo que has escrito?',
+    message: 'No se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+  fundGate: {
+    title: 'Fondo',
+    loading: 'Descargando y comprobando el registro…',
+    removedTitle: 'Ya no estás en este fondo',
+    removedMessage:
+      'Tus movimientos siguen en su registro. Puedes volver con un código de invitación vigente.',
+    missingTitle: 'Este fondo no está disponible',
+    missingMessage: 'El servidor no tiene ese fondo para tu cuenta.',
+    waitingTitle: 'Este fondo aún no está en tu teléfono',
+    waitingMessage: 'Se descargará en cuanto Tallypot conecte con el servidor.',
+  },
+};

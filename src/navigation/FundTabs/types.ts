@@ -1,0 +1,6 @@
+export type FundTabParams = {
+  Dashboard: undefined;
+  Trail: undefined;
+  Members: undefined;
+  FundSettings: undefined;
+};

@@ -1,0 +1,4 @@
+export type MainDrawerParams = {
+  FundList: undefined;
+  Fund: {fundId: string};
+};

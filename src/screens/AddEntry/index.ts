@@ -1,0 +1,1 @@
+export {AddEntry} from './AddEntry';

@@ -1,0 +1,1 @@
+export {ChooseName} from './ChooseName';

@@ -1,0 +1,1 @@
+export {CreateFund} from './CreateFund';

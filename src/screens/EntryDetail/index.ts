@@ -1,0 +1,1 @@
+export {EntryDetail} from './EntryDetail';

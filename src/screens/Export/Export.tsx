@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import {FundScreen} from '../shared/FundScreen';
+
+export function Export(): ReactElement {
+  return <FundScreen title="Export">{null}</FundScreen>;
+}

@@ -1,0 +1,1 @@
+export {FundList} from './FundList';

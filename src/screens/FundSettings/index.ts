@@ -1,0 +1,1 @@
+export {FundSettings} from './FundSettings';

@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import {FundScreen} from '../shared/FundScreen';
+
+export function IntegrityReport(): ReactElement {
+  return <FundScreen title="IntegrityReport">{null}</FundScreen>;
+}

@@ -1,0 +1,1 @@
+export {IntegrityReport} from './IntegrityReport';

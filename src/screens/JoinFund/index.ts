@@ -1,0 +1,1 @@
+export {JoinFund} from './JoinFund';

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {DrawerActions, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/molecules/Banner';
+import {
+  ScreenTemplate,
+  type ScreenTemplateProps,
+} from '@components/templates/ScreenTemplate';
+import {selectIsOnline} from '@store/app/appSlice';
+import {useAppSelector} from '@store/hooks';
+
+export interface AppScreenProps extends Omit<
+  ScreenTemplateProps,
+  'onBack' | 'onMenu'
+> {
+  leading?: 'back' | 'menu';
+}
+
+/** The frame of a signed-in screen: navigation button and offline banner. */
+export function AppScreen({
+  leading = 'back',
+  banners,
+  ...templateProps
+}: AppScreenProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useAppSelector(selectIsOnline);
+  return (
+    <ScreenTemplate
+      {...templateProps}
+      onBack={leading === 'back' ? () => navigation.goBack() : undefined}
+      onMenu={
+        leading === 'menu'
+          ? () => navigation.dispatch(DrawerActions.openDrawer())
+          : undefined
+      }
+      banners={
+        isOnline ? (
+          banners
+        ) : (
+          <>
+            {banners}
+            <Banner variant="offline" message={t('navigation.offline')} />
+          </>
+        )
+      }
+    />
+  );
+}

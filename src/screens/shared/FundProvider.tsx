@@ -1,0 +1,46 @@
+import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
+import {FundContext, type OpenFund} from '@context/FundContext';
+import {selectFund} from '@store/funds/fundSelectors';
+import {openFund} from '@store/funds/fundThunks';
+import {selectOwnRole} from '@store/funds/peopleSelectors';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {selectUserId} from '@store/session/sessionSlice';
+import {FundUnavailable} from './FundUnavailable';
+
+interface FundProviderProps {
+  fundId: string;
+  children: ReactNode;
+}
+
+/** Renders `children` only while the device has the fund, so that they need not check. */
+export function FundProvider({
+  fundId,
+  children,
+}: FundProviderProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const fund = useAppSelector(state => selectFund(state, fundId));
+  const role = useAppSelector(state => selectOwnRole(state, fundId));
+  const userId = useAppSelector(selectUserId);
+
+  useEffect(() => dispatch(openFund(fundId)), [dispatch, fundId]);
+
+  const value = useMemo((): OpenFund | null => {
+    if (!fund || userId === null) {
+      return null;
+    }
+    const isArchived = fund.status === 'archived';
+    return {
+      fund,
+      userId,
+      role,
+      isArchived,
+      canManage: role === 'organizer' && !isArchived,
+    };
+  }, [fund, role, userId]);
+
+  return value ? (
+    <FundContext value={value}>{children}</FundContext>
+  ) : (
+    <FundUnavailable fundId={fundId} />
+  );
+}
