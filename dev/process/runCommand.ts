@@ -15,6 +15,13 @@ export function addCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
+/** Keeps an interrupted command from going on to its next step. */
+export function throwIfExiting(): void {
+  if (isExiting) {
+    throw new CommandError('The command is exiting.');
+  }
+}
+
 async function cleanUpAndExit(exitCode: number): Promise<void> {
   if (isExiting) {
     return;

@@ -2,7 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import path from 'node:path';
 import {ROOT_DIRECTORY} from '../paths';
-import {addCleanup} from './runCommand';
+import {addCleanup, throwIfExiting} from './runCommand';
 
 /** Runs a program from node_modules/.bin and resolves to whether it succeeded. */
 export async function runProgram(
@@ -25,5 +25,6 @@ export async function runProgram(
     await exited;
   });
   const [exitCode] = await exited;
+  throwIfExiting();
   return exitCode === 0;
 }

@@ -47,7 +47,7 @@ runCommand(async () => {
   );
   console.log(
     isRestoring
-      ? 'That is its original amount. Re-check in the app clears the warning.'
+      ? 'That is its original amount.'
       : 'Undo this with `npm run dev:tamper -- --restore`.',
   );
   return 0;

@@ -3,6 +3,8 @@ import {existsSync} from 'node:fs';
 import {mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import getPort from 'get-port';
+import {clearRateLimits} from '../../dev/backend/clearRateLimits';
+import {connectAdmin} from '../../dev/backend/connectAdmin';
 import {setTriggersEnabled} from '../../dev/backend/setTriggersEnabled';
 import {startEmulators} from '../../dev/backend/startEmulators';
 import {writeEmulatorProject} from '../../dev/backend/writeEmulatorProject';
@@ -77,4 +79,6 @@ export async function refreshStack({projectDirectory, ports}: TestStack) {
     await setTriggersEnabled(ports, false);
     await setTriggersEnabled(ports, true);
   }
+  // Every run counts against the same IP address.
+  await clearRateLimits(connectAdmin(ports).adminFirestore);
 }
