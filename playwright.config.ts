@@ -21,10 +21,11 @@ export default defineConfig({
   },
   projects: [
     {name: 'browser', testDir: 'test/browser'},
-    {
-      name: 'screenshots',
+    ...['en-US', 'es-ES'].map(locale => ({
+      name: `screenshots-${locale}`,
       testDir: 'test/screenshots',
-      use: {deviceScaleFactor: 2},
-    },
+      timeout: 600_000,
+      use: {locale},
+    })),
   ],
 });

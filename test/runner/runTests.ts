@@ -96,7 +96,7 @@ const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {
   server: run => runServerSuite(run, 'server'),
   tampering: run => runServerSuite(run, 'tampering'),
   browser: run => runBrowserSuite(run, 'browser'),
-  screenshots: run => runBrowserSuite(run, 'screenshots'),
+  screenshots: run => runBrowserSuite(run, 'screenshots-*'),
 };
 
 async function serveStack() {

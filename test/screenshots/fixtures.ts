@@ -1,0 +1,25 @@
+import {createInstance, type TFunction} from 'i18next';
+import {TRANSLATIONS} from '@constants/languages';
+import {expect, test as base} from '../support/browser/fixtures';
+
+/** Devices open in the locale of the Playwright project, and `t` translates into it. */
+export const test = base.extend<{t: TFunction}>({
+  async t({locale}, provide) {
+    const language = locale?.startsWith('es') ? 'es' : 'en';
+    await provide(
+      await createInstance().init({
+        lng: language,
+        resources: {[language]: {translation: TRANSLATIONS[language]}},
+        interpolation: {escapeValue: false},
+      }),
+    );
+  },
+
+  async openDevice({openDevice, locale}, provide) {
+    await provide(options =>
+      openDevice({locale, reducedMotion: 'reduce', ...options}),
+    );
+  },
+});
+
+export {expect};
