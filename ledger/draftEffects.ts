@@ -29,7 +29,8 @@ function toSettingsPayload({change}: SettingsDraft): SettingsChange {
     : change;
 }
 
-function toOwnContent(draft: Draft, actorId: string): EntryContent {
+/** The content of `draft` alone, without what a reversal copies from its original. */
+export function toOwnContent(draft: Draft, actorId: string): EntryContent {
   const {clientId, createdAt, type} = draft;
   const content = {...EMPTY_CONTENT, clientId, createdAt, type, actorId};
   if (draft.type === 'settings') {

@@ -17,7 +17,8 @@ export type FundRouteParams = {
     correctsSeq?: number;
   };
   EditTerms: {fundId: string};
-  EntryDetail: {fundId: string; seq: number};
+  /** `clientId` selects among entries that share a seq in a Broken fund. */
+  EntryDetail: {fundId: string; seq: number; clientId?: string};
   Export: {fundId: string};
   Import: {fundId: string};
   IntegrityReport: {fundId: string};

@@ -1,4 +1,81 @@
 import type {trail as english} from '../en/trail';
 import type {Translation} from '../Translation';
 
-export const trail: Translation<typeof english> = {};
+export const trail: Translation<typeof english> = {
+  title: 'Registro',
+  subtitle: 'del dinero',
+  search: 'Buscar en el registro',
+  closeSearch: 'Cerrar búsqueda',
+  emptyTitle: 'Aún no hay movimientos',
+  emptyMessage: 'Toca + para anotar la primera promesa o aportación.',
+  noMatchTitle: 'Ningún movimiento coincide',
+  noMatchMessage: 'Revisa la ortografía o quita la búsqueda y los filtros.',
+  showAll: 'Ver todos los movimientos',
+  matchCount_one: '{{count}} resultado',
+  matchCount_other: '{{count}} resultados',
+  filters: {
+    type: 'Tipo',
+    person: 'Persona',
+    label: '{{filter}}: {{value}}',
+    allTypes: 'Todos los tipos',
+    everyone: 'Todos',
+  },
+  types: {
+    pledge: 'Promesa',
+    contribution: 'Aportación',
+    spending: 'Gasto',
+    reversal: 'Anulación',
+    settings: 'Ajustes',
+  },
+  titles: {
+    pledge: 'Promesa de {{name}}',
+    contribution: 'Aportación de {{name}}',
+    reversal: 'Anula el #{{seq}}',
+    link: 'Se vinculó a {{name}} con {{targetName}}',
+    unlink: 'Se desvinculó a {{name}}',
+    rename: 'Se cambió el nombre de {{name}}',
+    promote: '{{name}} pasó a ser organizador',
+    stepDown: '{{name}} dejó de ser organizador',
+    remove: 'Se quitó a {{name}} del fondo',
+    leave: '{{name}} salió del fondo',
+    archive: 'Fondo archivado',
+  },
+  terms: {
+    name: 'El fondo ahora se llama «{{value}}»',
+    targetMinor: 'Objetivo cambiado a {{value}}',
+    deadline: 'Fecha límite cambiada al {{value}}',
+    description: 'Descripción cambiada',
+  },
+  row: {
+    onBehalf: '{{actorName}} por {{name}}',
+    corrects: 'corrige el #{{seq}}',
+    reversed: 'anulado',
+    new: 'Nuevo',
+    balance: 'Saldo {{amount}}',
+  },
+  linkStatus: {
+    valid: 'Enlace válido',
+    failing: 'Enlace con fallo',
+    unverified: 'Enlace sin verificar',
+  },
+  drafts: {
+    pending: 'Pendiente',
+    failed: 'Rechazado',
+    delete: 'Eliminar borrador',
+    deleteAll: 'Eliminar los {{count}} borradores rechazados',
+    deleteTitle_one: '¿Eliminar este borrador?',
+    deleteTitle_other: '¿Eliminar {{count}} borradores?',
+    deleteMessage_one: 'No llegó al registro y solo está en este teléfono.',
+    deleteMessage_other:
+      'No llegaron al registro y solo están en este teléfono.',
+    deleteConfirm: 'Eliminar',
+  },
+  refusals: {
+    role: 'No se anotó: solo un organizador puede anotarlo.',
+    removed: 'No se anotó: ya no estabas en este fondo.',
+    archived: 'No se anotó: el fondo se archivó antes.',
+    invalid: 'No se anotó: el servidor no aceptó estos datos.',
+    'already-reversed': 'No se anotó: ese movimiento ya estaba anulado.',
+    'fund-full': 'No se anotó: este fondo está lleno. Crea uno nuevo.',
+  },
+};

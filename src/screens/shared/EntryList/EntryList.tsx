@@ -1,0 +1,142 @@
+import {useMemo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {Button} from '@components/atoms/Button';
+import {SectionHeading} from '@components/atoms/SectionHeading';
+import {Banner} from '@components/molecules/Banner';
+import {DraftRow} from '@components/organisms/DraftRow';
+import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
+import {SPACING} from '@constants/theme';
+import {useDeleteDrafts} from '@hooks/useDeleteDrafts';
+import {useEntryTextContext} from '@hooks/useEntryTextContext';
+import {useFund, useFundSelector} from '@hooks/useFund';
+import {useToday} from '@hooks/useToday';
+import {parseCalendarDate} from '@ledger/calendar';
+import type {Entry} from '@ledger/entries';
+import type {QueuedDraft} from '@store/drafts/draftsSlice';
+import {selectEntries} from '@store/funds/fundSelectors';
+import {ConnectedEntryRow} from './ConnectedEntryRow';
+import {
+  areOnSameDay,
+  getItemKey,
+  getItemTime,
+  getItemType,
+  type ListItem,
+} from './listItems';
+
+interface EntryListProps {
+  /** Any subset of `selectEntries`, in display order. */
+  entries: readonly Entry[];
+  /** Any subset of `selectFundDrafts`, shown after the entries. */
+  drafts: readonly QueuedDraft[];
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  emptyState?: ReactElement;
+  /** Opens at the last row, and follows new rows while the end is in view. */
+  startAtEnd?: boolean;
+  /** Other people's entries after this seq are marked as new. */
+  lastSeenSeq?: number | null;
+}
+
+// The threshold is a fraction of the list's visible height.
+const FOLLOW_END = {autoscrollToBottomThreshold: 0.2};
+const KEEP_SCROLL_OFFSET = {disabled: true};
+
+/** Entries and drafts of the fund on screen, virtualised and grouped by day. */
+export function EntryList({
+  entries,
+  drafts,
+  header,
+  emptyState,
+  startAtEnd = false,
+  lastSeenSeq = null,
+}: EntryListProps): ReactElement {
+  const {userId} = useFund();
+  const fundEntries = useFundSelector(selectEntries);
+  const textContext = useEntryTextContext();
+  const {t, formatters} = textContext;
+  const startOfToday = parseCalendarDate(useToday()).getTime();
+  const {deleteDrafts, errorMessage} = useDeleteDrafts();
+  const items = useMemo(
+    () => ([] as ListItem[]).concat(entries, drafts),
+    [entries, drafts],
+  );
+  const failedIds = drafts
+    .filter(({refusal}) => refusal !== null)
+    .map(getItemKey);
+
+  // Grouping compares neighbours, so only visible rows do any date arithmetic.
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<ListItem>): ReactElement {
+    const first = !areOnSameDay(item, items[index - 1]);
+    const last = !areOnSameDay(item, items[index + 1]);
+    const rowProps = {textContext, first, last};
+    return (
+      <>
+        {first && (
+          <SectionHeading
+            inList
+            title={formatters.formatDayHeading(getItemTime(item), startOfToday)}
+          />
+        )}
+        {'draft' in item ? (
+          <DraftRow
+            {...rowProps}
+            draft={item.draft}
+            refusal={item.refusal}
+            actorId={userId}
+            entries={fundEntries}
+            onDelete={deleteDrafts}
+          />
+        ) : (
+          <ConnectedEntryRow
+            {...rowProps}
+            entry={item}
+            lastSeenSeq={lastSeenSeq}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {errorMessage ? (
+        <View style={styles.error}>
+          <Banner variant="error" message={errorMessage} />
+        </View>
+      ) : null}
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        initialScrollIndex={
+          startAtEnd && items.length > 0 ? items.length - 1 : undefined
+        }
+        maintainVisibleContentPosition={
+          startAtEnd ? FOLLOW_END : KEEP_SCROLL_OFFSET
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          failedIds.length > 1 ? (
+            <Button
+              variant="text"
+              label={t('trail.drafts.deleteAll', {count: failedIds.length})}
+              onPress={() => deleteDrafts(failedIds)}
+            />
+          ) : null
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs},
+});
