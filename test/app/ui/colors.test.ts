@@ -1,4 +1,5 @@
-import {THEMES, type ColorName} from '@constants/theme';
+import type {ColorName} from '@constants/theme/colors';
+import {THEMES} from '@constants/theme/themes';
 
 const TONES = ['muted', 'accent', 'moneyIn', 'moneyOut', 'alarm'] as const;
 

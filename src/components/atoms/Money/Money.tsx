@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type TextStyle} from 'react-native';
 import {TYPOGRAPHY, type TextVariant} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {Text, type TextProps} from '../Text';
@@ -14,9 +14,11 @@ interface MoneyProps extends Omit<TextProps, 'children' | 'numberOfLines'> {
 const MAX_FULL_SIZE_LENGTH = 10;
 const MIN_FONT_SIZE = 11;
 
-function getFontSize(variant: TextVariant, textLength: number): number {
-  const scale = Math.min(1, MAX_FULL_SIZE_LENGTH / textLength);
-  return Math.max(MIN_FONT_SIZE, TYPOGRAPHY[variant].fontSize * scale);
+function getFittedSize(variant: TextVariant, textLength: number): TextStyle {
+  const {fontSize, lineHeight} = TYPOGRAPHY[variant];
+  const lengthScale = Math.min(1, MAX_FULL_SIZE_LENGTH / textLength);
+  const scale = Math.max(lengthScale, MIN_FONT_SIZE / fontSize);
+  return {fontSize: fontSize * scale, lineHeight: lineHeight * scale};
 }
 
 /** A long amount shrinks and then wraps; it is never truncated. */
@@ -39,7 +41,7 @@ export function Money({
       variant={variant}
       style={[
         styles.amount,
-        {fontSize: getFontSize(variant, text.length)},
+        getFittedSize(variant, text.length),
         struckThrough && styles.struckThrough,
         style,
       ]}>
