@@ -34,6 +34,7 @@ module.exports = {
     'react-native/no-inline-styles': 'error',
   },
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**'],

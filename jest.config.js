@@ -2,7 +2,6 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@?firebase',
-  '@formatjs',
   '@fortawesome',
   '@react-navigation',
   '@reduxjs',
@@ -23,7 +22,7 @@ const defineNodeProject = (displayName, directories) => ({
   testMatch: directories.map(name => `<rootDir>/test/${name}/**/*.test.ts`),
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/functions/dist'],
   transform,
-  transformIgnorePatterns: ['node_modules/(?!(crypto-es|@formatjs)/)'],
+  transformIgnorePatterns: ['node_modules/(?!crypto-es/)'],
 });
 
 module.exports = {

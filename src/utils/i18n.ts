@@ -1,7 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next needs to select plural forms.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
+import 'intl-pluralrules';
 import {createInstance, type i18n as I18n} from 'i18next';
 import {
   DEFAULT_LANGUAGE,
