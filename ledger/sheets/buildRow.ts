@@ -1,9 +1,9 @@
-import {MONEY_TYPES, type MoneyType} from '../entries';
+import type {MoneyType} from '../entries';
 import {MAX_LENGTH} from '../limits';
 import {countCharacters} from '../text';
 import type {CellAmount} from './readAmounts';
 import type {ColumnMeaning, SheetRow, SkipReason} from './types';
-import {matchStatus, matchType} from './vocabulary';
+import {matchMoneyType, matchStatus, matchType} from './vocabulary';
 
 /** A record's text by column meaning; undefined where no column has that meaning. */
 export type Fields = Partial<Record<ColumnMeaning, string>>;
@@ -15,14 +15,14 @@ function resolveType(
   {amountMinor, columnType}: CellAmount,
   defaultType: MoneyType,
 ): {type: MoneyType} | SkipReason {
-  const match = matchType(fields.type || fields.status || '');
-  const statedType = columnType ?? MONEY_TYPES.find(type => type === match);
+  const statedType =
+    columnType ?? matchMoneyType(fields.type || fields.status || '');
   if (amountMinor < 0) {
     return (statedType ?? 'spending') === 'spending'
       ? {type: 'spending'}
       : 'ambiguousSign';
   }
-  if (fields.type && !match && !statedType) {
+  if (fields.type && !statedType && !matchType(fields.type)) {
     return 'unknownType';
   }
   return {type: statedType ?? defaultType};

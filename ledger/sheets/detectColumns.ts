@@ -14,6 +14,7 @@ import type {
   SheetRecord,
 } from './types';
 import {
+  isPayerHeader,
   isSurnameHeader,
   matchHeader,
   matchMonth,
@@ -30,7 +31,8 @@ interface Candidate {
 }
 
 const SAMPLE_SIZE = 50;
-const MAX_COLUMN_COUNT = 200;
+/** "Payment 2" or "2nd payment". */
+const INSTALMENT_HEADER = /^\d{1,2}\D|\D\d{1,2}$/;
 const CURRENCY_IN_HEADER = /\b[A-Z]{3}\b|[A-Z]*\p{Sc}|\([^()]{2,}\)/gu;
 /** An account number, a phone number or an e-mail address. */
 const PRIVATE_DATA = /(?:\d[ -]?){6}|@.+\./;
@@ -90,40 +92,59 @@ function createCandidate(
   context: SheetContext,
 ): Candidate {
   const match = matchHeader(header);
+  const isPaidFlag =
+    matchStatus(header) === 'paid' && /^[01](?:,[01])*$/.test(values.join());
   const isForeign = hasOtherCurrency(header, context);
   return {
     header,
     values,
-    meaning: confirmMeaning(match?.meaning, values, context),
+    meaning: isPaidFlag
+      ? 'status'
+      : confirmMeaning(match?.meaning, values, context),
     rank: match && !isForeign ? match.rank : Number.MAX_SAFE_INTEGER,
   };
 }
 
 /** Keeps the best column of each meaning, so that no amount is counted twice. */
 function ignoreDuplicates(candidates: Candidate[]): void {
-  const usedMeanings = new Set<ColumnMeaning>();
-  if (
-    candidates.some(
-      ({meaning}) => meaning === 'contribution' || meaning === 'spending',
-    )
-  ) {
-    usedMeanings.add('amount');
-  }
+  const bestByMeaning = new Map<ColumnMeaning | undefined, Candidate>();
   for (const candidate of [...candidates].sort(
     (first, second) => first.rank - second.rank,
   )) {
-    if (isSurnameHeader(candidate.header)) {
+    const {header, meaning} = candidate;
+    const best = bestByMeaning.get(meaning);
+    const isInstalment =
+      isAmountColumn(meaning) &&
+      INSTALMENT_HEADER.test(header) &&
+      INSTALMENT_HEADER.test(best?.header ?? '');
+    if (isSurnameHeader(header)) {
       candidate.meaning = 'name';
-    } else if (candidate.meaning && usedMeanings.has(candidate.meaning)) {
+    } else if (best && !isInstalment) {
       candidate.meaning = 'ignored';
-    } else if (candidate.meaning) {
-      usedMeanings.add(candidate.meaning);
+    } else if (meaning) {
+      bestByMeaning.set(meaning, candidate);
+    }
+  }
+}
+
+/** A credit or debit column supersedes a plain amount, and a payer is no recipient. */
+function ignoreSuperseded(candidates: Candidate[]): void {
+  const meanings = new Set(candidates.map(({meaning}) => meaning));
+  const isOnlySpending =
+    meanings.has('spending') && !meanings.has('contribution');
+  for (const candidate of candidates) {
+    if (
+      (candidate.meaning === 'amount' &&
+        (meanings.has('contribution') || meanings.has('spending'))) ||
+      (isOnlySpending && isPayerHeader(candidate.header))
+    ) {
+      candidate.meaning = 'ignored';
     }
   }
 }
 
 function inferMeaning(
-  {values}: Candidate,
+  {header, values}: Candidate,
   context: SheetContext,
 ): ColumnMeaning {
   const isRowNumbering = values.every(
@@ -149,7 +170,10 @@ function inferMeaning(
   if (values.every(isCurrencyCode)) {
     return 'currency';
   }
-  return isTrueForMost(values, hasLetter) &&
+  const isConstant =
+    header !== '' && values.length > 1 && new Set(values).size === 1;
+  return !isConstant &&
+    isTrueForMost(values, hasLetter) &&
     !values.some(value => PRIVATE_DATA.test(value))
     ? 'name'
     : 'ignored';
@@ -168,10 +192,21 @@ function inferMissingMeanings(
   if (usedMeanings.has('recipient')) {
     usedMeanings.add('name');
   }
-  for (const candidate of candidates.filter(
-    ({meaning}) => meaning === undefined,
-  )) {
-    const inferred = inferMeaning(candidate, context);
+  const unknown = candidates
+    .filter(({meaning}) => meaning === undefined)
+    .map(candidate => ({
+      candidate,
+      inferred: inferMeaning(candidate, context),
+    }));
+  // A number left of the name is more often a flat or a serial than the amount.
+  const nameIndex = Math.max(
+    0,
+    unknown.findIndex(({inferred}) => inferred === 'name'),
+  );
+  for (const {candidate, inferred} of [
+    ...unknown.slice(nameIndex),
+    ...unknown.slice(0, nameIndex),
+  ]) {
     const isSecondText =
       inferred === 'name' &&
       usedMeanings.has('name') &&
@@ -199,17 +234,24 @@ export function detectColumns(
 ): SheetColumn[] {
   const columnCount =
     headers.length || Math.max(0, ...records.map(({cells}) => cells.length));
-  const candidates = Array.from(
-    {length: Math.min(columnCount, MAX_COLUMN_COUNT)},
-    (_, index) =>
-      createCandidate(
-        headers[index] ?? '',
-        records.flatMap(({cells}) => cells[index] || []).slice(0, SAMPLE_SIZE),
-        context,
-      ),
+  const candidates = Array.from({length: columnCount}, (_, index) =>
+    createCandidate(
+      headers[index] ?? '',
+      records.flatMap(({cells}) => cells[index] || []).slice(0, SAMPLE_SIZE),
+      context,
+    ),
   );
+  ignoreSuperseded(candidates);
   ignoreDuplicates(candidates);
   inferMissingMeanings(candidates, context);
+  if (candidates.some(({meaning}) => meaning === 'pledge')) {
+    // Beside a column of pledges, a plain amount is what was paid towards them.
+    for (const candidate of candidates.filter(
+      ({meaning}) => meaning === 'amount',
+    )) {
+      candidate.meaning = 'contribution';
+    }
+  }
   return candidates.map(({header, values, meaning}) => ({
     header,
     sample: values[0] ?? '',

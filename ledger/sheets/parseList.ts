@@ -1,14 +1,8 @@
 import {toAsciiDigits} from '../text';
 import {cleanCell, isTrueForMost} from './cells';
-import {
-  LIST_COLUMNS,
-  matchQualifier,
-  parseListItem,
-  type ListItem,
-  type Qualifier,
-} from './parseListItem';
+import {LIST_COLUMNS, parseListItem, type ListItem} from './parseListItem';
 import type {Sheet, SheetContext, SkipReason} from './types';
-import {toKeyword} from './vocabulary';
+import {matchSectionHeading} from './vocabulary';
 
 interface ListLine {
   line: number;
@@ -16,6 +10,12 @@ interface ListLine {
   /** `text` without chat formatting, numbering or bullet. */
   body: string;
   hasMarker: boolean;
+}
+
+interface Section {
+  /** What the section's heading states for each of its lines. */
+  defaults: ListItem;
+  lines: ListLine[];
 }
 
 const MAX_LINE_LENGTH = 500;
@@ -27,7 +27,6 @@ const STRIKETHROUGH = /~\S[^~]*\d[^~]*~/;
 const BULLET = /^(?:[•·▪◦>]|[-–*](?= |\p{L}[^*]*$))/u;
 const NUMBERING = /^[#(]?(\d{1,4})(?: ?[.)]+-?(?!\d)|\)|\uFE0F?\u20E3)/;
 const BARE_NUMBERING = /^#?(\d{1,4})(?: ?[-–:,] ?| |$)/;
-const HEADING_FILLER = /\b(?:list|lista|of|de|the|our|so far)\b/g;
 const ENDS_WITH_YEAR = /\p{L} 20[2-4]\d\W*$/u;
 const DASH_SEPARATOR = /[-–] .*\d|\p{L}[-–]\d/u;
 const MINUS_AFTER_NAME = /[\p{L}\d] [-–]\d/u;
@@ -65,18 +64,26 @@ function splitLines(source: string, maxLineCount: number): ListLine[] {
   return lines;
 }
 
-/** Counts the lines above a numbered list, or a first line like "Party 2026". */
-function countTitleLines(lines: ListLine[]): number {
-  if (isTrueForMost(lines, ({hasMarker}) => hasMarker)) {
-    return lines.findIndex(({hasMarker}) => hasMarker);
+function splitSections(lines: ListLine[]): {
+  headings: ListLine[];
+  sections: Section[];
+} {
+  const headings: ListLine[] = [];
+  let section: Section = {defaults: {}, lines: []};
+  const sections = [section];
+  for (const [index, line] of lines.entries()) {
+    const defaults = matchSectionHeading(line.body);
+    const isTitle =
+      index === 0 &&
+      !line.hasMarker &&
+      (ENDS_WITH_YEAR.test(line.body) || !/\d/.test(line.body));
+    if (defaults) {
+      section = {defaults, lines: []};
+      sections.push(section);
+    }
+    (defaults || isTitle ? headings : section.lines).push(line);
   }
-  const firstBody = lines[0]?.body ?? '';
-  return ENDS_WITH_YEAR.test(firstBody) || !/\d/.test(firstBody) ? 1 : 0;
-}
-
-/** Only a bare heading counts: "Funeral expenses" may title a list of givers. */
-function matchSectionHeading({body}: ListLine): Qualifier | null {
-  return matchQualifier(toKeyword(body).replace(HEADING_FILLER, ''));
+  return {headings, sections};
 }
 
 function parseLine(
@@ -103,7 +110,7 @@ export function parseList(
   context: SheetContext,
 ): Sheet {
   const lines = splitLines(source, maxLineCount);
-  const titleLineCount = countTitleLines(lines);
+  const {headings, sections} = splitSections(lines);
   const hasDashSeparators = lines.some(({body}) =>
     DASH_SEPARATOR.test(body.slice(0, MAX_LINE_LENGTH)),
   );
@@ -111,24 +118,23 @@ export function parseList(
     delimiter: null,
     columns: LIST_COLUMNS.map(meaning => ({header: '', sample: '', meaning})),
     records: [],
-    skipped: [],
+    skipped: headings.map(({line, text}) => ({line, text, reason: 'heading'})),
   };
-  let section: ListItem = {};
-  for (const [index, listLine] of lines.entries()) {
-    const {line, text} = listLine;
-    const heading = matchSectionHeading(listLine);
-    section = heading ?? section;
-    const item =
-      heading || index < titleLineCount
-        ? 'heading'
-        : parseLine(listLine, hasDashSeparators, context);
-    if (typeof item === 'string') {
-      sheet.skipped.push({line, text, reason: item});
-    } else {
-      const cells = LIST_COLUMNS.map(
-        column => item[column] ?? section[column] ?? '',
-      );
-      sheet.records.push({line, text, cells});
+  for (const section of sections) {
+    const isNumbered = isTrueForMost(section.lines, ({hasMarker}) => hasMarker);
+    for (const listLine of section.lines) {
+      const {line, text, hasMarker} = listLine;
+      const item = parseLine(listLine, hasDashSeparators, context);
+      if (typeof item === 'string') {
+        sheet.skipped.push({line, text, reason: item});
+      } else if (isNumbered && !hasMarker && !item.type) {
+        sheet.skipped.push({line, text, reason: 'outsideList'});
+      } else {
+        const cells = LIST_COLUMNS.map(
+          column => item[column] ?? section.defaults[column] ?? '',
+        );
+        sheet.records.push({line, text, cells});
+      }
     }
   }
   return sheet;

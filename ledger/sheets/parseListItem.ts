@@ -1,8 +1,13 @@
-import {MONEY_TYPES, type MoneyType} from '../entries';
 import {parseDate} from './parseDate';
 import {splitListLine} from './splitListLine';
 import type {SheetContext, SkipReason} from './types';
-import {isSummaryLabel, matchStatus, matchType, toKeyword} from './vocabulary';
+import {
+  isSummaryLabel,
+  matchQualifier,
+  matchStatus,
+  toKeyword,
+  type Qualifier,
+} from './vocabulary';
 
 export const LIST_COLUMNS = [
   'name',
@@ -15,12 +20,6 @@ export const LIST_COLUMNS = [
 
 export type ListItem = Partial<Record<(typeof LIST_COLUMNS)[number], string>>;
 
-/** What a word such as "pledged" or "pending" states about a row. */
-export interface Qualifier {
-  type?: MoneyType;
-  status?: string;
-}
-
 const EMOJI =
   /(?:[\p{Extended_Pictographic}\p{Emoji_Modifier}✓✗✘☐]\uFE0F?\u200D?)+/gu;
 const PHONE_NUMBER =
@@ -29,28 +28,14 @@ const DATE =
   /\b(?:\d{1,4}([/.-])\d{1,2}\1\d{2,4}|\d{1,2}\/\d{1,2}|\d{1,2}(?:st|nd|rd|th| de)? [a-z]{3,10}(?:(?: de)? 20[2-4]\d)?)\b/gi;
 const TIME_OF_DAY =
   /\b\d{1,2}:\d{2} ?(?:[ap]m|h)\b|\b\d{1,2} ?[ap]m\b|\b(?:at|las) \d{1,2}:\d{2}\b/gi;
+const IBAN = /\b[A-Z]{2}\d{2}(?: ?[A-Z\d]{4}){3,7}(?: ?\d{1,3}\b)?/g;
 const PAYMENT_LABEL =
-  /^(?:m ?pesa )?(?:pay ?bill|till|account|acc|a c|iban|cuenta|phone|tel|telefono)\b|^bizum(?: al?)?$|\bsend to\b/;
+  /^(?:m ?pesa )?(?:pay ?bill|till|account|acc|a c|cuenta|phone|tel|telefono|bizum)(?: no| number| al?)?$|\bsend to\b/;
 /** A number after one of these words is a time or a day, as in "We meet at 5". */
 const TRAILING_PREPOSITION = / (?:at|by|on|before|until|las|el|hasta)$/;
 const EDGE_PUNCTUATION = /^[\s,.!–-]+|[\s,!–-]+$/g;
 const LEADING_PREPOSITION = /^(?:from|on|for|to|de|en|para) /;
-/** Shorter keywords, such as "Dr" and "No", also occur in names. */
-const MIN_QUALIFIER_LENGTH = 4;
 const MAX_QUALIFIER_WORD_COUNT = 3;
-
-export function matchQualifier(text: string): Qualifier | null {
-  if (text.length < MIN_QUALIFIER_LENGTH) {
-    return null;
-  }
-  const status = matchStatus(text);
-  if (status) {
-    return {status};
-  }
-  const match = matchType(text);
-  const type = MONEY_TYPES.find(moneyType => moneyType === match);
-  return type ? {type} : null;
-}
 
 /** Splits "Ana pledged" into the text "Ana" and the type pledge. */
 function extractQualifier(phrase: string): Qualifier & {text: string} {
@@ -81,6 +66,7 @@ export function parseListItem(
   const split = splitListLine(
     (date ? text.replace(date, ':') : text)
       .replace(EMOJI, ' ')
+      .replace(IBAN, ' ')
       .replace(PHONE_NUMBER, '$1 ')
       .replace(TIME_OF_DAY, ' '),
     context,
@@ -92,11 +78,11 @@ export function parseListItem(
   const phrases = split.phrases
     .map(phrase => phrase.replace(EDGE_PUNCTUATION, ''))
     .filter(Boolean);
-  const label = toKeyword(phrases[0] ?? '');
+  const label = phrases[0] ?? '';
   if (isSummaryLabel(label)) {
     return 'total';
   }
-  if (PAYMENT_LABEL.test(label)) {
+  if (PAYMENT_LABEL.test(toKeyword(label))) {
     return 'paymentDetails';
   }
   if (TRAILING_PREPOSITION.test(label)) {

@@ -53,7 +53,7 @@ interface MappedRecord extends SheetRecord {
 }
 
 const BLANK_DATE = /^(?:[?–—-]*|n\/a)$/i;
-const SPLIT_AMOUNT = /^\D*\d{1,3},\d{3}(?:\.\d+)?$/;
+const SPLIT_AMOUNT = /^\D*(?:\d{1,3},\d{3}(?:\.\d+)?|[\d.]+,\d{2})$/;
 
 function mapRecord(
   record: SheetRecord,
@@ -173,6 +173,19 @@ function readRecord(
   });
 }
 
+/** A bare figure that equals the sum of the rows of its type above it. */
+function isUnlabeledTotal(
+  row: SheetRow,
+  sumMinor: number,
+  previousRow: SheetRow | undefined,
+): boolean {
+  return (
+    row.amountMinor === sumMinor &&
+    row.amountMinor !== previousRow?.amountMinor &&
+    !(row.name || row.memo || row.date)
+  );
+}
+
 /** Interprets a parsed sheet under the user's choices. Ignored columns reach no row. */
 export function readRows(sheet: Sheet, options: ReadOptions): SheetReading {
   const meanings =
@@ -201,6 +214,7 @@ export function readRows(sheet: Sheet, options: ReadOptions): SheetReading {
   const readAmounts = createAmountReader(sheet, meanings, options);
   const rows: SheetRow[] = [];
   const skipped = [...sheet.skipped];
+  const sums = {pledge: 0, contribution: 0, spending: 0};
   for (const record of records) {
     const reason = hasExtraCells(record, sheet, meanings)
       ? 'extraCells'
@@ -211,12 +225,17 @@ export function readRows(sheet: Sheet, options: ReadOptions): SheetReading {
           record,
           readAmounts(record),
           dateOrder,
-          options.defaultType ?? 'contribution',
+          record.sectionType ?? options.defaultType ?? 'contribution',
         );
     for (const result of results) {
       if (typeof result === 'string') {
         skipped.push({line: record.line, text: record.text, reason: result});
+      } else if (
+        isUnlabeledTotal(result, sums[result.type], rows[rows.length - 1])
+      ) {
+        skipped.push({line: record.line, text: record.text, reason: 'total'});
       } else {
+        sums[result.type] += result.amountMinor;
         rows.push(result);
       }
     }

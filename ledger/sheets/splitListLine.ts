@@ -1,6 +1,7 @@
 import {matchCurrencySign} from '../money/currencySigns';
-import {isAmountLike} from './cells';
+import {hasLetter, isAmountLike} from './cells';
 import type {SheetContext} from './types';
+import {isSummaryLabel, matchStatus, matchType} from './vocabulary';
 
 export interface SplitLine {
   amount: string;
@@ -18,6 +19,7 @@ const PLAIN_NUMBER = /^[\d.,]+$/;
 /** Currency codes and signs that are more often a name, an initial or a word. */
 const WORD_LIKE_SIGN =
   /^(?:[a-z]{1,2}|all|bam|bob|cup|gel|mad|mop|pen|ron|rub|sos|top|try|yen|yuan|rand|franc)\.?$/i;
+const PREPOSITION = /^(?:for|from|on|to|de|en|para|por)$/i;
 /** A flat or room, such as "2R" or "N4". */
 const UNIT_LABEL = /^(?:[a-z]\d{1,2}|\d{1,2}[a-jl-z])$/i;
 
@@ -30,6 +32,21 @@ function isCurrencyWord(
   }
   const match = matchCurrencySign(word, currency, locale);
   return match === 'same' || (match === 'other' && !WORD_LIKE_SIGN.test(word));
+}
+
+/** A digit that counts or labels the next word, as in "2 bags" or "Flat 2 A". */
+function isQuantity(
+  word: string,
+  nextWord: string,
+  context: SheetContext,
+): boolean {
+  return (
+    /^\d$/.test(word) &&
+    hasLetter(nextWord) &&
+    !isCurrencyWord(nextWord, context) &&
+    !PREPOSITION.test(nextWord) &&
+    !(matchType(nextWord) || matchStatus(nextWord) || isSummaryLabel(nextWord))
+  );
 }
 
 /** Takes the words from `first` to `last`, and a currency beside them, as the amount. */
@@ -53,7 +70,10 @@ function extractAmount(
 function splitSegment(segment: string, context: SheetContext): SplitResult {
   const words = segment.split(' ');
   const numberIndexes = words.flatMap((word, index) =>
-    /\d/.test(word) && !UNIT_LABEL.test(word) && isAmountLike(word, context)
+    /\d/.test(word) &&
+    !UNIT_LABEL.test(word) &&
+    !isQuantity(word, words[index + 1] ?? '', context) &&
+    isAmountLike(word, context)
       ? index
       : [],
   );

@@ -42,6 +42,8 @@ export type SkipReason =
   | 'heading'
   | 'total'
   | 'paymentDetails'
+  | 'outsideList'
+  | 'otherTable'
   | 'extraCells'
   | 'noAmount'
   | 'invalidAmount'
@@ -81,6 +83,8 @@ export interface SheetRecord {
   line: number;
   text: string;
   cells: string[];
+  /** From a heading above the record, such as "Expenses". */
+  sectionType?: MoneyType;
 }
 
 export interface SheetColumn {

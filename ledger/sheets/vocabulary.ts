@@ -1,4 +1,4 @@
-import type {EntryType} from '../entries';
+import {MONEY_TYPES, type EntryType, type MoneyType} from '../entries';
 import {foldText} from '../text';
 import type {ColumnMeaning} from './types';
 
@@ -48,7 +48,7 @@ const HEADER_PHRASES: Record<ColumnMeaning, string> = {
 /** `unstated` words fit money in and money out alike. */
 const TYPE_PHRASES: Record<EntryType | 'unstated', string> = {
   pledge: `${HEADER_PHRASES.pledge}, promise, promises, compromisos, promete, prometio`,
-  contribution: `${HEADER_PHRASES.contribution}, cr, donations, donated, gave,
+  contribution: `${HEADER_PHRASES.contribution}, cr, topup, top up, donations, donated, gave,
     contribuciones, donaciones, donativo, cuota, cuotas, aporto`,
   spending: `${HEADER_PHRASES.spending}, dr, spend, spendings, expenditure, costs,
     purchase, purchases, compra, compras`,
@@ -59,9 +59,9 @@ const TYPE_PHRASES: Record<EntryType | 'unstated', string> = {
 };
 
 const STATUS_PHRASES = {
-  paid: `paid, yes, y, true, x, ok, done, complete, completed, cleared, sent, si,
+  paid: `paid, yes, y, true, 1, x, ok, done, complete, completed, cleared, sent, si,
     pagado, pagada, pago, completado`,
-  unpaid: `unpaid, not paid, not yet, not yet paid, not paid yet, no, n, false, pending,
+  unpaid: `unpaid, not paid, not yet, not yet paid, not paid yet, no, n, false, 0, pending,
     owes, due, to pay, will pay, pendiente, pendientes, no pagado, sin pagar, por pagar, debe`,
   reversed: `reversed, reverted, cancelled, canceled, void, failed, declined, refunded,
     anulado, anulada, rechazado, devuelto`,
@@ -84,19 +84,29 @@ const MONTH_NAMES = [
 
 const MIN_PARTIAL_MATCH_LENGTH = 3;
 const SURNAME_HEADER = /\b(?:surname|last name|family name|apellidos?)$/;
+const PAYER_HEADER = /^(?:paid by|payer|pagado por)$/;
+const HEADING_FILLER = /\b(?:list|lista|of|de|the|our|so far)\b/g;
+/** Shorter keywords, such as "Dr" and "No", also occur in names. */
+const MIN_QUALIFIER_LENGTH = 4;
 const TOTAL_WORD = '(?:(?:sub ?)?total(?:s|es)?|balance|saldo)';
 const EXACT_TOTAL_LABEL = new RegExp(
   `^(?:grand |opening |closing )?${TOTAL_WORD}$`,
 );
 const SUMMARY_LABEL = new RegExp(
-  `^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}$|^(?:our |amount )?` +
-    '(?:sum|suma|bal|target|goal|budget|remaining|deficit|raised|collected|' +
+  `^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}$|^(?:our |amount |we have |nos )?` +
+    '(?:sum|suma|bal|target|goal|budget|remaining|deficit|raised|collected|cash [io]n hand|' +
     'meta|objetivo|presupuesto|faltan?|quedan?|restante|recaudado|llevamos)(?: so far| is)?$',
 );
 const UNPAID_SYMBOLS = /[❌✗✘⏳⌛☐]/;
 const PAID_SYMBOLS = /[✅✓✔☑]/;
 
-export interface PhraseMatch<Meaning> {
+/** What a word such as "pledged" or "pending" states about a row. */
+export interface Qualifier {
+  type?: MoneyType;
+  status?: string;
+}
+
+interface PhraseMatch<Meaning> {
   meaning: Meaning;
   /** Lower is better. */
   rank: number;
@@ -140,6 +150,14 @@ export function matchHeader(
   );
 }
 
+export function isExactHeader(header: string): boolean {
+  return (matchHeader(header)?.rank ?? Infinity) < HEADER_INDEX.size;
+}
+
+export function isPayerHeader(header: string): boolean {
+  return PAYER_HEADER.test(toKeyword(header));
+}
+
 export function isSurnameHeader(header: string): boolean {
   return SURNAME_HEADER.test(toKeyword(header));
 }
@@ -157,6 +175,25 @@ export function matchStatus(
   return PAID_SYMBOLS.test(text)
     ? 'paid'
     : STATUS_INDEX.get(toKeyword(text))?.meaning;
+}
+
+export function matchMoneyType(text: string): MoneyType | undefined {
+  const match = matchType(text);
+  return MONEY_TYPES.find(type => type === match);
+}
+
+export function matchQualifier(text: string): Qualifier | undefined {
+  if (text.length < MIN_QUALIFIER_LENGTH) {
+    return undefined;
+  }
+  const status = matchStatus(text);
+  const type = matchMoneyType(text);
+  return status ? {status} : type && {type};
+}
+
+/** Only a bare heading counts: "Funeral expenses" may title a list of givers. */
+export function matchSectionHeading(text: string): Qualifier | undefined {
+  return matchQualifier(toKeyword(text).replace(HEADING_FILLER, ''));
 }
 
 /** Returns 1 to 12 for a month's name or abbreviation. */

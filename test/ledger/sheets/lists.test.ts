@@ -35,6 +35,9 @@ describe('chat lists', () => {
     ['Flat 2 50', {name: 'Flat 2'}],
     ['Ana 0712 345 678 - 50', {name: 'Ana'}],
     ['[13/12/2026, 10:15] Ben: Ana 50', {name: 'Ana'}],
+    ['Piso 2 A 50', {name: 'Piso 2 A'}],
+    ['Till El 50', {name: 'Till El'}],
+    ['Ana - 50 - ES00 0000 1111 2222 3333 4444', {name: 'Ana'}],
     ['Ana paid 50', {name: 'Ana'}],
     ['Ana 50 (2 tickets)', {name: 'Ana', memo: '2 tickets'}],
     ['Ana - 50 - 13/12', {name: 'Ana', date: '2026-12-13'}],
@@ -58,6 +61,21 @@ describe('chat lists', () => {
       {amountMinor: 100000},
       {amountMinor: 250000},
     ]);
+  });
+
+  it.each([
+    'Contributions received, names below',
+    'Send your name, amount, date',
+  ])('does not take %j for a header row', prose => {
+    expect(readText(`${prose}\n1. Ana - 1,500\n2. Ben - 5`).rows).toHaveLength(
+      2,
+    );
+  });
+
+  it('skips prose around a numbered list', () => {
+    expect(
+      readText('1. Ana 5\n2. Ben 5\nThanks, 12 days to go').skipped,
+    ).toMatchObject([{line: 3, reason: 'outsideList'}]);
   });
 
   it('takes the type from section headings', () => {
@@ -90,6 +108,7 @@ describe('chat lists', () => {
     ['Target: 5,000', 'total'],
     ['Paybill 247247', 'paymentDetails'],
     ['We meet at 5', 'noAmount'],
+    ['Ana 2 bags of rice', 'noAmount'],
     ['500', 'missingName'],
   ])('skips %s as %s', (text, reason) => {
     expect(readText(`Ben - 5\n${text}`).skipped).toMatchObject([

@@ -108,7 +108,7 @@ describe('table layouts', () => {
 
   it('reads a pledge and a contribution from one line', () => {
     expect(
-      readText('Name,Pledged,Paid,Balance\nAna,100,40,60').rows,
+      readText('Pledges\nName,Pledged,Paid,Balance\nAna,100,40,60').rows,
     ).toMatchObject([
       {type: 'pledge', amountMinor: 10000},
       {type: 'contribution', amountMinor: 4000},
@@ -119,6 +119,40 @@ describe('table layouts', () => {
     expect(readText('Name,Jan,Feb,Mar\nAna,10,-,30').rows).toMatchObject([
       {amountMinor: 1000},
       {amountMinor: 3000},
+    ]);
+  });
+
+  it('reads every instalment column', () => {
+    expect(readText('Name,Payment 1,Payment 2\nAna,20,30').rows).toHaveLength(
+      2,
+    );
+  });
+
+  it('takes the number after the name as the amount when there is no header', () => {
+    expect(readText('101\tAna\t1250.50').rows).toMatchObject([ANA]);
+  });
+
+  it.each([
+    ['below', 'Name,Amount\nAna,1250.50\n\nItem,Cost\nTiles,30'],
+    ['beside', 'Name,Amount,,Item,Cost\nAna,1250.50,,Tiles,30'],
+  ])('skips a second table %s the first', (_position, text) => {
+    expect(readText(text)).toMatchObject({
+      rows: [ANA],
+      skipped: expect.arrayContaining([
+        expect.objectContaining({reason: 'otherTable'}),
+      ]),
+    });
+  });
+
+  it('skips a total that has no label', () => {
+    expect(readText('Name,Amount\nAna,50\nBen,20\n,70').skipped).toMatchObject([
+      {line: 4, reason: 'total'},
+    ]);
+  });
+
+  it('does not record the payer as the recipient', () => {
+    expect(readText('Item,Paid by,Cost\nTiles,Ana,30').rows).toMatchObject([
+      {name: 'Tiles'},
     ]);
   });
 
@@ -147,6 +181,12 @@ describe('types and overrides', () => {
     expect(readText('Name,Amount\nShop,-5').rows).toMatchObject([
       {type: 'spending', amountMinor: 500},
     ]);
+  });
+
+  it('takes the type from a section heading', () => {
+    expect(
+      readText('Name,Amount\nAna,5\nExpenses,\nTiles,3').rows,
+    ).toMatchObject([{type: 'contribution'}, {type: 'spending'}]);
   });
 
   it('applies defaultType only to rows that state no type', () => {
@@ -185,10 +225,12 @@ describe('skipped rows', () => {
     ['amountTooLarge', 'Name,Amount\nAna,99999999999999999'],
     ['extraCells', 'Name,Amount\nAna,1,250.00'],
     ['extraCells', 'Name,Amount,Memo\nAna,1,250.00'],
+    ['extraCells', 'Name,Amount,Memo\nAna,12,50'],
     ['ambiguousSign', 'Name,Type,Amount\nAna,Pledge,-5'],
     ['unknownType', 'Name,Type,Amount\nAna,Loan,5\nBen,Pledge,5'],
     ['notPaid', 'Name,Amount,Paid?\nAna,5,No\nBen,5,Yes'],
     ['notPaid', 'Name,Amount,Paid\nAna,5,\nBen,5,x'],
+    ['notPaid', 'Name,Amount,Paid\nAna,5,0\nBen,5,1'],
     ['reversed', 'Name,Amount,Status\nAna,5,Cancelled'],
     ['invalidDate', 'Name,Amount,Date\nAna,5,31/02/2026'],
     ['missingName', 'Name,Type,Amount\n,Pledge,5'],

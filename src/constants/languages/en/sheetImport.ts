@@ -23,9 +23,12 @@ export const sheetImport = {
     heading: 'A title or heading',
     total: 'A total, balance or target',
     paymentDetails: 'Payment details, which are never stored',
+    outsideList:
+      'Not part of the list. Give it a number or a bullet to include it.',
+    otherTable: 'Part of another table. Import that one separately.',
     extraCells:
       'More cells than columns. Put quotation marks around a value that contains the separator.',
-    noAmount: 'No amount',
+    noAmount: 'No amount found',
     invalidAmount: 'The amount is not a number',
     ambiguousAmount:
       'More than one number could be the amount. Write it like “Shop 14 - 500”.',

@@ -25,9 +25,12 @@ export const sheetImport: Translation<typeof english> = {
     heading: 'Un título o encabezado',
     total: 'Un total, un saldo o una meta',
     paymentDetails: 'Datos de pago, que nunca se guardan',
+    outsideList:
+      'No es parte de la lista. Ponle un número o una viñeta para incluirla.',
+    otherTable: 'Es parte de otra tabla. Impórtala por separado.',
     extraCells:
       'Hay más celdas que columnas. Pon entre comillas el valor que contiene el separador.',
-    noAmount: 'Sin importe',
+    noAmount: 'No se encontró un importe',
     invalidAmount: 'El importe no es un número',
     ambiguousAmount:
       'Más de un número podría ser el importe. Escríbelo como «Local 14 - 500».',
