@@ -57,6 +57,15 @@ export class Device {
     );
   }
 
+  /** Every stored value, one per line. Poll it to await a write before a restart. */
+  readStorageAsText() {
+    return this.page.evaluate(async () => {
+      const {storage} = window.tallypotDev;
+      const items = await storage.getMany(await storage.getAllKeys());
+      return Object.values(items).join('\n');
+    });
+  }
+
   readClipboard() {
     return this.page.evaluate(() => navigator.clipboard.readText());
   }
