@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import type {DraftRefusal, DraftResult, UnparsedDraft} from './api';
+import {hasCapacity} from './capacity';
 import {appendEntry} from './chain';
 import {getChangedGuest, toEntryContents} from './draftEffects';
 import {draftSchema, getReversedSeq, listPersonIds, type Draft} from './drafts';
 import {isMoneyType, type Entry} from './entries';
 import type {Fund} from './funds';
-import {LIMITS} from './limits';
 import type {Guest, Membership} from './people';
 import {canCommitDraft} from './roles';
 import {areTermsAcceptable} from './terms';
@@ -128,17 +128,9 @@ function checkCapacity(
   draft: Draft,
   {fund, guests}: CommitState,
 ): DraftRefusal | null {
-  const isMoney = 'amountMinor' in draft;
-  const entryCount = isMoney && draft.correctsSeq !== null ? 2 : 1;
   const guest = getChangedGuest(draft, guests);
-  const isFull =
-    fund.headSeq + entryCount > LIMITS.entriesPerFund ||
-    (isMoney &&
-      !Number.isSafeInteger(fund.amountSumMinor + draft.amountMinor)) ||
-    (guest !== null &&
-      !guests.has(guest.id) &&
-      fund.peopleCount >= LIMITS.peoplePerFund);
-  return isFull ? 'fund-full' : null;
+  const addsPerson = guest !== null && !guests.has(guest.id);
+  return hasCapacity(fund, draft, addsPerson) ? null : 'fund-full';
 }
 
 function applyDraft(

@@ -70,10 +70,21 @@ export function listSettingsChanges(
     .flatMap(entry => getSettingsChange(entry) ?? []);
 }
 
-export function getMoneyDetails(entry: EntryContent): MoneyDetails {
-  if (entry.payload === null) {
+const moneyDetailsCache = new WeakMap<object, MoneyDetails>();
+
+function parseMoneyDetails(payload: object): MoneyDetails {
+  const result = v.safeParse(moneyDetailsSchema, payload);
+  return result.success ? result.output : {};
+}
+
+/** Parses each payload object once, so it can be called for every entry. */
+export function getMoneyDetails({
+  payload,
+}: EntryContent): Readonly<MoneyDetails> {
+  if (payload === null) {
     return {};
   }
-  const result = v.safeParse(moneyDetailsSchema, entry.payload);
-  return result.success ? result.output : {};
+  const details = moneyDetailsCache.get(payload) ?? parseMoneyDetails(payload);
+  moneyDetailsCache.set(payload, details);
+  return details;
 }

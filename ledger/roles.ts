@@ -7,7 +7,10 @@ export function listRecordableTypes(role: Role): readonly MoneyType[] {
 }
 
 /** Members record only their own pledges and contributions. */
-export function canCommitDraft(actor: Membership, draft: Draft): boolean {
+export function canCommitDraft(
+  actor: Pick<Membership, 'userId' | 'role'>,
+  draft: Draft,
+): boolean {
   if (actor.role === 'organizer') {
     return true;
   }
