@@ -31,6 +31,10 @@ export const LIGHT_COLORS = {
   moneyOut: '#A84700',
   alarm: RED,
 
+  chartBlue: '#4F7DF3',
+  chartAmber: '#E8A317',
+  chartTeal: '#0E7C7B',
+
   mutedTint: '#EDEDF0',
   accentTint: '#E0E0EC',
   moneyInTint: '#E7EEE2',
@@ -71,6 +75,10 @@ export const DARK_COLORS: Colors = {
   moneyIn: '#9BD65A',
   moneyOut: '#FFAB66',
   alarm: '#FF8F8F',
+
+  chartBlue: '#4F7DF3',
+  chartAmber: '#F5BE4F',
+  chartTeal: '#2FB5B2',
 
   mutedTint: '#29294B',
   accentTint: '#2C2C5E',

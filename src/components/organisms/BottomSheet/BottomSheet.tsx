@@ -12,11 +12,14 @@ import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
 import {defineStyles, RADIUS, SPACING} from '@constants/theme';
 import {useStyles} from '@hooks/useStyles';
+import {useAndroidDismiss} from './useAndroidDismiss';
 
 interface BottomSheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** Called after the closing animation, when the screen can take focus again. */
+  onHidden?: () => void;
   /** Keeps the height constant while the content changes. */
   fullHeight?: boolean;
   /** Content that can overflow must be a list or a `ScrollView`. */
@@ -27,12 +30,14 @@ export function BottomSheet({
   visible,
   title,
   onClose,
+  onHidden,
   fullHeight = false,
   children,
 }: BottomSheetProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  useAndroidDismiss(visible, onHidden);
   return (
     <Modal
       visible={visible}
@@ -41,6 +46,7 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onDismiss={onHidden}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"

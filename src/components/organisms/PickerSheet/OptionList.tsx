@@ -14,6 +14,8 @@ export interface OptionListProps<Value extends string> {
   selectedValue?: Value | null;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  /** A subtitle that is computed only for rendered rows and is not searched. */
+  describeOption?: (value: Value) => string | undefined;
   searchable?: boolean;
   /** Defaults to "Search". */
   searchLabel?: string;
@@ -28,6 +30,7 @@ export function OptionList<Value extends string>({
   selectedValue,
   onSelect,
   onClose,
+  describeOption,
   searchable = false,
   searchLabel,
   onAdd,
@@ -58,7 +61,7 @@ export function OptionList<Value extends string>({
         role="radio"
         aria-checked={isSelected}
         title={item.label}
-        subtitle={item.description}
+        subtitle={item.description ?? describeOption?.(item.value)}
         icon={item.icon}
         trailing={isSelected && <Icon name="check" color="primary" />}
         onPress={() => selectOption(item.value)}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {BottomSheet} from '../BottomSheet';
 import {OptionList, type OptionListProps} from './OptionList';
 
@@ -7,12 +7,17 @@ interface PickerSheetProps<
 > extends OptionListProps<Value> {
   visible: boolean;
   title: string;
+  /** Shown above the options. */
+  header?: ReactNode;
+  onHidden?: () => void;
 }
 
 /** Calls `onClose` itself after a selection. */
 export function PickerSheet<Value extends string>({
   visible,
   title,
+  header,
+  onHidden,
   ...listProps
 }: PickerSheetProps<Value>): ReactElement {
   return (
@@ -20,7 +25,9 @@ export function PickerSheet<Value extends string>({
       visible={visible}
       title={title}
       onClose={listProps.onClose}
+      onHidden={onHidden}
       fullHeight={listProps.searchable}>
+      {header}
       <OptionList {...listProps} />
     </BottomSheet>
   );
