@@ -11,6 +11,11 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // The worklets plugin must be last.
-  plugins: [['module-resolver', {alias}], 'react-native-worklets/plugin'],
+  plugins: [
+    ['module-resolver', {alias}],
+    // @formatjs/intl-pluralrules uses static blocks, which the preset rejects.
+    '@babel/plugin-transform-class-static-block',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
 };
