@@ -1,6 +1,7 @@
 import {toEntryContents} from './draftEffects';
 import type {Draft} from './drafts';
 import {findEntry, type Entry, type EntryContent} from './entries';
+import {GENESIS_HASH, hashEntry} from './hash';
 import {getFault, type Replica} from './replica';
 import {getMoneyEffect} from './totals';
 
@@ -62,5 +63,27 @@ export function createLinkStatusLookup({
       return 'failing';
     }
     return index < failingIndex ? 'valid' : 'unverified';
+  };
+}
+
+interface HashCheck {
+  recomputedHash: string;
+  isLinkValid: boolean;
+  isContentValid: boolean;
+}
+
+/** Checks one entry against its own content and its predecessor. */
+export function checkEntryHashes(
+  entry: Entry,
+  entries: readonly Entry[],
+  currency: string,
+): HashCheck {
+  const recomputedHash = hashEntry(entry, currency);
+  const expectedPrevHash =
+    entry.seq === 1 ? GENESIS_HASH : findEntry(entries, entry.seq - 1)?.hash;
+  return {
+    recomputedHash,
+    isLinkValid: entry.prevHash === expectedPrevHash,
+    isContentValid: !entry.isMalformed && recomputedHash === entry.hash,
   };
 }
