@@ -1,6 +1,54 @@
 import type {ReactElement} from 'react';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {LoadingState} from '@components/molecules/LoadingState';
+import {DetailCard} from '@components/organisms/DetailCard';
+import {useEntryTextContext} from '@hooks/useEntryTextContext';
+import {listEntryFields} from '@utils/entryFields';
 import {FundScreen} from '../shared/FundScreen';
+import {EntryActions} from './partials/EntryActions';
+import {EntrySummary} from './partials/EntrySummary';
+import {HashSection} from './partials/HashSection';
+import {RelatedEntries} from './partials/RelatedEntries';
+import {useEntryDetail} from './useEntryDetail';
 
 export function EntryDetail(): ReactElement {
-  return <FundScreen title="EntryDetail">{null}</FundScreen>;
+  const textContext = useEntryTextContext();
+  const {t} = textContext;
+  const {seq, entry, entries, isLoading, reversalState, canReverse} =
+    useEntryDetail();
+  const heading = {
+    title: t('entryDetail.title', {seq}),
+    subtitle: t('entryDetail.subtitle'),
+  };
+
+  if (!entry) {
+    return (
+      <FundScreen {...heading}>
+        {isLoading ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon="circleQuestion"
+            title={t('entryDetail.missingTitle')}
+            message={t('entryDetail.missingMessage')}
+          />
+        )}
+      </FundScreen>
+    );
+  }
+
+  return (
+    <FundScreen
+      {...heading}
+      footer={canReverse && <EntryActions entry={entry} />}>
+      <EntrySummary
+        entry={entry}
+        entries={entries}
+        reversalState={reversalState}
+      />
+      <RelatedEntries entry={entry} entries={entries} />
+      <DetailCard rows={listEntryFields(entry, textContext)} />
+      <HashSection entry={entry} entries={entries} />
+    </FundScreen>
+  );
 }

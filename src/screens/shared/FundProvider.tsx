@@ -4,7 +4,8 @@ import {selectFund} from '@store/funds/fundSelectors';
 import {openFund} from '@store/funds/fundThunks';
 import {selectOwnRole} from '@store/funds/peopleSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
-import {selectUserId} from '@store/session/sessionSlice';
+import {markFundSeen} from '@store/session/preferenceThunks';
+import {selectLastSeenSeq, selectUserId} from '@store/session/sessionSlice';
 import {FundUnavailable} from './FundUnavailable';
 
 interface FundProviderProps {
@@ -21,8 +22,18 @@ export function FundProvider({
   const fund = useAppSelector(state => selectFund(state, fundId));
   const role = useAppSelector(state => selectOwnRole(state, fundId));
   const userId = useAppSelector(selectUserId);
+  const isFirstVisit = useAppSelector(
+    state => fund !== undefined && selectLastSeenSeq(state, fundId) === null,
+  );
 
   useEffect(() => dispatch(openFund(fundId)), [dispatch, fundId]);
+
+  // Entries that precede the first visit are not marked as new.
+  useEffect(() => {
+    if (isFirstVisit) {
+      dispatch(markFundSeen(fundId));
+    }
+  }, [dispatch, fundId, isFirstVisit]);
 
   const value = useMemo((): OpenFund | null => {
     if (!fund || userId === null) {

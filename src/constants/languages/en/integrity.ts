@@ -1,1 +1,94 @@
-export const integrity = {} as const;
+export const integrity = {
+  title: 'Integrity',
+  subtitle: 'report',
+  verified: 'Nothing was changed or removed since it was recorded.',
+  awaitingCheck:
+    'This phone found nothing wrong, and is waiting for the server to finish the check.',
+  pendingDrafts_one:
+    '{{count}} entry on this phone is waiting to sync. The rest of the record is verified.',
+  pendingDrafts_other:
+    '{{count}} entries on this phone are waiting to sync. The rest of the record is verified.',
+  causes: {
+    changed: 'Entry #{{seq}} was changed after it was recorded.',
+    unlinked: 'Entry #{{seq}} no longer follows from the entry before it.',
+    deleted: 'Entry #{{seq}} is missing from the record.',
+    repeated: 'More than one entry has the number #{{seq}}.',
+    pastHead:
+      'Entry #{{seq}} comes after the point where the record says it ends.',
+    rewritten: 'The record was rewritten at or before entry #{{seq}}.',
+    terms:
+      'The fund’s terms, status or people were changed without an entry in the trail.',
+    unsealed: 'The record was added to or rewritten outside Tallypot.',
+    vanished: 'This fund has disappeared from the server.',
+  },
+  firstFailingEntry: 'First failing entry',
+  kind: 'Kind',
+  kinds: {
+    gap: 'Gap',
+    link: 'Bad link',
+    content: 'Content mismatch',
+    headMismatch: 'Missing',
+  },
+  latestEntry: 'Latest entry',
+  fingerprint: 'Fingerprint',
+  lastChecked: 'Last checked',
+  headings: {
+    changed: 'What changed in {{entry}}',
+    deleted: 'Deleted, as this phone saw it: {{entry}}',
+    added: 'Added since the record was last verified: {{entry}}',
+    noOriginal: 'As it reads now: {{entry}}',
+    terms: 'What changed in the fund',
+    founding: 'What changed in the terms the fund began with',
+    organizers: 'What changed in the roles',
+    head: 'What changed at the end of the record',
+  },
+  expected: {device: 'This phone saw', chain: 'The trail says'},
+  current: 'It now says',
+  emptyValue: '(empty)',
+  fields: {
+    name: 'Name',
+    description: 'Description',
+    targetMinor: 'Target',
+    currency: 'Currency',
+    deadline: 'Deadline',
+    status: 'Status',
+    organizers: 'Organizers',
+  },
+  fundStatus: {active: 'Active', archived: 'Archived'},
+  moreDifferences_one: '{{count}} more difference is not shown.',
+  moreDifferences_other: '{{count}} more differences are not shown.',
+  noOriginal:
+    'This phone has no earlier copy of what changed. Ask someone who had the fund on their phone before to share their evidence.',
+  aboutVerified: 'What Verified means',
+  nextSteps: 'What the group can do',
+  advice: {
+    meaning:
+      'Verified means the record is unaltered. It doesn’t prove that the money arrived or was spent as recorded.',
+    fingerprint:
+      'Two phones that show the same fingerprint hold the same entries. It changes with every new entry.',
+    review:
+      'Everyone in the fund sees this warning. Go over what changed together before trusting the totals.',
+    restore:
+      'Ask whoever runs your Tallypot server to restore the record exactly, and the warning will clear. If they can’t, export the record and start a new fund.',
+    forked:
+      'New entries were recorded in place of deleted ones, so a restore can’t clear this warning. Export the record and start a new fund.',
+    vanished:
+      'This phone keeps its own copy. Export it now, so that the group has the record.',
+  },
+  exportRecord: 'Export the record',
+  startNewFund: 'Start a new fund',
+  shareEvidence: 'Share evidence',
+  evidence: {
+    title: 'Tallypot integrity report for {{name}}',
+    device: 'This phone saw {{expected}}; it now says {{current}}',
+    chain: 'The trail says {{expected}}; it now says {{current}}',
+  },
+  recheck: 'Re-check',
+  recheckState: {
+    offline: 'You need a connection to re-check.',
+    running: 'Downloading and checking every entry…',
+    failed:
+      'The check couldn’t finish. Tallypot will keep trying, or you can re-check now.',
+    finished: 'Re-check finished.',
+  },
+} as const;

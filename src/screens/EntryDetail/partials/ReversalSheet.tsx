@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Button} from '@components/atoms/Button';
+import {Text} from '@components/atoms/Text';
+import {Banner} from '@components/molecules/Banner';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {BottomSheet} from '@components/organisms/BottomSheet';
+import {SPACING} from '@constants/theme';
+import {useEntryTextContext} from '@hooks/useEntryTextContext';
+import {useFieldError} from '@hooks/useFieldError';
+import type {Entry} from '@ledger/entries';
+import {MAX_LENGTH} from '@ledger/limits';
+import {useReversalForm} from '../useReversalForm';
+
+interface ReversalSheetProps {
+  entry: Entry;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ReversalSheet({
+  entry: {seq, amountMinor},
+  ...sheetProps
+}: ReversalSheetProps): ReactElement {
+  const {t, formatters, currency} = useEntryTextContext();
+  const formatError = useFieldError();
+  const {control, isSaving, errorMessage, submitForm} = useReversalForm(seq);
+  return (
+    <BottomSheet {...sheetProps} title={t('entryDetail.reverseTitle', {seq})}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <Text color="muted">
+          {t('entryDetail.reverseMessage', {
+            amount: formatters.formatMoney(amountMinor, currency),
+          })}
+        </Text>
+        <FormTextField
+          control={control}
+          name="memo"
+          label={t('entryDetail.reason')}
+          hint={t('entryDetail.reasonHint')}
+          characterLimit={MAX_LENGTH.memo}
+          formatError={formatError}
+        />
+        {errorMessage ? (
+          <Banner variant="error" message={errorMessage} />
+        ) : null}
+        <Button
+          label={t('entryDetail.reverseConfirm')}
+          busy={isSaving}
+          onPress={submitForm}
+        />
+      </ScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: 0},
+});

@@ -1,0 +1,97 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '@components/atoms/Text';
+import {SearchField} from '@components/molecules/SearchField';
+import type {PickerOption} from '@components/organisms/PickerSheet';
+import {SPACING} from '@constants/theme';
+import {useAnnouncement} from '@hooks/useAnnouncement';
+import {useEntryTextContext} from '@hooks/useEntryTextContext';
+import {useFundSelector} from '@hooks/useFund';
+import {ENTRY_TYPES, type EntryType} from '@ledger/entries';
+import type {EntryFilter} from '@ledger/entryFilter';
+import {selectPeople} from '@store/funds/peopleSelectors';
+import {selectLinksWithPending} from '@store/funds/totalsSelectors';
+import {FilterChip} from './FilterChip';
+
+interface FilterBarProps {
+  filter: EntryFilter;
+  isSearchOpen: boolean;
+  matchCount: number | null;
+  onChange: (changes: Partial<EntryFilter>) => void;
+}
+
+export function FilterBar({
+  filter,
+  isSearchOpen,
+  matchCount,
+  onChange,
+}: FilterBarProps): ReactElement {
+  const {t, formatters, getPersonName} = useEntryTextContext();
+  const people = useFundSelector(selectPeople);
+  const links = useFundSelector(selectLinksWithPending);
+  const matchSummary =
+    matchCount === null
+      ? undefined
+      : t('trail.matchCount', {count: matchCount});
+  useAnnouncement(matchSummary);
+
+  const getTypeLabel = (type: EntryType): string => t(`trail.types.${type}`);
+
+  function listTypeOptions(): PickerOption<EntryType>[] {
+    return ENTRY_TYPES.map(type => ({value: type, label: getTypeLabel(type)}));
+  }
+
+  function listPersonOptions(): PickerOption[] {
+    const collator = new Intl.Collator(formatters.language);
+    return [...people.keys()]
+      .filter(personId => !links.has(personId))
+      .map(personId => ({value: personId, label: getPersonName(personId)}))
+      .sort((first, second) => collator.compare(first.label, second.label));
+  }
+
+  return (
+    <View style={styles.bar}>
+      {isSearchOpen && (
+        <SearchField
+          autoFocus
+          label={t('trail.search')}
+          value={filter.query}
+          onChangeText={query => onChange({query})}
+        />
+      )}
+      <View style={styles.chips}>
+        <FilterChip
+          title={t('trail.filters.type')}
+          anyLabel={t('trail.filters.allTypes')}
+          value={filter.type}
+          getLabel={getTypeLabel}
+          listOptions={listTypeOptions}
+          onChange={type => onChange({type})}
+        />
+        <FilterChip
+          title={t('trail.filters.person')}
+          anyLabel={t('trail.filters.everyone')}
+          value={filter.personId}
+          getLabel={getPersonName}
+          listOptions={listPersonOptions}
+          onChange={personId => onChange({personId})}
+        />
+        {matchSummary ? (
+          <Text variant="caption" color="muted">
+            {matchSummary}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {paddingHorizontal: SPACING.lg},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+});
