@@ -2,11 +2,11 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {CallableResponse} from '@ledger/api';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
-import {getUserMembershipsQuery, getUsersRef} from '../firestore/references';
+import {getUsersRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {requireOtherOrganizer} from '../funds/access';
 import {readFundConsistently} from '../funds/fundTransaction';
-import {readActiveFundIds} from '../funds/userFunds';
+import {readActiveFundIds, readUserMemberships} from '../funds/userFunds';
 import {deleteAuthUser} from '../signIn/accounts';
 import {leaveFund} from './leaveFund';
 
@@ -21,12 +21,14 @@ function tryEraseProfile(
 ): Promise<string[]> {
   return firestore.runTransaction(async transaction => {
     const user = await transaction.get(getUsersRef(firestore).doc(userId));
-    const memberships = await transaction.get(
-      getUserMembershipsQuery(firestore, userId),
+    const memberships = await readUserMemberships(
+      firestore,
+      transaction,
+      userId,
     );
     const activeFundIds = await readActiveFundIds(transaction, memberships);
     if (activeFundIds.length === 0) {
-      for (const membership of memberships.docs) {
+      for (const membership of memberships) {
         transaction.update(membership.ref, {displayName: null});
       }
       transaction.delete(user.ref);

@@ -2,7 +2,6 @@ import type {
   CollectionReference,
   DocumentReference,
   Firestore,
-  Query,
 } from 'firebase-admin/firestore';
 import {COLLECTIONS} from '@ledger/collections';
 
@@ -29,15 +28,6 @@ export function getMembershipsRef(
 
 export function getGuestsRef(fundRef: DocumentReference): CollectionReference {
   return fundRef.collection(COLLECTIONS.guests);
-}
-
-export function getUserMembershipsQuery(
-  firestore: Firestore,
-  userId: string,
-): Query {
-  return firestore
-    .collectionGroup(COLLECTIONS.memberships)
-    .where('userId', '==', userId);
 }
 
 export function getInviteCodeRef(

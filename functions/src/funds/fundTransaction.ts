@@ -4,6 +4,7 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import type {Fund} from '@ledger/funds';
+import {computeFundId} from '@ledger/hash';
 import {createRefusal} from '../calls/refusals';
 import {getFundRef} from '../firestore/references';
 import {toFund} from '../firestore/snapshots';
@@ -19,6 +20,13 @@ export interface FundContext {
 // Concurrent transactions on one document abort each other and back off, which
 // takes far longer than queueing them.
 const writeMutex = new KeyedMutex();
+
+/** An entry hashed with a tampered currency would not verify after a repair. */
+function getChainCurrency({id, currency, founding}: Fund): string {
+  const isTampered =
+    currency !== founding.currency && computeFundId(founding) === id;
+  return isTampered ? founding.currency : currency;
+}
 
 export async function readFundContext(
   firestore: Firestore,
@@ -42,7 +50,10 @@ export function runFundTransaction<Result>(
       if (!context) {
         throw createRefusal('not-found');
       }
-      return update(context);
+      return update({
+        ...context,
+        fund: {...context.fund, currency: getChainCurrency(context.fund)},
+      });
     }),
   );
 }

@@ -1,19 +1,34 @@
 import type {
+  DocumentSnapshot,
   Firestore,
-  QuerySnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
+import {COLLECTIONS} from '@ledger/collections';
 import {LIMITS} from '@ledger/limits';
 import {createRefusal} from '../calls/refusals';
-import {getUserMembershipsQuery, getUsersRef} from '../firestore/references';
+import {getUsersRef} from '../firestore/references';
 import {readExistingDocuments} from '../firestore/readExistingDocuments';
+
+export async function readUserMemberships(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<DocumentSnapshot[]> {
+  const {docs} = await transaction.get(
+    firestore
+      .collectionGroup(COLLECTIONS.memberships)
+      .where('userId', '==', userId),
+  );
+  // The query also matches another user's membership whose userId was tampered with.
+  return docs.filter(({id}) => id === userId);
+}
 
 /** Returns the ids of the active funds in which one of `memberships` is active. */
 export async function readActiveFundIds(
   transaction: Transaction,
-  memberships: QuerySnapshot,
+  memberships: readonly DocumentSnapshot[],
 ): Promise<string[]> {
-  const fundRefs = memberships.docs
+  const fundRefs = memberships
     .filter(membership => membership.get('status') === 'active')
     .flatMap(membership => membership.ref.parent.parent ?? []);
   const funds = await readExistingDocuments(transaction, fundRefs);
@@ -33,10 +48,8 @@ export async function requireEligibleUser(
   if (!user.exists) {
     throw createRefusal('unauthenticated');
   }
-  const memberships = await transaction.get(
-    getUserMembershipsQuery(firestore, userId),
-  );
-  if (memberships.size >= LIMITS.activeFundsPerUser) {
+  const memberships = await readUserMemberships(firestore, transaction, userId);
+  if (memberships.length >= LIMITS.activeFundsPerUser) {
     const activeFundIds = await readActiveFundIds(transaction, memberships);
     if (activeFundIds.length >= LIMITS.activeFundsPerUser) {
       throw createRefusal('too-many-funds');

@@ -1,5 +1,6 @@
-import {getUserMembershipsQuery, getUsersRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
+import {getUsersRef} from '../firestore/references';
+import {readUserMemberships} from '../funds/userFunds';
 
 /**
  * Copies the user's name to their memberships, where other members can read it.
@@ -12,10 +13,12 @@ export function copyDisplayName(
   return firestore.runTransaction(async transaction => {
     const user = await transaction.get(getUsersRef(firestore).doc(userId));
     const displayName: string | null = user.get('displayName') ?? null;
-    const memberships = await transaction.get(
-      getUserMembershipsQuery(firestore, userId),
+    const memberships = await readUserMemberships(
+      firestore,
+      transaction,
+      userId,
     );
-    for (const membership of memberships.docs) {
+    for (const membership of memberships) {
       if (membership.get('displayName') !== displayName) {
         transaction.update(membership.ref, {displayName});
       }
