@@ -11,6 +11,7 @@ export function createAppStore(services: Services): AppStore {
   const extraArgument: ThunkContext = {
     services,
     sessions: new SessionManager(services, () => store),
+    subscribe: listener => store.subscribe(listener),
   };
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -2,6 +2,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {appSlice} from './app/appSlice';
 import {draftsSlice} from './drafts/draftsSlice';
 import {fundsSlice} from './funds/fundsSlice';
+import {remindersSlice} from './reminders/remindersSlice';
 import {sessionSlice} from './session/sessionSlice';
 
 export const rootReducer = combineSlices(
@@ -9,4 +10,5 @@ export const rootReducer = combineSlices(
   sessionSlice,
   fundsSlice,
   draftsSlice,
+  remindersSlice,
 );

@@ -1,4 +1,5 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import type {Unsubscribe} from '@utils/unsubscribe';
 import type {rootReducer} from './rootReducer';
 import type {Services} from './Services';
 import type {SessionManager} from './session/SessionManager';
@@ -6,6 +7,8 @@ import type {SessionManager} from './session/SessionManager';
 export interface ThunkContext {
   services: Services;
   sessions: SessionManager;
+  /** Calls `listener` after each action. */
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,5 +1,6 @@
 import {parseInviteLink} from '@utils/inviteLink';
 import type {Unsubscribe} from '@utils/unsubscribe';
+import {startReminders} from '../reminders/startReminders';
 import type {AppThunk} from '../types';
 import {enterForeground, setNavigationIntent, setOnline} from './appSlice';
 
@@ -8,6 +9,7 @@ export function startApp(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, {services, sessions}) => {
     const subscriptions = [
       sessions.start(),
+      dispatch(startReminders()),
       services.connectivity.subscribe(isOnline => {
         dispatch(setOnline(isOnline));
         if (isOnline) {
