@@ -1,6 +1,32 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/molecules/Banner';
+import {useFund} from '@hooks/useFund';
 import {FundScreen} from '../shared/FundScreen';
+import {RecordSection} from './partials/RecordSection';
+import {RemindersSection} from './partials/RemindersSection';
+import {RoleSection} from './partials/RoleSection';
+import {TermsSection} from './partials/TermsSection';
 
 export function FundSettings(): ReactElement {
-  return <FundScreen title="FundSettings">{null}</FundScreen>;
+  const {t} = useTranslation();
+  const {isArchived} = useFund();
+  return (
+    <FundScreen
+      leading="menu"
+      title={t('settings.title')}
+      subtitle={t('settings.subtitle')}>
+      {isArchived && (
+        <Banner
+          variant="info"
+          icon="boxArchive"
+          message={t('settings.archived')}
+        />
+      )}
+      <TermsSection />
+      {!isArchived && <RemindersSection />}
+      <RecordSection />
+      {!isArchived && <RoleSection />}
+    </FundScreen>
+  );
 }

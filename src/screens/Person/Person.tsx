@@ -1,6 +1,63 @@
 import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/atoms/Button';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {LoadingState} from '@components/molecules/LoadingState';
+import {useFund, useFundSelector} from '@hooks/useFund';
+import {selectReplica} from '@store/funds/fundSelectors';
+import {EntryList} from '../shared/EntryList';
 import {FundScreen} from '../shared/FundScreen';
+import {PersonSummary} from './partials/PersonSummary';
+import {usePerson} from './usePerson';
+import {usePersonEntries} from './usePersonEntries';
 
 export function Person(): ReactElement {
-  return <FundScreen title="Person">{null}</FundScreen>;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {fund} = useFund();
+  const isLoading = useFundSelector(selectReplica) === undefined;
+  const details = usePerson();
+  const {person, name, isOwnPage, canRecord} = details;
+  const {entries, drafts} = usePersonEntries(person.id);
+
+  return (
+    <FundScreen
+      title={name}
+      subtitle={t(`members.kinds.${person.kind}`)}
+      scrollable={false}
+      footer={
+        canRecord && (
+          <Button
+            icon="plus"
+            label={
+              isOwnPage ? t('person.recordOwn') : t('person.record', {name})
+            }
+            onPress={() =>
+              navigation.navigate('AddEntry', {
+                fundId: fund.id,
+                personId: person.id,
+              })
+            }
+          />
+        )
+      }>
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <EntryList
+          entries={entries}
+          drafts={drafts}
+          header={<PersonSummary details={details} />}
+          emptyState={
+            <EmptyState
+              icon="receipt"
+              title={t('person.emptyTitle')}
+              message={t('person.emptyMessage', {name})}
+            />
+          }
+        />
+      )}
+    </FundScreen>
+  );
 }

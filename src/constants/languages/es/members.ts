@@ -1,4 +1,44 @@
 import type {members as english} from '../en/members';
 import type {Translation} from '../Translation';
 
-export const members: Translation<typeof english> = {};
+export const members: Translation<typeof english> = {
+  title: 'Miembros',
+  subtitle: 'de {{name}}',
+  invite: 'Invitar a más personas',
+  aloneMessage:
+    'Por ahora solo estás tú. Invita a los demás o anota por personas sin la app.',
+  search: 'Buscar personas',
+  noMatchesTitle: 'No aparece nadie',
+  order: {label: 'Ordenar', name: 'Por nombre', outstanding: 'Quién debe aún'},
+  groups: {
+    everyone_one: '{{number}} persona',
+    everyone_other: '{{number}} personas',
+    owing_one: '{{number}} persona debe aún',
+    owing_other: '{{number}} personas deben aún',
+    settled_one: '{{number}} persona no debe nada',
+    settled_other: '{{number}} personas no deben nada',
+  },
+  kinds: {
+    organizer: 'Organizador',
+    member: 'Miembro',
+    guest: 'Sin la app',
+    removed: 'Ya no está en el fondo',
+  },
+  ownName: '{{name}} (tú)',
+  linkedNames: 'También {{names}}',
+  nobody: 'Nadie en particular',
+  nobodyHint: 'Ventas, donativos anónimos, un saldo inicial',
+  totals: {
+    pledged: 'Prometido',
+    collected: 'Recaudado',
+    outstanding: 'Por aportar',
+  },
+  amounts: {
+    pledged: 'Prometió {{amount}}',
+    collected: 'Recaudado {{amount}}',
+    outstanding: 'Debe {{amount}}',
+  },
+  amountWithPending: '{{amount}}\ncon pendientes',
+  amountsWithPending: 'Con pendientes: {{amounts}}',
+  unverified: 'Estos totales no están verificados',
+};

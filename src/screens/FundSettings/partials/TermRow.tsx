@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Text} from '@components/atoms/Text';
+import {DetailRow} from '@components/molecules/DetailRow';
+
+interface TermRowProps {
+  label: string;
+  value: string;
+  valueWithPending: string;
+}
+
+export function TermRow({
+  label,
+  value,
+  valueWithPending,
+}: TermRowProps): ReactElement {
+  const {t} = useTranslation();
+  if (valueWithPending === value) {
+    return <DetailRow label={label} value={value} />;
+  }
+  return (
+    <DetailRow
+      label={label}
+      value={
+        <View style={styles.values}>
+          <Text variant="bodyStrong">{value}</Text>
+          <Text variant="caption" color="muted">
+            {t('settings.terms.pending', {value: valueWithPending})}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  values: {maxWidth: '100%', alignItems: 'flex-end'},
+});

@@ -1,0 +1,54 @@
+import {useAction} from '@hooks/useAction';
+import {useFund, useFundSelector} from '@hooks/useFund';
+import {useServices} from '@hooks/useServices';
+import {getReminderTime, REMINDER_OFFSETS} from '@ledger/reminders';
+import {selectForegroundCount} from '@store/app/appSlice';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
+import {selectHasNotificationPermission} from '@store/reminders/remindersSlice';
+import {setReminderEnabled} from '@store/reminders/reminderThunks';
+import {selectReminderOffsets} from '@store/session/sessionSlice';
+
+interface ReminderOption {
+  offsetDays: number;
+  timestamp: number;
+  hasPassed: boolean;
+  isEnabled: boolean;
+}
+
+interface ReminderSettings {
+  options: ReminderOption[];
+  setEnabled(offsetDays: number, isEnabled: boolean): void;
+  /** A reminder is enabled, but the system will not show it. */
+  isBlocked: boolean;
+  openSystemSettings(): void;
+  errorMessage: string | undefined;
+}
+
+export function useReminders(): ReminderSettings {
+  const dispatch = useAppDispatch();
+  const {notifications} = useServices();
+  const {fund} = useFund();
+  const enabledOffsets = useFundSelector(selectReminderOffsets);
+  const hasPermission = useAppSelector(selectHasNotificationPermission);
+  const {run, isBusy, errorMessage} = useAction('reminders');
+  // A reminder's time can pass while the app is in the background.
+  useAppSelector(selectForegroundCount);
+
+  return {
+    options: REMINDER_OFFSETS.map(offsetDays => {
+      const timestamp = getReminderTime(fund.deadline, offsetDays);
+      return {
+        offsetDays,
+        timestamp,
+        hasPassed: timestamp <= Date.now(),
+        isEnabled: enabledOffsets.includes(offsetDays),
+      };
+    }),
+    setEnabled: (offsetDays, isEnabled) =>
+      run(() => dispatch(setReminderEnabled(fund.id, offsetDays, isEnabled))),
+    // While busy, the system's permission prompt may still be unanswered.
+    isBlocked: enabledOffsets.length > 0 && !hasPermission && !isBusy,
+    openSystemSettings: () => run(() => notifications.openSettings()),
+    errorMessage,
+  };
+}

@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/molecules/Banner';
+import {SPACING} from '@constants/theme';
+import {useOpenPerson} from '@hooks/useOpenPerson';
+import {usePersonName} from '@hooks/usePersonName';
+import {PledgeTotalsCard} from '../../shared/PledgeTotalsCard';
+import type {PersonDetails} from '../usePerson';
+import {OtherNames} from './OtherNames';
+import {PersonActions} from './PersonActions';
+
+export function PersonSummary({
+  details,
+}: {
+  details: PersonDetails;
+}): ReactElement {
+  const {t} = useTranslation();
+  const getPersonName = usePersonName();
+  const openPerson = useOpenPerson();
+  const {person, linkedPeople, totals, totalsWithPending, targetId} = details;
+  return (
+    <View style={styles.summary}>
+      {targetId === undefined ? (
+        <PledgeTotalsCard
+          totals={totals}
+          totalsWithPending={totalsWithPending}
+        />
+      ) : (
+        <Banner
+          variant="info"
+          icon="link"
+          message={t('person.linkedTo', {name: getPersonName(targetId)})}
+          onPress={() => openPerson(targetId)}
+        />
+      )}
+      <OtherNames person={person} linkedPeople={linkedPeople} />
+      <PersonActions details={details} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({summary: {gap: SPACING.md}});

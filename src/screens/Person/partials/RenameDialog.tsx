@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {valibotResolver} from '@hookform/resolvers/valibot';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import * as v from 'valibot';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {ConfirmDialog} from '@components/organisms/ConfirmDialog';
+import {useAction} from '@hooks/useAction';
+import {useFieldError} from '@hooks/useFieldError';
+import {displayNameSchema} from '@ledger/fields';
+import {MAX_LENGTH} from '@ledger/limits';
+import type {GuestActionProps} from '../types';
+import {useSaveChange} from '../useSaveChange';
+
+const formSchema = v.object({displayName: displayNameSchema});
+
+interface RenameDialogProps extends GuestActionProps {
+  onClose: () => void;
+}
+
+export function RenameDialog({
+  personId,
+  name,
+  onClose,
+}: RenameDialogProps): ReactElement {
+  const {t} = useTranslation();
+  const formatError = useFieldError();
+  const saveChange = useSaveChange();
+  const {run, isBusy, errorMessage, clearError} = useAction();
+  const {control, handleSubmit} = useForm({
+    resolver: valibotResolver(formSchema),
+    defaultValues: {displayName: name},
+  });
+
+  const saveName = handleSubmit(
+    ({displayName}) =>
+      run(async () => {
+        if (displayName !== name) {
+          await saveChange({kind: 'rename', personId, displayName});
+        }
+        onClose();
+      }),
+    clearError,
+  );
+
+  return (
+    <ConfirmDialog
+      visible
+      title={t('person.rename.question', {name})}
+      confirmLabel={t('common.save')}
+      busy={isBusy}
+      onConfirm={saveName}
+      onCancel={onClose}>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('person.rename.field')}
+        hint={t('person.rename.hint')}
+        error={errorMessage}
+        formatError={formatError}
+        characterLimit={MAX_LENGTH.displayName}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => saveName()}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,4 @@
+export interface GuestActionProps {
+  personId: string;
+  name: string;
+}
