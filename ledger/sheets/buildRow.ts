@@ -5,7 +5,7 @@ import type {CellAmount} from './readAmounts';
 import type {ColumnMeaning, SheetRow, SkipReason} from './types';
 import {matchMoneyType, matchStatus, matchType} from './vocabulary';
 
-/** A record's text by column meaning; undefined where no column has that meaning. */
+/** A record's text by column meaning; empty cells are absent. */
 export type Fields = Partial<Record<ColumnMeaning, string>>;
 
 type RowContent = Omit<SheetRow, 'line' | 'date' | 'isYearAssumed'>;

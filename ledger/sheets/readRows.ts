@@ -55,19 +55,26 @@ interface MappedRecord extends SheetRecord {
 const BLANK_DATE = /^(?:[?–—-]*|n\/a)$/i;
 const SPLIT_AMOUNT = /^\D*(?:\d{1,3},\d{3}(?:\.\d+)?|[\d.]+,\d{2})$/;
 
-function mapRecord(
-  record: SheetRecord,
+function mapRecords(
+  records: SheetRecord[],
   meanings: readonly ColumnMeaning[],
   today: CalendarDate,
-): MappedRecord {
-  const fields: Fields = {};
-  meanings.forEach((meaning, index) => {
-    if (meaning !== 'ignored') {
-      fields[meaning] =
-        `${fields[meaning] ?? ''} ${record.cells[index] ?? ''}`.trim();
-    }
+): MappedRecord[] {
+  // Many rows share a date, so each distinct text is parsed once.
+  const datesByText = new Map<string, DateCandidates | null>();
+  return records.map(record => {
+    const fields: Fields = {};
+    meanings.forEach((meaning, index) => {
+      const cell = record.cells[index];
+      if (cell && meaning !== 'ignored') {
+        fields[meaning] = fields[meaning] ? `${fields[meaning]} ${cell}` : cell;
+      }
+    });
+    const dateText = fields.date ?? '';
+    const dates = datesByText.get(dateText) ?? parseDate(dateText, today);
+    datesByText.set(dateText, dates);
+    return {...record, fields, dates};
   });
-  return {...record, fields, dates: parseDate(fields.date ?? '', today)};
 }
 
 /** The order under which every date is valid, if there is exactly one. */
@@ -198,9 +205,7 @@ export function readRows(sheet: Sheet, options: ReadOptions): SheetReading {
       problem: 'noAmountColumn',
     };
   }
-  const records = sheet.records.map(record =>
-    mapRecord(record, meanings, options.today),
-  );
+  const records = mapRecords(sheet.records, meanings, options.today);
   const detectedOrder = detectDateOrder(records);
   const dateQuestion = detectedOrder ? null : findAmbiguousDate(records);
   if (dateQuestion && !options.dateOrder) {
