@@ -40,8 +40,10 @@ function splitAmount(
   return {whole: (magnitude - fraction) / scale, fraction};
 }
 
+/** The mark in amounts of money; fr-CH uses another in plain numbers. */
 export function getDecimalMark(locale: string): DecimalMark {
-  return getFormatter(locale, {}).format(0.5).includes(',') ? ',' : '.';
+  const formatter = getFormatter(locale, {style: 'currency', currency: 'EUR'});
+  return formatter.format(0).includes(',') ? ',' : '.';
 }
 
 /** "€1,500.00" in en-US. Exact for every safe integer. */

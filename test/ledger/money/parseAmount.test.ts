@@ -58,6 +58,13 @@ describe('parseAmount', () => {
     expect(parseAmount(text, EURO_OPTIONS)).toEqual({ok: false, reason});
   });
 
+  it("reads three decimals by the locale's monetary decimal mark", () => {
+    expect(parseAmount('1.000', {currency: 'JOD', locale: 'fr-CH'})).toEqual({
+      ok: true,
+      amountMinor: 1000,
+    });
+  });
+
   it('refuses more decimals than maxDecimalCount', () => {
     expect(
       parseAmount('10.505', {
