@@ -18,6 +18,8 @@ export type FieldError =
   | 'memo'
   | 'category';
 
+export const CODE_LENGTH = 6;
+
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TIMESTAMP = 8.64e15;
 
@@ -61,7 +63,7 @@ export const emailSchema = v.pipe(
 export const codeSchema = v.pipe(
   v.string('code'),
   v.transform(normalizeCode),
-  v.length(6, 'code'),
+  v.length(CODE_LENGTH, 'code'),
 );
 
 export const displayNameSchema = createTextSchema(

@@ -1,3 +1,4 @@
+import {getCurrencies} from 'react-native-localize';
 import type {DeviceServices} from '@services/DeviceServices';
 import {createAppStateLifecycle} from '@services/lifecycle/createAppStateLifecycle';
 import {createBrowserConnectivity} from './createBrowserConnectivity';
@@ -42,7 +43,7 @@ export function createBrowserServices(
     filePicker: createBrowserFilePicker(),
     lifecycle: createAppStateLifecycle(),
     links: createBrowserLinks(launchUrl),
-    locale: {getLanguageTags: () => [...navigator.languages]},
+    locale: {getLanguageTags: () => [...navigator.languages], getCurrencies},
     notifications: createBrowserNotifications(storageScope),
     pdf: createBrowserPdfRenderer(),
     push: createLocalPushGateway(),

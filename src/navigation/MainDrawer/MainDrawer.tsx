@@ -1,12 +1,16 @@
 import type {ReactElement} from 'react';
 import {
   createDrawerNavigator,
+  type DrawerContentComponentProps,
   type DrawerScreenProps,
 } from '@react-navigation/drawer';
 import {FundList} from '@screens/FundList';
 import {FundProvider} from '@screens/shared/FundProvider';
 import {FundTabs} from '../FundTabs';
+import {DrawerContent} from './partials/DrawerContent';
 import type {MainDrawerParams} from './types';
+import {useDrawerOptions} from './useDrawerOptions';
+import {useNavigationIntent} from './useNavigationIntent';
 
 const Drawer = createDrawerNavigator<MainDrawerParams>();
 
@@ -21,9 +25,18 @@ function FundRoute({
   );
 }
 
+function renderDrawerContent(props: DrawerContentComponentProps): ReactElement {
+  return <DrawerContent {...props} />;
+}
+
 export function MainDrawer(): ReactElement {
+  const screenOptions = useDrawerOptions();
+  useNavigationIntent();
   return (
-    <Drawer.Navigator screenOptions={{headerShown: false}}>
+    <Drawer.Navigator
+      backBehavior="firstRoute"
+      screenOptions={screenOptions}
+      drawerContent={renderDrawerContent}>
       <Drawer.Screen name="FundList" component={FundList} />
       <Drawer.Screen
         name="Fund"

@@ -1,4 +1,6 @@
+import type {FundTabParams} from '../FundTabs/types';
+
 export type MainDrawerParams = {
   FundList: undefined;
-  Fund: {fundId: string};
+  Fund: {fundId: string; screen?: keyof FundTabParams};
 };

@@ -10,6 +10,7 @@ import {useNavigationTheme} from '@hooks/useNavigationTheme';
 import {ChooseName} from '@screens/ChooseName';
 import {FundProvider} from '@screens/shared/FundProvider';
 import {SignIn} from '@screens/SignIn';
+import {SignInCode} from '@screens/SignInCode';
 import {useAppSelector} from '@store/hooks';
 import {selectProfile, selectSessionStatus} from '@store/session/sessionSlice';
 import {ACCOUNT_ROUTES, FUND_ROUTES} from './routes';
@@ -34,7 +35,12 @@ function renderScreens(
   hasDisplayName: boolean,
 ): ReactElement {
   if (!isSignedIn) {
-    return <Stack.Screen name="SignIn" component={SignIn} />;
+    return (
+      <>
+        <Stack.Screen name="SignIn" component={SignIn} />
+        <Stack.Screen name="SignInCode" component={SignInCode} />
+      </>
+    );
   }
   if (!hasDisplayName) {
     return <Stack.Screen name="ChooseName" component={ChooseName} />;

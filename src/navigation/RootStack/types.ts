@@ -27,7 +27,11 @@ export type FundRouteParams = {
 };
 
 export type RootStackParams = AccountRouteParams &
-  FundRouteParams & {SignIn: undefined; ChooseName: undefined};
+  FundRouteParams & {
+    SignIn: undefined;
+    SignInCode: {email: string};
+    ChooseName: undefined;
+  };
 
 declare global {
   namespace ReactNavigation {

@@ -1,6 +1,32 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/atoms/Button';
+import {Banner} from '@components/molecules/Banner';
 import {AppScreen} from '../shared/AppScreen';
+import {TermsFields} from '../shared/TermsFields';
+import {useCreateFund} from './useCreateFund';
 
 export function CreateFund(): ReactElement {
-  return <AppScreen title="CreateFund">{null}</AppScreen>;
+  const {t} = useTranslation();
+  const {control, request, submitForm} = useCreateFund();
+  return (
+    <AppScreen
+      requiresConnection
+      title={t('createFund.title')}
+      subtitle={t('createFund.subtitle')}
+      footer={
+        <>
+          {request.errorMessage ? (
+            <Banner variant="error" message={request.errorMessage} />
+          ) : null}
+          <Button
+            label={t('createFund.submit')}
+            busy={request.isBusy}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      <TermsFields control={control} />
+    </AppScreen>
+  );
 }

@@ -1,6 +1,51 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/atoms/Button';
+import {Text} from '@components/atoms/Text';
+import {Banner} from '@components/molecules/Banner';
+import {useFund} from '@hooks/useFund';
 import {FundScreen} from '../shared/FundScreen';
+import {TermsFields} from '../shared/TermsFields';
+import {useEditTerms} from './useEditTerms';
 
 export function EditTerms(): ReactElement {
-  return <FundScreen title="EditTerms">{null}</FundScreen>;
+  const {t} = useTranslation();
+  const {fund, canManage, isArchived} = useFund();
+  const {control, saveAction, submitForm} = useEditTerms();
+  return (
+    <FundScreen
+      title={t('createFund.edit.title')}
+      subtitle={fund.name}
+      banners={
+        !canManage && (
+          <Banner
+            variant="info"
+            message={t(
+              isArchived
+                ? 'createFund.edit.archived'
+                : 'createFund.edit.organizersOnly',
+            )}
+          />
+        )
+      }
+      footer={
+        <>
+          {saveAction.errorMessage ? (
+            <Banner variant="error" message={saveAction.errorMessage} />
+          ) : (
+            <Text variant="caption" color="muted" align="center">
+              {t('createFund.edit.notice')}
+            </Text>
+          )}
+          <Button
+            label={t('createFund.edit.submit')}
+            disabled={!canManage}
+            busy={saveAction.isBusy}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      <TermsFields currencyDisabled control={control} />
+    </FundScreen>
+  );
 }

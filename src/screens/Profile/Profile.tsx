@@ -1,6 +1,17 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {AppScreen} from '../shared/AppScreen';
+import {AccountSection} from './partials/AccountSection';
+import {LanguageSection} from './partials/LanguageSection';
+import {NameSection} from './partials/NameSection';
 
 export function Profile(): ReactElement {
-  return <AppScreen title="Profile">{null}</AppScreen>;
+  const {t} = useTranslation();
+  return (
+    <AppScreen title={t('profile.title')} subtitle={t('profile.subtitle')}>
+      <NameSection />
+      <LanguageSection />
+      <AccountSection />
+    </AppScreen>
+  );
 }

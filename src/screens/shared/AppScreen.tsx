@@ -14,17 +14,23 @@ export interface AppScreenProps extends Omit<
   'onBack' | 'onMenu'
 > {
   leading?: 'back' | 'menu';
+  /** Makes the offline banner say that the screen's action needs a connection. */
+  requiresConnection?: boolean;
 }
 
 /** The frame of a signed-in screen: navigation button and offline banner. */
 export function AppScreen({
   leading = 'back',
+  requiresConnection = false,
   banners,
   ...templateProps
 }: AppScreenProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
+  const offlineMessage = t(
+    requiresConnection ? 'navigation.connectionRequired' : 'navigation.offline',
+  );
   return (
     <ScreenTemplate
       {...templateProps}
@@ -40,7 +46,7 @@ export function AppScreen({
         ) : (
           <>
             {banners}
-            <Banner variant="offline" message={t('navigation.offline')} />
+            <Banner variant="offline" message={offlineMessage} />
           </>
         )
       }

@@ -1,8 +1,9 @@
-import {getLocales} from 'react-native-localize';
+import {getCurrencies, getLocales} from 'react-native-localize';
 import type {DeviceLocale} from './DeviceLocale';
 
 export function createDeviceLocale(): DeviceLocale {
   return {
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    getCurrencies,
   };
 }

@@ -8,6 +8,7 @@ import {Input} from '@components/atoms/Input';
 import {Text} from '@components/atoms/Text';
 import {SPACING} from '@constants/theme';
 import {useStyles} from '@hooks/useStyles';
+import {CODE_LENGTH} from '@ledger/fields';
 import {normalizeCode} from '@ledger/text';
 import {fieldStyles} from '../FieldFrame';
 
@@ -19,8 +20,6 @@ interface CodeFieldProps extends FieldMessageProps {
   onSubmitEditing?: () => void;
   autoFocus?: boolean;
 }
-
-const CODE_LENGTH = 6;
 
 /** One invisible input covers the digit cells, so paste and autofill fill them all. */
 export function CodeField({

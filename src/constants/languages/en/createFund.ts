@@ -1,1 +1,24 @@
-export const createFund = {} as const;
+export const createFund = {
+  title: 'New',
+  subtitle: 'fund',
+  submit: 'Create fund',
+  fields: {
+    name: 'Fund name',
+    description: 'Description (optional)',
+    descriptionPlaceholder: 'What is the money for?',
+    currency: 'Currency',
+    currencyHint: 'A fund keeps the currency it was created with.',
+    currencySearch: 'Search by name or code',
+    target: 'Target amount',
+    parsedTarget: 'The target will be {{amount}}',
+    deadline: 'Deadline',
+  },
+  edit: {
+    title: 'Edit',
+    submit: 'Save changes',
+    notice: 'Everyone in the fund will see this change in the trail.',
+    saved: 'Changes saved',
+    organizersOnly: 'Only an organizer can change these details.',
+    archived: 'This fund is archived, so its details can’t be changed.',
+  },
+} as const;

@@ -1,1 +1,26 @@
-export const fundList = {} as const;
+export const fundList = {
+  title: 'Your',
+  subtitle: 'funds',
+  create: 'Create',
+  join: 'Join',
+  loading: 'Loading your funds…',
+  downloading: 'Downloading and checking a fund…',
+  downloadWaiting: 'A fund will download when Tallypot can reach the server.',
+  emptyTitle: 'No funds yet',
+  emptyMessage:
+    'Create a fund for your cause, or join one with the six-digit code that its organizer gave you.',
+  offlineTitle: 'No funds on this phone',
+  offlineMessage: 'Connect to load your funds, or to create or join one.',
+  archived: 'Archived',
+  readOnly: 'Read-only',
+  collected: 'Collected',
+  ofTarget: 'of {{amount}}',
+  withPending: '{{amount}} incl. pending',
+  unverified: 'Unverified total',
+  newEntries_one: '{{count}} new entry',
+  newEntries_other: '{{count}} new entries',
+  failedDrafts_one: '{{count}} entry failed',
+  failedDrafts_other: '{{count}} entries failed',
+  otherPerson: 'another person',
+  unsentHeading: 'Not recorded in {{name}}',
+} as const;

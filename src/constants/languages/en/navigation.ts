@@ -5,9 +5,17 @@ export const navigation = {
     Members: 'Members',
     FundSettings: 'Settings',
   },
+  appName: 'Tallypot',
+  drawer: {
+    allFunds: 'All funds',
+    profile: 'Profile',
+    current: 'Current',
+    close: 'Close menu',
+  },
   backToFunds: 'Back to your funds',
   formerMember: 'Former member',
   offline: 'You’re offline. New entries will sync later.',
+  connectionRequired: 'You’re offline. This step needs a connection.',
   broken: 'Broken: this fund’s record was altered. See what changed.',
   statusChanged: '{{name}}: {{status}}',
   discard: {

@@ -1,1 +1,31 @@
-export const signIn = {} as const;
+export const signIn = {
+  tagline: 'One shared record of your group’s fund',
+  benefits: {
+    shared: 'Everyone sees the same pledges, contributions and spending.',
+    tamperEvident: 'If a past entry changes, the whole group is warned.',
+    noMoney: 'Tallypot never holds or moves money.',
+  },
+  emailLabel: 'E-mail address',
+  emailHint: 'New or returning, we’ll e-mail you a code. No password needed.',
+  sendCode: 'Send code',
+  haveCode: 'I already have a code',
+  code: {
+    title: 'Check',
+    subtitle: 'your e-mail',
+    instructions: 'Enter the six-digit code sent to',
+    label: 'Sign-in code',
+    hint: 'Can’t find it? Look in your spam folder.',
+    submit: 'Sign in',
+    resend: 'Resend code',
+    resendIn: 'Resend code in {{seconds}} s',
+    resent: 'A new code is on its way',
+    changeAddress: 'Change address',
+  },
+  name: {
+    title: 'Welcome',
+    subtitle: 'What’s your name?',
+    loading: 'Loading your account…',
+    offlineTitle: 'You’re offline',
+    offlineMessage: 'Your account will load as soon as you reconnect.',
+  },
+} as const;

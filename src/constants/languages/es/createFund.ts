@@ -1,4 +1,27 @@
 import type {createFund as english} from '../en/createFund';
 import type {Translation} from '../Translation';
 
-export const createFund: Translation<typeof english> = {};
+export const createFund: Translation<typeof english> = {
+  title: 'Nuevo',
+  subtitle: 'fondo',
+  submit: 'Crear fondo',
+  fields: {
+    name: 'Nombre del fondo',
+    description: 'Descripción (opcional)',
+    descriptionPlaceholder: '¿Para qué es el dinero?',
+    currency: 'Moneda',
+    currencyHint: 'Un fondo conserva la moneda con la que se crea.',
+    currencySearch: 'Buscar por nombre o código',
+    target: 'Importe objetivo',
+    parsedTarget: 'El objetivo será {{amount}}',
+    deadline: 'Fecha límite',
+  },
+  edit: {
+    title: 'Editar',
+    submit: 'Guardar cambios',
+    notice: 'Todos los miembros verán este cambio en el registro.',
+    saved: 'Cambios guardados',
+    organizersOnly: 'Solo un organizador puede cambiar estos datos.',
+    archived: 'Este fondo está archivado y sus datos no se pueden cambiar.',
+  },
+};

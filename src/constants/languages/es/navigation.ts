@@ -8,9 +8,17 @@ export const navigation: Translation<typeof english> = {
     Members: 'Miembros',
     FundSettings: 'Ajustes',
   },
+  appName: 'Tallypot',
+  drawer: {
+    allFunds: 'Todos los fondos',
+    profile: 'Perfil',
+    current: 'Actual',
+    close: 'Cerrar menú',
+  },
   backToFunds: 'Volver a tus fondos',
   formerMember: 'Antiguo miembro',
   offline: 'Sin conexión. Los movimientos se enviarán después.',
+  connectionRequired: 'Sin conexión. La necesitas para este paso.',
   broken: 'Alterado: el registro de este fondo ha cambiado. Mira en qué.',
   statusChanged: '{{name}}: {{status}}',
   discard: {

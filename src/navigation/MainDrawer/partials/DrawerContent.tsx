@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Logo} from '@components/atoms/Logo';
+import {Text} from '@components/atoms/Text';
+import {useOpenFund} from '@hooks/useOpenFund';
+import {useSignOut} from '@hooks/useSignOut';
+import {useStyles} from '@hooks/useStyles';
+import {selectFunds} from '@store/funds/fundSelectors';
+import {useAppSelector} from '@store/hooks';
+import {themedStyles} from '../styles';
+import {DrawerItem} from './DrawerItem';
+
+export function DrawerContent({
+  state,
+  navigation: drawerNavigation,
+}: DrawerContentComponentProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles(themedStyles);
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const openFund = useOpenFund();
+  const signOut = useSignOut();
+  const isOpen = useDrawerStatus() === 'open';
+
+  const params = state.routes[state.index]?.params;
+  const openFundId = params && 'fundId' in params ? params.fundId : null;
+  const funds = useAppSelector(selectFunds).filter(
+    ({id, status}) => status === 'active' || id === openFundId,
+  );
+
+  function closeAndRun(action: () => void): void {
+    drawerNavigation.closeDrawer();
+    action();
+  }
+
+  return (
+    <View
+      aria-hidden={!isOpen}
+      style={[
+        styles.drawer,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+        },
+      ]}>
+      {isOpen && <StatusBar barStyle="light-content" />}
+      <View style={styles.brand}>
+        <Logo size={52} />
+        <Text variant="heading" color="white" maxFontSizeMultiplier={1.3}>
+          {t('navigation.appName')}
+        </Text>
+      </View>
+      <ScrollView contentContainerStyle={styles.section}>
+        <DrawerItem
+          icon="list"
+          label={t('navigation.drawer.allFunds')}
+          selected={openFundId === null}
+          onPress={() =>
+            closeAndRun(() => drawerNavigation.navigate('FundList'))
+          }
+        />
+        {funds.map(({id, name, status}) => (
+          <DrawerItem
+            key={id}
+            icon={status === 'active' ? 'coins' : 'boxArchive'}
+            label={name}
+            selected={id === openFundId}
+            onPress={() => closeAndRun(() => openFund(id))}
+          />
+        ))}
+      </ScrollView>
+      <View style={[styles.section, styles.footer]}>
+        <DrawerItem
+          icon="user"
+          label={t('navigation.drawer.profile')}
+          onPress={() => closeAndRun(() => navigation.navigate('Profile'))}
+        />
+        <DrawerItem
+          icon="rightFromBracket"
+          label={t('profile.signOut.action')}
+          onPress={() => closeAndRun(signOut)}
+        />
+      </View>
+    </View>
+  );
+}

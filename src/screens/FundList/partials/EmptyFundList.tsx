@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '@components/molecules/EmptyState';
+import {LoadingState} from '@components/molecules/LoadingState';
+import {selectIsOnline} from '@store/app/appSlice';
+import {selectHasLoadedFundList} from '@store/funds/fundSelectors';
+import {useAppSelector} from '@store/hooks';
+
+export function EmptyFundList(): ReactElement {
+  const {t} = useTranslation();
+  const hasLoaded = useAppSelector(selectHasLoadedFundList);
+  const isOnline = useAppSelector(selectIsOnline);
+  if (hasLoaded) {
+    return (
+      <EmptyState
+        icon="coins"
+        title={t('fundList.emptyTitle')}
+        message={t('fundList.emptyMessage')}
+      />
+    );
+  }
+  return isOnline ? (
+    <LoadingState message={t('fundList.loading')} />
+  ) : (
+    <EmptyState
+      icon="wifi"
+      title={t('fundList.offlineTitle')}
+      message={t('fundList.offlineMessage')}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@components/atoms/Card';
+import {Text} from '@components/atoms/Text';
+import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
+import {useOpenFund} from '@hooks/useOpenFund';
+import {useToday} from '@hooks/useToday';
+import type {Fund} from '@ledger/funds';
+import {selectIntegrityStatus} from '@store/funds/integritySelectors';
+import {useAppSelector} from '@store/hooks';
+import {describeDeadline} from '@utils/describeDeadline';
+import {styles} from '../styles';
+import {ActivityChips} from './ActivityChips';
+import {FundProgress} from './FundProgress';
+
+export const FundCard = memo(function FundCardView({
+  fund,
+}: {
+  fund: Fund;
+}): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const openFund = useOpenFund();
+  const status = useAppSelector(state => selectIntegrityStatus(state, fund.id));
+  return (
+    <Card style={styles.card} onPress={() => openFund(fund.id)}>
+      <View style={styles.row}>
+        <Text variant="title" style={styles.name}>
+          {fund.name}
+        </Text>
+        <IntegrityBadge status={status} />
+      </View>
+      <FundProgress fund={fund} unverified={status === 'broken'} />
+      <View style={styles.row}>
+        <Text color="muted">
+          {fund.status === 'archived'
+            ? t('fundList.readOnly')
+            : describeDeadline(fund.deadline, today, t)}
+        </Text>
+        <Text color="muted">{fund.currency}</Text>
+      </View>
+      <ActivityChips fundId={fund.id} />
+    </Card>
+  );
+});

@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@constants/theme';
+
+export const styles = StyleSheet.create({
+  card: {marginBottom: 10},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  name: {flexGrow: 1, flexBasis: 120},
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
+  target: {flexShrink: 1},
+  percent: {marginLeft: 'auto'},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+});

@@ -1,0 +1,1 @@
+export {SignInCode} from './SignInCode';

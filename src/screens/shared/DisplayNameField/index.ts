@@ -1,0 +1,2 @@
+export {DisplayNameField} from './DisplayNameField';
+export {useDisplayNameForm} from './useDisplayNameForm';

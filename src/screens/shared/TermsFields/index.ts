@@ -1,0 +1,2 @@
+export {TermsFields} from './TermsFields';
+export {useTermsForm, type TermsControl} from './useTermsForm';

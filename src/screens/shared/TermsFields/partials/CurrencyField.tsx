@@ -1,0 +1,67 @@
+import {useMemo, useState, type ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {SelectField} from '@components/molecules/SelectField';
+import {PickerSheet} from '@components/organisms/PickerSheet';
+import {useFieldError} from '@hooks/useFieldError';
+import {useFormatters} from '@hooks/useFormatters';
+import {usePreferredCurrencies} from '@hooks/usePreferredCurrencies';
+import {CURRENCY_CODES} from '@ledger/money/currencies';
+import type {TermsControl} from '../useTermsForm';
+
+interface CurrencyFieldProps {
+  control: TermsControl;
+  disabled: boolean;
+}
+
+export function CurrencyField({
+  control,
+  disabled,
+}: CurrencyFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const {getCurrencyName} = useFormatters();
+  const formatError = useFieldError();
+  const preferredCurrencies = usePreferredCurrencies();
+  const [isOpen, setIsOpen] = useState(false);
+  const {field, fieldState} = useController({
+    control,
+    name: 'currency',
+    rules: {deps: 'target'},
+  });
+  const errorCode = fieldState.error?.message;
+
+  const options = useMemo(
+    () =>
+      [...new Set([...preferredCurrencies, ...CURRENCY_CODES])].map(code => ({
+        value: code,
+        label: getCurrencyName(code),
+        description: code,
+      })),
+    [getCurrencyName, preferredCurrencies],
+  );
+
+  return (
+    <>
+      <SelectField
+        label={t('createFund.fields.currency')}
+        value={
+          field.value && `${getCurrencyName(field.value)} (${field.value})`
+        }
+        hint={t('createFund.fields.currencyHint')}
+        error={errorCode && formatError(errorCode)}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      <PickerSheet
+        searchable
+        visible={isOpen}
+        title={t('createFund.fields.currency')}
+        searchLabel={t('createFund.fields.currencySearch')}
+        options={options}
+        selectedValue={field.value}
+        onSelect={field.onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

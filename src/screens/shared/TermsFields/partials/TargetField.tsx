@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import * as v from 'valibot';
+import {FormTextField} from '@components/molecules/FormTextField';
+import {useFieldError} from '@hooks/useFieldError';
+import {useFormatters} from '@hooks/useFormatters';
+import {createTargetSchema} from '@ledger/termsForm';
+import type {TermsControl} from '../useTermsForm';
+
+export function TargetField({control}: {control: TermsControl}): ReactElement {
+  const {t} = useTranslation();
+  const {locale, formatMoney} = useFormatters();
+  const formatError = useFieldError();
+  const [target, currency] = useWatch({control, name: ['target', 'currency']});
+  const parsed = v.safeParse(createTargetSchema(currency, locale), target);
+  const hint = parsed.success
+    ? t('createFund.fields.parsedTarget', {
+        amount: formatMoney(parsed.output, currency),
+      })
+    : undefined;
+  return (
+    <FormTextField
+      control={control}
+      name="target"
+      label={t('createFund.fields.target')}
+      hint={hint}
+      suffix={currency}
+      formatError={formatError}
+      inputMode="decimal"
+      autoComplete="off"
+    />
+  );
+}
