@@ -1,0 +1,154 @@
+import {COLLECTIONS} from '@ledger/collections';
+import {createAccount} from '../support/accounts';
+import {adminFirestore} from '../support/admin';
+import {expect, test} from '../support/browser/fixtures';
+import {
+  confirmDialog,
+  selectDrawerItem,
+  signIn,
+} from '../support/browser/steps/account';
+import {
+  fillNewFund,
+  getFundCard,
+  joinByCode,
+  openJoinFund,
+  readInviteCode,
+  submitInviteCode,
+  submitNewFund,
+} from '../support/browser/steps/funds';
+import {commitDrafts, createFund, getFundReference} from '../support/funds';
+import {createUniqueAddress} from '../support/inbox';
+
+test('going back from the invite of a new fund lands in that fund', async ({
+  openDevice,
+}) => {
+  const {page} = await openDevice({account: await createAccount()});
+  await fillNewFund(page);
+  await expect(page.getByText('The target will be €1,500.00')).toBeVisible();
+  await submitNewFund(page);
+
+  await page.getByRole('button', {name: 'Back'}).click();
+
+  await expect(
+    page.getByRole('tab', {name: 'Overview', selected: true}),
+  ).toBeVisible();
+});
+
+test('retrying after a lost reply creates one fund', async ({openDevice}) => {
+  const account = await createAccount();
+  const {page} = await openDevice({account});
+  await fillNewFund(page);
+  await page.route(
+    '**/createFund',
+    async route => {
+      await account.call('createFund', route.request().postDataJSON().data);
+      await route.abort();
+    },
+    {times: 1},
+  );
+  await page.getByRole('button', {name: 'Create fund'}).click();
+  await expect(page.getByRole('alert')).toContainText('try again');
+
+  await submitNewFund(page);
+
+  const funds = await adminFirestore
+    .collection(COLLECTIONS.funds)
+    .where('createdBy', '==', account.userId)
+    .get();
+  expect(funds.size).toBe(1);
+});
+
+test('Copy and Share use the regenerated code', async ({openDevice}) => {
+  const device = await openDevice({account: await createAccount()});
+  const {page} = device;
+  await fillNewFund(page);
+  const oldCode = await submitNewFund(page);
+
+  await page.getByRole('button', {name: 'Regenerate code'}).click();
+  await confirmDialog(page, 'Regenerate');
+  await page.getByText('New code ready').waitFor();
+  const newCode = await readInviteCode(page);
+  await page.getByRole('button', {name: 'Copy'}).click();
+  await page.getByRole('button', {name: 'Share'}).click();
+
+  const {text} = await device.takeSharedItem();
+  expect(newCode).not.toBe(oldCode);
+  expect(await device.readClipboard()).toBe(newCode);
+  expect(text).toContain(`tallypot://join/${newCode}`);
+  expect(text).toContain(`code ${newCode}`);
+});
+
+test('a code pasted with spaces joins the fund', async ({openDevice}) => {
+  const {inviteCode} = await createFund(await createAccount());
+  const {page} = await openDevice({account: await createAccount('Ben')});
+
+  await joinByCode(page, [...inviteCode].join(' '));
+
+  await expect(page.getByRole('tab', {name: 'Overview'})).toBeVisible();
+});
+
+test('a refused invite code shows its reason', async ({openDevice}) => {
+  const account = await createAccount();
+  const activeFund = await createFund(account);
+  const {fundId, inviteCode: archivedCode} = await createFund(account);
+  await account.call('archiveFund', {fundId});
+  const {page} = await openDevice({account});
+  await openJoinFund(page);
+
+  for (const [code, expected] of [
+    ['000000', 'Code not found'],
+    [activeFund.inviteCode, 'Already a member'],
+    [archivedCode, 'Fund archived'],
+  ]) {
+    await submitInviteCode(page, code);
+    await expect(page.getByRole('alert')).toContainText(expected);
+  }
+});
+
+test('an invite link opens the preview after sign-in without joining', async ({
+  openDevice,
+}) => {
+  const {fundId, inviteCode} = await createFund(await createAccount());
+  const device = await openDevice();
+  const {page} = device;
+
+  await device.restartApp(`tallypot://join/${inviteCode}`);
+  await signIn(page, createUniqueAddress(), 'Ben');
+
+  await expect(page.getByRole('heading', {name: 'Roof repair'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Confirm'})).toBeEnabled();
+  expect((await getFundReference(fundId).get()).get('peopleCount')).toBe(1);
+});
+
+test('a notification press opens its fund from another screen', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const {fundId} = await createFund(account);
+  const {page} = await openDevice({account});
+  await selectDrawerItem(page, 'Profile');
+
+  await page.evaluate(
+    id => window.tallypotDev.notifications.pressNotification(id),
+    fundId,
+  );
+
+  await expect(page.getByRole('tab', {name: 'Overview'})).toBeVisible();
+});
+
+test('a cold start offline shows the cached card', async ({openDevice}) => {
+  const account = await createAccount();
+  const {fundId} = await createFund(account);
+  await commitDrafts(account, fundId, [
+    {type: 'contribution', amountMinor: 960_00, memberId: null},
+  ]);
+  const device = await openDevice({account});
+  const card = getFundCard(device.page);
+  await expect(card).toContainText('Verified');
+
+  await device.goOffline();
+  await device.restartApp();
+
+  await expect(card).toContainText(/Verified.*€960\.00.*of €1,500\.00.*64%/);
+  await expect(device.page.getByText('You’re offline')).toBeVisible();
+});

@@ -1,0 +1,33 @@
+import type {Page} from '@playwright/test';
+import {readSignInCode} from '../../inbox';
+
+export async function requestSignInCode(page: Page, email: string) {
+  await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
+  await page.getByRole('button', {name: 'Send code', exact: true}).click();
+  await page.getByLabel('Sign-in code').waitFor();
+}
+
+/** Pass `displayName` for a first sign-in, which asks for it. */
+export async function signIn(page: Page, email: string, displayName?: string) {
+  await requestSignInCode(page, email);
+  await page.getByLabel('Sign-in code').fill(await readSignInCode(email));
+  if (displayName) {
+    await page.getByLabel('Your name').fill(displayName);
+    await page.getByRole('button', {name: 'Continue'}).click();
+  }
+}
+
+/** `name` is "All funds", a fund's name, "Profile" or "Sign out". */
+export async function selectDrawerItem(page: Page, name: string) {
+  await page.getByRole('button', {name: 'Open menu'}).click();
+  await page.getByRole('button', {name}).click();
+}
+
+export async function confirmDialog(page: Page, name: string) {
+  await page.getByRole('dialog').getByRole('button', {name}).click();
+}
+
+export async function signOut(page: Page) {
+  await selectDrawerItem(page, 'Sign out');
+  await confirmDialog(page, 'Sign out');
+}
