@@ -1,10 +1,11 @@
+import {listDifferences, type Difference} from './differences';
 import {findEntry} from './entries';
 import {HEAD_FAULT, isSameFault, type Fault} from './faults';
 import {GENESIS_HASH} from './hash';
-import type {Replica} from './replica';
+import {getFault, type Replica} from './replica';
 
 /** Finer than the kind of a fault, so that the report can say what happened. */
-export type FaultCause =
+type FaultCause =
   | 'changed'
   | 'unlinked'
   | 'deleted'
@@ -14,6 +15,12 @@ export type FaultCause =
   | 'terms'
   | 'unsealed'
   | 'vanished';
+
+export interface Findings extends Fault {
+  cause: FaultCause;
+  differences: Difference[];
+  isForked: boolean;
+}
 
 function diagnoseHeadMismatch(
   {fund, entries, verdict}: Replica,
@@ -34,7 +41,7 @@ function diagnoseHeadMismatch(
   return firstBadSeq > fund.headSeq ? 'pastHead' : 'rewritten';
 }
 
-export function diagnoseFault(
+function diagnoseFault(
   replica: Replica,
   {kind, firstBadSeq}: Fault,
 ): FaultCause {
@@ -53,7 +60,7 @@ export function diagnoseFault(
 }
 
 /** Whether another entry now holds the seq of a deleted one, as after a commit on top of a rollback. */
-export function isChainForked({entries, verified}: Replica): boolean {
+function isChainForked({entries, verified}: Replica): boolean {
   const currentIds = new Set(entries.map(({clientId}) => clientId));
   const knownIds = new Set(verified?.entries.map(({clientId}) => clientId));
   return entries.some(({seq, clientId}) => {
@@ -64,4 +71,18 @@ export function isChainForked({entries, verified}: Replica): boolean {
       !currentIds.has(original.clientId)
     );
   });
+}
+
+/** Null unless the fund is Broken. */
+export function getFindings(replica: Replica): Findings | null {
+  const fault = getFault(replica.verdict);
+  return (
+    fault && {
+      kind: fault.kind,
+      firstBadSeq: fault.firstBadSeq,
+      cause: diagnoseFault(replica, fault),
+      differences: listDifferences(replica),
+      isForked: isChainForked(replica),
+    }
+  );
 }

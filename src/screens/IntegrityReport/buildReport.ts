@@ -1,7 +1,7 @@
+import type {Findings} from '@ledger/diagnosis';
 import type {Fund} from '@ledger/funds';
 import {formatFingerprint} from '@ledger/hash';
 import type {IntegrityStatus} from '@store/funds/integritySelectors';
-import type {Findings} from '@store/funds/trailSelectors';
 import type {EntryTextContext} from '@utils/describeEntry';
 import type {LabelledValue} from '@utils/entryFields';
 import {describeDifference, type DifferenceText} from './describeDifference';

@@ -1,0 +1,71 @@
+import {getFindings} from '@ledger/diagnosis';
+import type {FundCopy} from '@ledger/replica';
+import {buildReport} from '@screens/IntegrityReport/buildReport';
+import {composeEvidence} from '@screens/IntegrityReport/composeEvidence';
+import {
+  alterEntry,
+  createChain,
+  createContent,
+  createReplica,
+} from '../../ledger/trail/replicas';
+import {original, tampered} from '../../ledger/trail/tamperedCopies';
+import {textContext} from './entryTextContext';
+
+async function createEvidence(verified: FundCopy | null, current: FundCopy) {
+  const report = buildReport(
+    {
+      fund: current.fund,
+      status: 'broken',
+      chainStatus: 'broken',
+      findings: getFindings(await createReplica(verified, current)),
+      pendingCount: 0,
+      checkedAt: 0,
+    },
+    textContext,
+  );
+  return composeEvidence(current.fund, report, textContext.t);
+}
+
+test('states both versions of a changed field', async () => {
+  expect(await createEvidence(original, tampered.amount)).toContain(
+    'What changed in #3 · Hardware shop\nAmount: This phone saw €320.00; it now says €520.00',
+  );
+});
+
+test('states raw values when formatting would hide the change', async () => {
+  const current = alterEntry(original, 1, {createdAt: 1_800_000_000_001});
+
+  expect(await createEvidence(original, current)).toContain(
+    'This phone saw 1800000000000; it now says 1800000000001',
+  );
+});
+
+test('states the content of a deleted entry', async () => {
+  expect(await createEvidence(original, tampered.rollback)).toContain(
+    'Deleted, as this phone saw it: #3 · Hardware shop\nType: Spending\nAmount: €320.00',
+  );
+});
+
+test('attributes the expected terms to the trail on a new device', async () => {
+  expect(await createEvidence(null, tampered.target)).toContain(
+    'Target: The trail says €1,500.00; it now says €900.00',
+  );
+});
+
+test('says that a new device has no original', async () => {
+  expect(await createEvidence(null, tampered.amount)).toContain(
+    'This phone has no earlier copy',
+  );
+});
+
+test('counts the differences past the first 25', async () => {
+  const longChain = createChain(
+    Array.from({length: 30}, (_, index) =>
+      createContent({clientId: `entry-${index}`}),
+    ),
+  );
+
+  expect(await createEvidence(longChain, createChain([]))).toContain(
+    '5 more differences are not shown.',
+  );
+});

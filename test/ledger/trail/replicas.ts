@@ -1,0 +1,119 @@
+import {appendEntry} from '@ledger/chain';
+import {EMPTY_CONTENT, type Entry, type EntryContent} from '@ledger/entries';
+import {getHeadCheckpoint, type Fund} from '@ledger/funds';
+import {computeFundId, GENESIS_HASH} from '@ledger/hash';
+import type {Membership} from '@ledger/people';
+import {verifySnapshot, type FundCopy, type Replica} from '@ledger/replica';
+
+const founding = {
+  name: 'Roof repair',
+  description: '',
+  targetMinor: 1500_00,
+  currency: 'EUR',
+  deadline: '2030-06-01',
+  createdBy: 'ana',
+  nonce: 'nonce',
+};
+
+const emptyFund: Fund = {
+  ...founding,
+  id: computeFundId(founding),
+  founding,
+  status: 'active',
+  headSeq: 0,
+  headHash: GENESIS_HASH,
+  headSeal: GENESIS_HASH,
+  alarm: null,
+  inviteCode: '482913',
+  createdAt: 0,
+  peopleCount: 2,
+  amountSumMinor: 0,
+};
+
+export function createContent(fields: Partial<EntryContent>): EntryContent {
+  return {
+    ...EMPTY_CONTENT,
+    clientId: 'entry',
+    type: 'contribution',
+    actorId: 'ana',
+    createdAt: 1_800_000_000_000,
+    ...fields,
+  };
+}
+
+export const pledge = createContent({
+  clientId: 'pledge',
+  type: 'pledge',
+  memberId: 'ben',
+  amountMinor: 500_00,
+});
+export const contribution = createContent({
+  clientId: 'contribution',
+  memberId: 'ben',
+  amountMinor: 400_00,
+});
+export const spending = createContent({
+  clientId: 'spending',
+  type: 'spending',
+  recipient: 'Hardware shop',
+  amountMinor: 320_00,
+});
+
+export function createChain(contents: EntryContent[]): FundCopy {
+  let fund = emptyFund;
+  const entries = contents.map(content => {
+    const result = appendEntry(fund, content, content.createdAt);
+    fund = result.fund;
+    return result.entry;
+  });
+  return {fund, entries};
+}
+
+/** Changes fields of the entry at `seq` without rehashing it. */
+export function alterEntry(
+  copy: FundCopy,
+  seq: number,
+  fields: Partial<Entry>,
+) {
+  return {
+    ...copy,
+    entries: copy.entries.map(entry =>
+      entry.seq === seq ? {...entry, ...fields} : entry,
+    ),
+  };
+}
+
+export function alterFund(copy: FundCopy, fields: Partial<Fund>) {
+  return {...copy, fund: {...copy.fund, ...fields}};
+}
+
+/** The replica of a device that had verified `verified` and then read `current`. */
+export async function createReplica(
+  verified: FundCopy | null,
+  current: FundCopy,
+  organizerIds = ['ana'],
+): Promise<Replica> {
+  const memberships = organizerIds.map((userId): Membership => ({
+    fundId: current.fund.id,
+    userId,
+    displayName: userId,
+    role: 'organizer',
+    status: 'active',
+    joinedAt: 0,
+  }));
+  const replica = await verifySnapshot(
+    null,
+    {
+      ...current,
+      fromSeq: 1,
+      people: {memberships, guests: []},
+      arePeopleAtHead: true,
+    },
+    {
+      checkpoints: verified ? [getHeadCheckpoint(verified.fund)] : [],
+      shouldReuseHashes: false,
+      pause: async () => {},
+    },
+  );
+  return {...replica, verified};
+}

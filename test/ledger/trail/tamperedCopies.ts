@@ -1,0 +1,41 @@
+import {HEAD_FAULT} from '@ledger/faults';
+import {
+  alterEntry,
+  alterFund,
+  contribution,
+  createChain,
+  createContent,
+  pledge,
+  spending,
+} from './replicas';
+
+export const gift = createContent({clientId: 'gift', amountMinor: 10_00});
+export const original = createChain([pledge, contribution, spending]);
+export const extended = createChain([pledge, contribution, spending, gift]);
+
+const [first, second, third] = original.entries;
+
+/** Copies of `original`, each tampered with in one way. */
+export const tampered = {
+  amount: alterEntry(original, 3, {amountMinor: 520_00}),
+  link: alterEntry(original, 2, {prevHash: 'f'.repeat(64)}),
+  gap: {...original, entries: [first, third]},
+  repeat: {
+    ...original,
+    entries: [first, second, {...second, clientId: 'copy'}, third],
+  },
+  rollback: createChain([pledge, contribution]),
+  fork: createChain([pledge, contribution, gift]),
+  rewrite: createChain([
+    {...pledge, amountMinor: 1_00},
+    contribution,
+    spending,
+  ]),
+  pastHead: {...original, entries: extended.entries},
+  unsealed: alterFund(extended, {
+    alarm: {...HEAD_FAULT, raisedAt: 0, checkpoints: []},
+  }),
+  head: alterFund(original, {headHash: 'f'.repeat(64)}),
+  target: alterFund(original, {targetMinor: 900_00}),
+  currency: alterFund(original, {currency: 'USD'}),
+};

@@ -1,0 +1,50 @@
+import type {Page} from '@playwright/test';
+
+/** The row's accessible name holds its amount, title, balance and link status. */
+export function getEntryRow(page: Page, seq: number) {
+  return page.getByRole('button', {name: `, #${seq} · `});
+}
+
+export function getEntryRows(page: Page) {
+  return page.getByRole('button', {name: /, #\d+ · /});
+}
+
+/** A row of Entry Detail or of the Integrity Report. */
+export function getDetailRow(page: Page, label: string) {
+  return page.getByRole('group', {name: new RegExp(`^${label}[:,] `)});
+}
+
+export async function openTrail(page: Page) {
+  await page.getByRole('tab', {name: 'Trail'}).click();
+}
+
+export async function searchTrail(page: Page, query: string) {
+  await page.getByRole('button', {name: 'Search the trail'}).click();
+  await page.getByRole('searchbox', {name: 'Search the trail'}).fill(query);
+}
+
+export async function filterTrail(
+  page: Page,
+  filter: 'Type' | 'Person',
+  option: string,
+) {
+  await page.getByRole('button', {name: `${filter}: `}).click();
+  await page.getByRole('radio', {name: option}).click();
+}
+
+/** Starts on Entry Detail. */
+export async function reverseEntry(page: Page, reason: string) {
+  await page.getByRole('button', {name: 'Reverse', exact: true}).click();
+  await page.getByRole('textbox', {name: 'Reason'}).fill(reason);
+  await page.getByRole('button', {name: 'Record reversal'}).click();
+}
+
+export function getBrokenBanner(page: Page) {
+  return page.getByRole('button', {name: 'record was altered'});
+}
+
+/** Starts on the Integrity Report, and waits for the result. */
+export async function recheckFund(page: Page) {
+  await page.getByRole('button', {name: 'Re-check'}).click();
+  await page.getByText('Re-check finished.').waitFor();
+}
