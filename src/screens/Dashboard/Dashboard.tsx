@@ -1,6 +1,57 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/molecules/Banner';
+import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
+import {useFund} from '@hooks/useFund';
 import {FundScreen} from '../shared/FundScreen';
+import {AboutFund} from './partials/AboutFund';
+import {AddButtons} from './partials/AddButtons';
+import {Charts} from './partials/Charts';
+import {ProgressCard} from './partials/ProgressCard';
+import {TotalTiles} from './partials/TotalTiles';
+import {useDashboard} from './useDashboard';
 
 export function Dashboard(): ReactElement {
-  return <FundScreen title="Dashboard">{null}</FundScreen>;
+  const {t} = useTranslation();
+  const {fund, isArchived} = useFund();
+  const dashboard = useDashboard();
+  const isUnverified = dashboard.status === 'broken';
+  return (
+    <FundScreen
+      leading="menu"
+      title={fund.name}
+      subtitle={dashboard.subtitle}
+      trailing={
+        <IntegrityBadge
+          status={dashboard.status}
+          onPress={dashboard.openIntegrityReport}
+        />
+      }>
+      {isArchived && (
+        <Banner
+          variant="info"
+          icon="boxArchive"
+          message={t('dashboard.archivedNotice')}
+        />
+      )}
+      {dashboard.failedDraftCount > 0 && (
+        <Banner
+          variant="error"
+          message={t('dashboard.failedDrafts', {
+            count: dashboard.failedDraftCount,
+          })}
+          actionLabel={t('dashboard.reviewFailedDrafts')}
+          onPress={dashboard.openTrail}
+        />
+      )}
+      <ProgressCard
+        isPastDeadline={dashboard.isPastDeadline}
+        isUnverified={isUnverified}
+      />
+      {!isArchived && <AddButtons />}
+      <TotalTiles isUnverified={isUnverified} />
+      <Charts />
+      <AboutFund />
+    </FundScreen>
+  );
 }

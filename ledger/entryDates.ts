@@ -1,0 +1,11 @@
+import {toCalendarDate, type CalendarDate} from './calendar';
+import {getEntryTime, type Entry, type EntryContent} from './entries';
+import {getMoneyDetails} from './payloads';
+
+/** The date of payment where given, otherwise the local date of recording. */
+export function getEntryDate(entry: Entry | EntryContent): CalendarDate {
+  return (
+    getMoneyDetails(entry).paidOn ??
+    toCalendarDate('seq' in entry ? getEntryTime(entry) : entry.createdAt)
+  );
+}

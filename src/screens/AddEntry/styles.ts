@@ -1,0 +1,19 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@constants/theme';
+
+export const styles = StyleSheet.create({
+  amountCard: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xl,
+  },
+  amountInput: {
+    alignSelf: 'stretch',
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
+  pickerHeader: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
+  detailsButton: {alignSelf: 'flex-start'},
+  suggestions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  note: {marginTop: 'auto'},
+});

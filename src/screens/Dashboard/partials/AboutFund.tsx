@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Card} from '@components/atoms/Card';
+import {Row} from '@components/atoms/Row';
+import {SectionHeading} from '@components/atoms/SectionHeading';
+import {Text} from '@components/atoms/Text';
+import {DetailRow} from '@components/molecules/DetailRow';
+import {ListRow} from '@components/molecules/ListRow';
+import {useFormatters} from '@hooks/useFormatters';
+import {useFund} from '@hooks/useFund';
+import {styles} from '../styles';
+
+export function AboutFund(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatCalendarDate} = useFormatters();
+  const {fund, isArchived} = useFund();
+  return (
+    <>
+      <SectionHeading title={t('dashboard.about')} />
+      <Card padded={false}>
+        {fund.description !== '' && (
+          <Row>
+            <Text selectable style={styles.description}>
+              {fund.description}
+            </Text>
+          </Row>
+        )}
+        <DetailRow
+          label={t('dashboard.deadline')}
+          value={formatCalendarDate(fund.deadline)}
+        />
+        {!isArchived && (
+          <ListRow
+            chevron
+            icon="userPlus"
+            title={t('dashboard.invite')}
+            subtitle={t('dashboard.inviteHint')}
+            onPress={() => navigation.navigate('Invite', {fundId: fund.id})}
+          />
+        )}
+        <ListRow
+          last
+          chevron
+          icon="shareNodes"
+          title={t('dashboard.export')}
+          subtitle={t('dashboard.exportHint')}
+          onPress={() => navigation.navigate('Export', {fundId: fund.id})}
+        />
+      </Card>
+    </>
+  );
+}

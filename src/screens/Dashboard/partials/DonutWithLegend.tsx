@@ -1,0 +1,51 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {widthPercentageToDP} from 'react-native-responsive-screen';
+import {Money} from '@components/atoms/Money';
+import {Donut, type DonutSlice} from '@components/molecules/Donut';
+import {LegendItem} from '@components/molecules/LegendItem';
+import {styles} from '../styles';
+import {useIsSingleColumn} from '../useIsSingleColumn';
+
+export interface LabeledSlice extends DonutSlice {
+  label: string;
+  amountMinor: number;
+}
+
+interface DonutWithLegendProps {
+  label: string;
+  slices: readonly LabeledSlice[];
+  currency: string;
+  /** Shown in the centre of the donut. */
+  children?: ReactNode;
+}
+
+const DIAMETER = Math.min(widthPercentageToDP(36), 160);
+
+export function DonutWithLegend({
+  currency,
+  ...donutProps
+}: DonutWithLegendProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
+  return (
+    <View style={styles.donutRow}>
+      <Donut {...donutProps} diameter={DIAMETER} />
+      <View
+        role="list"
+        style={[
+          styles.legend,
+          isSingleColumn ? styles.fullWidth : styles.fill,
+        ]}>
+        {donutProps.slices.map(({color, label, amountMinor}) => (
+          <LegendItem key={color} color={color} label={label}>
+            <Money
+              amountMinor={amountMinor}
+              currency={currency}
+              color={amountMinor < 0 ? 'alarm' : 'text'}
+            />
+          </LegendItem>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Text} from '@components/atoms/Text';
+import {TargetChart} from '@components/molecules/TargetChart';
+import {useFormatters} from '@hooks/useFormatters';
+import type {CalendarDate} from '@ledger/calendar';
+import {
+  getCollectedHistory,
+  sumAmounts,
+  type ChartData,
+} from '@ledger/chartData';
+import {styles} from '../styles';
+import {EmptyChart} from './EmptyChart';
+
+interface HistoryChartProps extends Pick<ChartData, 'collectedByDate'> {
+  minEndDate: CalendarDate;
+  targetMinor: number;
+  currency: string;
+}
+
+export const HistoryChart = memo(function HistoryChartView({
+  collectedByDate,
+  minEndDate,
+  targetMinor,
+  currency,
+}: HistoryChartProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatMoney, formatCalendarDate} = useFormatters();
+  const history = getCollectedHistory(collectedByDate, minEndDate);
+  if (!history) {
+    return (
+      <EmptyChart icon="chartLine" message={t('dashboard.history.empty')} />
+    );
+  }
+  const target = formatMoney(targetMinor, currency);
+  const summary = t(
+    history.firstDate === history.lastDate
+      ? 'dashboard.history.singleDateSummary'
+      : 'dashboard.history.summary',
+    {
+      collected: formatMoney(sumAmounts(collectedByDate), currency),
+      target,
+      firstDate: formatCalendarDate(history.firstDate),
+      lastDate: formatCalendarDate(history.lastDate),
+    },
+  );
+  return (
+    <>
+      <Text>{summary}</Text>
+      <TargetChart
+        label={t('dashboard.history.title')}
+        values={history.samples}
+        target={targetMinor}
+        targetLabel={t('dashboard.history.target', {amount: target})}
+      />
+      <View aria-hidden style={styles.axisLabels}>
+        <Text variant="caption" color="muted" style={styles.fill}>
+          {formatCalendarDate(history.startDate)}
+        </Text>
+        <Text variant="caption" color="muted" align="right" style={styles.fill}>
+          {formatCalendarDate(history.endDate)}
+        </Text>
+      </View>
+    </>
+  );
+});

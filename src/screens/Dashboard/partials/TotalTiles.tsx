@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useFund, useFundSelector} from '@hooks/useFund';
+import {selectTargetWithPending} from '@store/funds/dashboardSelectors';
+import {
+  selectTotals,
+  selectTotalsWithPending,
+} from '@store/funds/totalsSelectors';
+import {styles} from '../styles';
+import {TotalTile} from './TotalTile';
+
+const TILES = [
+  {name: 'collected', icon: 'arrowDown', tone: 'moneyIn'},
+  {name: 'remaining', icon: 'wallet', tone: 'moneyIn'},
+  {name: 'target', icon: 'bullseye', tone: 'accent'},
+  {name: 'spent', icon: 'arrowUp', tone: 'moneyOut'},
+  {name: 'pledged', icon: 'handshake', tone: 'accent'},
+  {name: 'outstanding', icon: 'hourglassHalf', tone: 'accent'},
+] as const;
+
+export function TotalTiles({
+  isUnverified,
+}: {
+  isUnverified: boolean;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {fund} = useFund();
+  const committed = {
+    ...useFundSelector(selectTotals),
+    target: fund.targetMinor,
+  };
+  const withPending = {
+    ...useFundSelector(selectTotalsWithPending),
+    target: useFundSelector(selectTargetWithPending),
+  };
+  return (
+    <View style={styles.tiles}>
+      {TILES.map(({name, icon, tone}) => (
+        <TotalTile
+          key={name}
+          label={t(`dashboard.totals.${name}`)}
+          icon={icon}
+          tone={tone}
+          currency={fund.currency}
+          amountMinor={committed[name]}
+          amountWithPendingMinor={withPending[name]}
+          isOverspent={name === 'remaining' && committed.remaining < 0}
+          isUnverified={isUnverified}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import {startTransition, useCallback, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useFundSelector} from '@hooks/useFund';
+import {computeChartData, type ChartData} from '@ledger/chartData';
+import type {Entry} from '@ledger/entries';
+import {selectReplica} from '@store/funds/fundSelectors';
+import {createPause} from '@utils/timeSlicing';
+
+// Outlasts a screen transition, and merges the updates of a draining queue.
+const DEBOUNCE_MS = 350;
+
+/**
+ * Computes chart data after the totals are drawn, and only while the screen is
+ * focused. Null until the first result; then the latest finished result.
+ */
+export function useChartData(): ChartData | null {
+  const entries = useFundSelector(
+    (state, fundId) => selectReplica(state, fundId)?.entries,
+  );
+  const [result, setResult] = useState<{
+    entries: readonly Entry[];
+    data: ChartData;
+  }>();
+  const isCurrent = result?.entries === entries;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!entries || isCurrent) {
+        return undefined;
+      }
+      let isCancelled = false;
+      const timer = setTimeout(async () => {
+        const data = await computeChartData(entries, createPause());
+        if (!isCancelled) {
+          startTransition(() => setResult({entries, data}));
+        }
+      }, DEBOUNCE_MS);
+      return () => {
+        isCancelled = true;
+        clearTimeout(timer);
+      };
+    }, [entries, isCurrent]),
+  );
+
+  return result?.data ?? null;
+}

@@ -1,0 +1,36 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {listUsedCategories} from '@ledger/categories';
+import type {DraftContext} from '@ledger/draftChecks';
+import type {Fund} from '@ledger/funds';
+import {selectEntries, selectFund} from '../funds/fundSelectors';
+import {selectOwnRole, selectPeople} from '../funds/peopleSelectors';
+import {
+  selectLinksWithPending,
+  selectReversals,
+  selectTotalsWithPending,
+} from '../funds/totalsSelectors';
+import type {RootState} from '../types';
+import {selectPendingContents} from './draftSelectors';
+
+export const selectUsedCategories = createSelector(
+  [selectEntries, selectPendingContents],
+  listUsedCategories,
+);
+
+/** Not memoised: read it when saving, not while rendering. */
+export function selectDraftContext(
+  state: RootState,
+  fund: Fund,
+  userId: string,
+): DraftContext {
+  return {
+    fund: selectFund(state, fund.id) ?? fund,
+    actor: {userId, role: selectOwnRole(state, fund.id)},
+    entries: selectEntries(state, fund.id),
+    reversals: selectReversals(state, fund.id),
+    pendingContents: selectPendingContents(state, fund.id),
+    people: selectPeople(state, fund.id),
+    links: selectLinksWithPending(state, fund.id),
+    remainingMinor: selectTotalsWithPending(state, fund.id).remaining,
+  };
+}
