@@ -11,6 +11,7 @@ import {
   selectLinksWithPending,
   selectPersonTotalsWithPending,
 } from '@store/funds/totalsSelectors';
+import {joinParts} from '@utils/describeEntry';
 
 interface PersonOptions {
   /** The user, then "nobody", then everyone else by name. */
@@ -78,9 +79,7 @@ export function usePersonOptions(allowsNobody: boolean): PersonOptions {
     if (targetId !== undefined) {
       return t('entryForm.person.linked', {name: getPersonName(targetId)});
     }
-    return [describeKind(personId), describeOpenPledge(personId)]
-      .filter(Boolean)
-      .join(' · ');
+    return joinParts([describeKind(personId), describeOpenPledge(personId)]);
   }
 
   return {options, describeOption};

@@ -1,7 +1,6 @@
 export const entryForm = {
   title: 'New',
   subtitle: 'entry',
-  types: {pledge: 'Pledge', contribution: 'Contribution', spending: 'Spending'},
   fields: {
     type: 'Type of entry',
     amount: 'Amount in {{currency}}',

@@ -4,7 +4,6 @@ import type {Translation} from '../Translation';
 export const entryForm: Translation<typeof english> = {
   title: 'Nuevo',
   subtitle: 'movimiento',
-  types: {pledge: 'Promesa', contribution: 'Aportación', spending: 'Gasto'},
   fields: {
     type: 'Tipo de movimiento',
     amount: 'Importe en {{currency}}',

@@ -29,7 +29,7 @@ export function TypeField({form}: EntryFormProps): ReactElement {
       label={t('entryForm.fields.type')}
       options={types.map(type => ({
         value: type,
-        label: t(`entryForm.types.${type}`),
+        label: t(`trail.types.${type}`),
       }))}
       value={field.value}
       onChange={selectType}

@@ -8,6 +8,7 @@ import {Text} from '@components/atoms/Text';
 import type {Tone} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import type {IconName} from '@icons/icons';
+import {joinParts} from '@utils/describeEntry';
 import {styles} from '../styles';
 import {useIsSingleColumn} from '../useIsSingleColumn';
 
@@ -35,12 +36,10 @@ export const TotalTile = memo(function TotalTileView({
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const isSingleColumn = useIsSingleColumn();
-  const warning = [
+  const warning = joinParts([
     isOverspent && t('dashboard.overspent'),
     isUnverified && t('dashboard.unverifiedTotal'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const pendingText =
     amountWithPendingMinor === amountMinor
       ? ''
@@ -53,7 +52,7 @@ export const TotalTile = memo(function TotalTileView({
     <Card
       accessible
       role="group"
-      aria-label={`${label}: ${figures.filter(Boolean).join(', ')}`}
+      aria-label={`${label}: ${joinParts(figures, ', ')}`}
       style={[styles.tile, isSingleColumn && styles.fullWidth]}>
       <View style={styles.tileHeading}>
         <IconTile

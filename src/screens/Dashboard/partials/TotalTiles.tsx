@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {selectTargetWithPending} from '@store/funds/dashboardSelectors';
 import {
@@ -11,11 +12,11 @@ import {styles} from '../styles';
 import {TotalTile} from './TotalTile';
 
 const TILES = [
-  {name: 'collected', icon: 'arrowDown', tone: 'moneyIn'},
+  {name: 'collected', ...APPEARANCE_BY_ENTRY_TYPE.contribution},
   {name: 'remaining', icon: 'wallet', tone: 'moneyIn'},
   {name: 'target', icon: 'bullseye', tone: 'accent'},
-  {name: 'spent', icon: 'arrowUp', tone: 'moneyOut'},
-  {name: 'pledged', icon: 'handshake', tone: 'accent'},
+  {name: 'spent', ...APPEARANCE_BY_ENTRY_TYPE.spending},
+  {name: 'pledged', ...APPEARANCE_BY_ENTRY_TYPE.pledge},
   {name: 'outstanding', icon: 'hourglassHalf', tone: 'accent'},
 ] as const;
 

@@ -1,0 +1,94 @@
+import type {Page} from '@playwright/test';
+import {createUuid, toGuestId} from '@ledger/ids';
+import {LIMITS} from '@ledger/limits';
+import {createAccount} from '../support/accounts';
+import {openDashboard} from '../support/browser/steps/dashboard';
+import {getEntryField} from '../support/browser/steps/entryForm';
+import {commitDrafts, createFund} from '../support/funds';
+import {captureScreen} from './captureScreen';
+import {expect, test} from './fixtures';
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', {name}).click();
+}
+
+test('entry form for a contribution', async ({openDevice, t}) => {
+  const account = await createAccount();
+  const member = await createAccount('Ben');
+  const {fundId} = await createFund(account, {members: [member]});
+  const guestName = 'María de los Ángeles Fernández de Toledo';
+  await commitDrafts(account, fundId, [
+    {type: 'pledge', memberId: member.userId, amountMinor: 250_00},
+    {
+      type: 'pledge',
+      memberId: toGuestId(createUuid()),
+      guestName,
+      amountMinor: LIMITS.amountMinor - 1,
+    },
+  ]);
+  const {page} = await openDevice({account});
+  const amountField = getEntryField(
+    page,
+    t('entryForm.fields.amount', {currency: 'EUR'}),
+  );
+  await openDashboard(page);
+  await pressButton(page, t('dashboard.add.contribution'));
+  await captureScreen(page, 'entry-form-empty');
+
+  await pressButton(page, t('entryForm.fields.person'));
+  await page.getByRole('radio', {name: /^Ben/}).click();
+  await expect(amountField).toBeFocused();
+  await amountField.fill('250');
+  await getEntryField(page, t('entryForm.fields.memo')).fill('Second part');
+  await captureScreen(page, 'entry-form-filled');
+
+  await pressButton(page, t('entryForm.saveAndAddAnother'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'entry-form-next-person');
+
+  await page.getByRole('radio', {name: guestName}).click();
+  await pressButton(page, '999');
+  await captureScreen(page, 'entry-form-extremes');
+});
+
+test('entry form for spending', async ({openDevice, t}) => {
+  const account = await createAccount();
+  const {fundId} = await createFund(account);
+  await commitDrafts(account, fundId, [
+    {
+      type: 'spending',
+      recipient: 'Roofer',
+      category: 'Labour',
+      amountMinor: 80_00,
+    },
+    {
+      type: 'spending',
+      recipient: 'Timber yard',
+      category: 'Materials',
+      amountMinor: 30_00,
+    },
+  ]);
+  const {page} = await openDevice({account});
+  await openDashboard(page);
+  await pressButton(page, t('dashboard.add.spending'));
+  await pressButton(page, t('entryForm.record'));
+  await captureScreen(page, 'entry-form-errors');
+
+  await getEntryField(
+    page,
+    t('entryForm.fields.amount', {currency: 'EUR'}),
+  ).fill('80');
+  await getEntryField(page, t('entryForm.fields.recipient')).fill('Roofer');
+  await pressButton(page, t('entryForm.showOptionalFields.spending'));
+  await captureScreen(page, 'entry-form-optional-fields');
+
+  await pressButton(page, t('entryForm.record'));
+  await captureScreen(page, 'entry-form-duplicate');
+  await pressButton(page, t('entryForm.duplicate.confirm'));
+  await captureScreen(page, 'entry-form-overspend');
+
+  await pressButton(page, t('common.cancel'));
+  await account.call('archiveFund', {fundId});
+  await expect(page.getByText(t('entryForm.refusal.archived'))).toBeVisible();
+  await captureScreen(page, 'entry-form-archived');
+});

@@ -1,0 +1,42 @@
+import {expect, type Page} from '@playwright/test';
+
+type TotalName =
+  | 'Collected'
+  | 'Remaining'
+  | 'Target'
+  | 'Spent'
+  | 'Pledged'
+  | 'Outstanding pledges'
+  | 'Still to raise';
+
+/** Starts on the fund list. Works in every language. */
+export async function openDashboard(page: Page, fundName = 'Roof repair') {
+  await page.getByRole('button', {name: fundName}).click();
+  await expect(page.getByRole('heading', {name: fundName})).toBeVisible();
+}
+
+/** A tile, or the donut's legend item for the one total that has no tile. */
+export function getTotal(page: Page, name: TotalName) {
+  return name === 'Still to raise'
+    ? page.getByRole('listitem').filter({hasText: name})
+    : page.getByRole('group', {name: `${name}:`});
+}
+
+/** Takes formatted amounts, such as `{Collected: '€150.00'}`. */
+export async function expectTotals(
+  page: Page,
+  totals: Partial<Record<TotalName, string>>,
+) {
+  for (const [name, amount] of Object.entries(totals)) {
+    await expect(
+      getTotal(page, name as TotalName).getByText(amount, {exact: true}),
+    ).toBeVisible();
+  }
+}
+
+export function getIntegrityBadge(
+  page: Page,
+  status: 'Verified' | 'Pending sync' | 'Broken',
+) {
+  return page.getByRole('button', {name: status, exact: true});
+}
