@@ -11,11 +11,6 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    ['module-resolver', {alias}],
-    // @formatjs/intl-pluralrules uses static blocks, which the preset rejects.
-    '@babel/plugin-transform-class-static-block',
-    // The worklets plugin must be last.
-    'react-native-worklets/plugin',
-  ],
+  // The worklets plugin must be last.
+  plugins: [['module-resolver', {alias}], 'react-native-worklets/plugin'],
 };
