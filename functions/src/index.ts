@@ -21,7 +21,7 @@ const ENTRY_PATH = `${FUND_PATH}/${COLLECTIONS.entries}/{clientId}` as const;
 const MEMBERSHIP_PATH =
   `${FUND_PATH}/${COLLECTIONS.memberships}/{userId}` as const;
 
-// The memory and the timeout allow an audit of a fund at its entry limit.
+// An audit reads a fund's whole chain into memory.
 setGlobalOptions({secrets: SECRETS, memory: '1GiB', timeoutSeconds: 120});
 
 function defineCallable(name: CallableName): HttpsFunction {
@@ -50,7 +50,7 @@ export const stepDown = defineCallable('stepDown');
 
 export const onUserUpdated = onDocumentUpdated(
   {document: USER_PATH, retry: true},
-  ({params}) => copyDisplayName(getDependencies(), params.userId),
+  ({data}) => data && copyDisplayName(getDependencies(), data),
 );
 
 export const onFundWritten = onDocumentWritten(

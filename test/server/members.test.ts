@@ -200,6 +200,17 @@ describe('deleteAccount', () => {
     });
   });
 
+  test('a concurrent join leaves no copy of the name', async () => {
+    const user = await createUser('Cleo');
+    await Promise.all([
+      getOutcome(
+        user.call('joinFund', {code: fund.inviteCode, step: 'confirm'}),
+      ),
+      user.call('deleteAccount', {}),
+    ]);
+    expect((await fund.readMembership(user))?.displayName).not.toBe('Cleo');
+  });
+
   test('a retry writes nothing more', async () => {
     await member.call('deleteAccount', {});
     await member.call('deleteAccount', {});

@@ -254,20 +254,23 @@ test('honest events start no audit when delivered late, twice and in reverse', a
 });
 
 describe('display names', () => {
+  const renameMember = () =>
+    captureChange(firestore.doc(`users/${fund.member.userId}`), ref =>
+      ref.update({displayName: 'Benito'}),
+    );
+
   test('a new name also reaches a fund that the user has left', async () => {
     await fund.removeMember();
-    await firestore
-      .doc(`users/${fund.member.userId}`)
-      .update({displayName: 'Benito'});
-    await copyDisplayName(dependencies, fund.member.userId);
+    await copyDisplayName(dependencies, await renameMember());
     expect(await fund.readMembership(fund.member)).toMatchObject({
       displayName: 'Benito',
     });
   });
 
   test('a late event does not restore an erased name', async () => {
+    const change = await renameMember();
     await fund.member.call('deleteAccount', {});
-    await copyDisplayName(dependencies, fund.member.userId);
+    await copyDisplayName(dependencies, change);
     expect(await fund.readMembership(fund.member)).toMatchObject({
       displayName: null,
     });

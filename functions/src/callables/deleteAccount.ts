@@ -2,11 +2,10 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {CallableResponse} from '@ledger/api';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
-import {getUsersRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {requireOtherOrganizer} from '../funds/access';
 import {readFundConsistently} from '../funds/fundTransaction';
-import {readActiveFundIds, readUserMemberships} from '../funds/userFunds';
+import {readActiveFundIds, readUserWithMemberships} from '../funds/userFunds';
 import {deleteAuthUser} from '../signIn/accounts';
 import {leaveFund} from './leaveFund';
 
@@ -20,8 +19,7 @@ function tryEraseProfile(
   userId: string,
 ): Promise<string[]> {
   return firestore.runTransaction(async transaction => {
-    const user = await transaction.get(getUsersRef(firestore).doc(userId));
-    const memberships = await readUserMemberships(
+    const {user, memberships} = await readUserWithMemberships(
       firestore,
       transaction,
       userId,

@@ -1,26 +1,42 @@
-import type {
-  DocumentSnapshot,
-  Firestore,
-  Transaction,
+import {
+  FieldValue,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import {COLLECTIONS} from '@ledger/collections';
 import {LIMITS} from '@ledger/limits';
 import {createRefusal} from '../calls/refusals';
-import {getUsersRef} from '../firestore/references';
 import {readExistingDocuments} from '../firestore/readExistingDocuments';
+import {getUsersRef} from '../firestore/references';
 
-export async function readUserMemberships(
+/**
+ * The query runs outside `transaction`, so it takes no lock on the collection
+ * group. Locking the user document is enough, because every join writes it.
+ */
+export async function readUserWithMemberships(
   firestore: Firestore,
   transaction: Transaction,
   userId: string,
-): Promise<DocumentSnapshot[]> {
-  const {docs} = await transaction.get(
-    firestore
-      .collectionGroup(COLLECTIONS.memberships)
-      .where('userId', '==', userId),
-  );
+): Promise<{user: DocumentSnapshot; memberships: DocumentSnapshot[]}> {
+  const user = await transaction.get(getUsersRef(firestore).doc(userId));
+  const {docs} = await firestore
+    .collectionGroup(COLLECTIONS.memberships)
+    .where('userId', '==', userId)
+    .get();
   // The query also matches another user's membership whose userId was tampered with.
-  return docs.filter(({id}) => id === userId);
+  return {user, memberships: docs.filter(({id}) => id === userId)};
+}
+
+/** Serializes `transaction` with every other that calls `readUserWithMemberships`. */
+export function incrementJoinCount(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): void {
+  transaction.update(getUsersRef(firestore).doc(userId), {
+    joinCount: FieldValue.increment(1),
+  });
 }
 
 /** Returns the ids of the active funds in which one of `memberships` is active. */
@@ -43,12 +59,15 @@ export async function requireEligibleUser(
   transaction: Transaction,
   userId: string,
 ): Promise<{displayName: string | null}> {
-  const user = await transaction.get(getUsersRef(firestore).doc(userId));
+  const {user, memberships} = await readUserWithMemberships(
+    firestore,
+    transaction,
+    userId,
+  );
   // An ID token stays valid for up to an hour after its account is deleted.
   if (!user.exists) {
     throw createRefusal('unauthenticated');
   }
-  const memberships = await readUserMemberships(firestore, transaction, userId);
   if (memberships.length >= LIMITS.activeFundsPerUser) {
     const activeFundIds = await readActiveFundIds(transaction, memberships);
     if (activeFundIds.length >= LIMITS.activeFundsPerUser) {

@@ -4,6 +4,7 @@ import {createRefusal} from '../calls/refusals';
 import {getMembershipsRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import type {FundContext} from './fundTransaction';
+import {incrementJoinCount} from './userFunds';
 import {writeSettingsEntry} from './writeEntries';
 
 const RESULTING_STATES = {
@@ -25,6 +26,7 @@ export function writeActiveMembership(
     // Keeps an entry from before a rejoin from accounting for a later removal.
     joinedAtSeq: fund.headSeq,
   });
+  incrementJoinCount(fundRef.firestore, transaction, member.userId);
 }
 
 /** Updates a membership and writes the settings entry that accounts for it. */

@@ -1,27 +1,27 @@
 import type {Dependencies} from '../dependencies';
-import {getUsersRef} from '../firestore/references';
-import {readUserMemberships} from '../funds/userFunds';
+import {readUserWithMemberships} from '../funds/userFunds';
+import type {DocumentChange} from './DocumentChange';
 
 /**
  * Copies the user's name to their memberships, where other members can read it.
  * It copies the current name, so a late event cannot restore an old or erased one.
  */
-export function copyDisplayName(
+export async function copyDisplayName(
   {firestore}: Dependencies,
-  userId: string,
+  {before, after}: DocumentChange,
 ): Promise<void> {
-  return firestore.runTransaction(async transaction => {
-    const user = await transaction.get(getUsersRef(firestore).doc(userId));
-    const displayName: string | null = user.get('displayName') ?? null;
-    const memberships = await readUserMemberships(
+  if (before.get('displayName') === after.get('displayName')) {
+    return;
+  }
+  await firestore.runTransaction(async transaction => {
+    const {user, memberships} = await readUserWithMemberships(
       firestore,
       transaction,
-      userId,
+      after.id,
     );
+    const displayName: string | null = user.get('displayName') ?? null;
     for (const membership of memberships) {
-      if (membership.get('displayName') !== displayName) {
-        transaction.update(membership.ref, {displayName});
-      }
+      transaction.update(membership.ref, {displayName});
     }
   });
 }
