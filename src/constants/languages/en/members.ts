@@ -24,7 +24,7 @@ export const members = {
   ownName: '{{name}} (you)',
   linkedNames: 'Also {{names}}',
   nobody: 'Nobody in particular',
-  nobodyHint: 'Sales, anonymous gifts, an opening balance',
+  nobodyHint: 'A sale, an anonymous gift, an opening balance',
   totals: {
     pledged: 'Pledged',
     collected: 'Collected',

@@ -36,7 +36,6 @@ export const person = {
   rename: {
     title: 'Rename',
     hint: 'The former name stays visible',
-    question: 'Rename {{name}}',
     field: 'Name',
   },
   link: {

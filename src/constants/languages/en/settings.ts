@@ -26,7 +26,7 @@ export const settings = {
     inviteHint: 'Share the six-digit code',
     integrity: 'Integrity report',
     integrityHint: 'Check that nothing was altered',
-    export: 'Share and export',
+    export: 'Share or export',
     exportHint: 'An update, a statement or a spreadsheet',
     import: 'Import',
     importHint: 'From a spreadsheet or a chat list',

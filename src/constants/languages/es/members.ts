@@ -26,8 +26,8 @@ export const members: Translation<typeof english> = {
   },
   ownName: '{{name}} (tú)',
   linkedNames: 'También {{names}}',
-  nobody: 'Nadie en particular',
-  nobodyHint: 'Ventas, donativos anónimos, un saldo inicial',
+  nobody: 'Nadie en concreto',
+  nobodyHint: 'Una venta, un donativo anónimo, un saldo inicial',
   totals: {
     pledged: 'Prometido',
     collected: 'Recaudado',

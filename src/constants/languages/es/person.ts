@@ -40,7 +40,6 @@ export const person: Translation<typeof english> = {
   rename: {
     title: 'Cambiar el nombre',
     hint: 'El nombre anterior sigue visible',
-    question: 'Cambiar el nombre de {{name}}',
     field: 'Nombre',
   },
   link: {

@@ -30,7 +30,7 @@ export const settings: Translation<typeof english> = {
     inviteHint: 'Comparte el código de seis dígitos',
     integrity: 'Informe de integridad',
     integrityHint: 'Comprueba que nada se ha alterado',
-    export: 'Compartir y exportar',
+    export: 'Compartir o exportar',
     exportHint: 'Un resumen, un extracto o una hoja de cálculo',
     import: 'Importar',
     importHint: 'Desde una hoja de cálculo o una lista de chat',

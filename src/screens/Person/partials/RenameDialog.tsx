@@ -46,7 +46,7 @@ export function RenameDialog({
   return (
     <ConfirmDialog
       visible
-      title={t('person.rename.question', {name})}
+      title={t('person.rename.title')}
       confirmLabel={t('common.save')}
       busy={isBusy}
       onConfirm={saveName}

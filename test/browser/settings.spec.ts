@@ -1,0 +1,90 @@
+import {createAccount} from '../support/accounts';
+import {expect, test} from '../support/browser/fixtures';
+import {openDashboard} from '../support/browser/steps/dashboard';
+import {recordEntry} from '../support/browser/steps/entryForm';
+import {
+  confirmAction,
+  getActionRow,
+  openSettings,
+} from '../support/browser/steps/settings';
+import {createFund, readEntries} from '../support/funds';
+
+test('the last organizer can step down only after promoting someone', async ({
+  openDevice,
+}) => {
+  const organizer = await createAccount('Ana');
+  const member = await createAccount('Ben');
+  const {fundId} = await createFund(organizer, {members: [member]});
+  const {page} = await openDevice({account: organizer});
+  await openDashboard(page);
+  await openSettings(page);
+  await expect(getActionRow(page, 'Step down')).toBeDisabled();
+  await expect(getActionRow(page, 'Leave fund')).toContainText(
+    'You’re the only organizer',
+  );
+
+  await organizer.call('promoteMember', {fundId, userId: member.userId});
+  await confirmAction(page, 'Step down');
+
+  await expect(
+    page.getByRole('heading', {name: 'You’re a member'}),
+  ).toBeVisible();
+  await expect(getActionRow(page, 'Archive fund')).toBeHidden();
+});
+
+test('leaving returns to the fund list', async ({openDevice}) => {
+  const member = await createAccount('Ben');
+  await createFund(await createAccount('Ana'), {members: [member]});
+  const {page} = await openDevice({account: member});
+  await openDashboard(page);
+  await openSettings(page);
+
+  await confirmAction(page, 'Leave fund');
+
+  await expect(page.getByRole('heading', {name: 'No funds yet'})).toBeVisible();
+});
+
+test('warns about an unsent draft before leaving', async ({openDevice}) => {
+  const member = await createAccount('Ben');
+  await createFund(await createAccount('Ana'), {members: [member]});
+  const device = await openDevice({account: member});
+  const {page} = device;
+  await openDashboard(page);
+  device.setBackendReachable(false);
+  await recordEntry(page, 'contribution', {amount: '40'});
+  await openSettings(page);
+
+  await getActionRow(page, 'Leave fund').click();
+
+  await expect(page.getByRole('dialog')).toContainText(
+    '1 entry on this phone hasn’t synced',
+  );
+});
+
+test('archives only after the organizer’s drafts have synced', async ({
+  openDevice,
+}) => {
+  const organizer = await createAccount('Ana');
+  const {fundId} = await createFund(organizer);
+  const device = await openDevice({account: organizer});
+  const {page} = device;
+  await openDashboard(page);
+  await device.goOffline();
+  await recordEntry(page, 'contribution', {amount: '40'});
+  await openSettings(page);
+  await expect(getActionRow(page, 'Archive fund')).toContainText(
+    'once your pending entry has synced',
+  );
+
+  await device.goOnline();
+  await confirmAction(page, 'Archive fund');
+
+  await expect(
+    page.getByRole('status').filter({hasText: 'This fund is archived'}),
+  ).toBeVisible();
+  await expect(page.getByRole('switch')).toHaveCount(0);
+  expect(await readEntries(fundId)).toMatchObject([
+    {amountMinor: 40_00},
+    {payload: {kind: 'archive'}},
+  ]);
+});

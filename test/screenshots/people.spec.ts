@@ -1,0 +1,166 @@
+import type {Page} from '@playwright/test';
+import {addDays} from 'date-fns/addDays';
+import {toCalendarDate} from '@ledger/calendar';
+import {createUuid, toGuestId} from '@ledger/ids';
+import {LIMITS} from '@ledger/limits';
+import {createAccount} from '../support/accounts';
+import {openDashboard} from '../support/browser/steps/dashboard';
+import {commitDrafts, createFund, getEntryReference} from '../support/funds';
+import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
+
+const LONG_NAME = 'María de los Ángeles Fernández-Etxeberri';
+const LONG_FUND_NAME =
+  'Repair of the roof and gutters of the old neighbourhood hall';
+
+function createGuest(guestName: string) {
+  return {memberId: toGuestId(createUuid()), guestName};
+}
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name}).last().click();
+}
+
+function openTab(page: Page, name: string) {
+  return page.getByRole('tab', {name}).click();
+}
+
+async function createFundWithPeople() {
+  const organizer = await createAccount('Ana Torres');
+  const member = await createAccount('Ben Okafor');
+  const removedMember = await createAccount('Dmitri');
+  const {fundId} = await createFund(organizer, {
+    members: [member, removedMember],
+    description: 'New tiles and gutters for the hall before the spring rain.',
+    deadline: toCalendarDate(addDays(Date.now(), 5)),
+  });
+  const carmen = createGuest('Carmen');
+  const duplicate = createGuest('Benji');
+  await commitDrafts(organizer, fundId, [
+    {type: 'pledge', memberId: organizer.userId, amountMinor: 500_00},
+    {type: 'contribution', memberId: organizer.userId, amountMinor: 500_00},
+    {type: 'pledge', memberId: member.userId, amountMinor: 600_00},
+    {type: 'contribution', ...duplicate, amountMinor: 350_00},
+    {type: 'pledge', ...carmen, amountMinor: 120_00},
+    {type: 'contribution', ...carmen, amountMinor: 40_00},
+    {type: 'contribution', memberId: removedMember.userId, amountMinor: 30_00},
+    {type: 'contribution', memberId: null, amountMinor: 64_50},
+    {
+      type: 'settings',
+      change: {
+        kind: 'link',
+        personId: duplicate.memberId,
+        targetId: member.userId,
+      },
+    },
+  ]);
+  await organizer.call('removeMember', {fundId, userId: removedMember.userId});
+  return {organizer};
+}
+
+test('members and their pages', async ({openDevice, t}) => {
+  const {organizer} = await createFundWithPeople();
+  const device = await openDevice({account: organizer});
+  const {page} = device;
+  await openDashboard(page);
+  await openTab(page, t('navigation.tabs.Members'));
+  await captureScreen(page, 'members-by-name');
+  await page.getByRole('radio', {name: t('members.order.outstanding')}).click();
+  await captureScreen(page, 'members-who-owes');
+  await page.getByRole('searchbox').fill('xyz');
+  await captureScreen(page, 'members-no-matches');
+  await pressButton(page, t('common.clearSearch'));
+
+  await pressButton(page, /^Ben Okafor,/);
+  await captureScreen(page, 'person-member');
+  await pressButton(page, t('person.remove.title'));
+  await captureScreen(page, 'person-remove');
+  device.setBackendReachable(false);
+  await pressButton(page, t('person.remove.confirm'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'person-error');
+  await pressButton(page, t('common.back'));
+
+  await device.goOffline();
+  await pressButton(page, /^Carmen,/);
+  await pressButton(page, t('person.rename.title'));
+  await page.getByRole('textbox').fill('Carmen Ruiz');
+  await captureScreen(page, 'person-rename');
+  await pressButton(page, t('common.save'));
+  await captureScreen(page, 'person-guest-offline');
+  await pressButton(page, t('person.link.title'));
+  await captureScreen(page, 'person-link');
+  await page.getByRole('radio', {name: 'Ben Okafor'}).click();
+  await page
+    .getByRole('button', {name: t('person.link.confirm'), exact: true})
+    .click();
+  await captureScreen(page, 'person-linked');
+  await pressButton(page, t('common.back'));
+  await captureScreen(page, 'members-pending');
+});
+
+test('a new fund', async ({openDevice, t}) => {
+  const account = await createAccount('Ana');
+  await createFund(account);
+  const {page} = await openDevice({account});
+  await openDashboard(page);
+  await openTab(page, t('navigation.tabs.Members'));
+  await captureScreen(page, 'members-empty');
+  await pressButton(page, t('members.ownName', {name: 'Ana'}));
+  await captureScreen(page, 'person-empty');
+});
+
+test('the longest names and amounts in a Broken fund', async ({
+  openDevice,
+  t,
+}) => {
+  const account = await createAccount('Ana');
+  const {fundId} = await createFund(account, {
+    name: LONG_FUND_NAME,
+    targetMinor: LIMITS.amountMinor,
+  });
+  const guest = createGuest(LONG_NAME);
+  const [pledge] = await commitDrafts(account, fundId, [
+    {type: 'pledge', ...guest, amountMinor: LIMITS.amountMinor},
+    {type: 'contribution', ...guest, amountMinor: LIMITS.amountMinor / 4},
+  ]);
+  await getEntryReference(pledge).update({memo: 'Altered'});
+  const {page} = await openDevice({account});
+  await openDashboard(page, LONG_FUND_NAME);
+  await openTab(page, t('navigation.tabs.FundSettings'));
+  await captureScreen(page, 'settings-longest');
+  await openTab(page, t('navigation.tabs.Members'));
+  await captureScreen(page, 'members-longest');
+  await pressButton(page, LONG_NAME);
+  await captureScreen(page, 'person-longest');
+});
+
+test('fund settings', async ({openDevice, t}) => {
+  const {organizer} = await createFundWithPeople();
+  const device = await openDevice({account: organizer});
+  const {page} = device;
+  await openDashboard(page);
+  await openTab(page, t('navigation.tabs.FundSettings'));
+  await captureScreen(page, 'settings-organizer');
+
+  await device.goOffline();
+  await pressButton(page, t('settings.terms.edit'));
+  await page.getByLabel(t('createFund.fields.target')).fill('1800');
+  await pressButton(page, t('createFund.edit.submit'));
+  await captureScreen(page, 'settings-pending-terms');
+  await page.evaluate(() =>
+    window.tallypotDev.notifications.setPermission('denied'),
+  );
+  await page.getByRole('switch', {name: t('reminders.onTheDay')}).check();
+  await page
+    .getByRole('button', {name: t('settings.archive.title')})
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-unavailable-actions');
+
+  await device.goOnline();
+  await pressButton(page, t('settings.archive.title'));
+  await captureScreen(page, 'settings-archive');
+  await pressButton(page, t('settings.archive.confirm'));
+  await page.getByText(t('settings.archived')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-archived');
+});
