@@ -203,7 +203,9 @@ test('report of an intact fund', async ({openDevice, t}) => {
 test('report of a Broken fund', async ({openDevice, t}) => {
   const {ana, ben, fundId, entries} = await seedFund();
   const {page} = await openDevice({account: ana});
-  await page.getByText(t('common.integrityStatus.verified')).waitFor();
+  await page
+    .getByRole('button', {name: t('common.integrityStatus.verified')})
+    .waitFor();
   await openFundTrail(page, t);
 
   await getEntryReference(entries[4]).update({amountMinor: 520_00});

@@ -2,9 +2,9 @@ import {getFindings} from '@ledger/diagnosis';
 import type {FundCopy} from '@ledger/replica';
 import {buildReport} from '@screens/IntegrityReport/buildReport';
 import {composeEvidence} from '@screens/IntegrityReport/composeEvidence';
+import {buildChain} from '../../ledger/buildChain';
 import {
   alterEntry,
-  createChain,
   createContent,
   createReplica,
 } from '../../ledger/trail/replicas';
@@ -59,13 +59,13 @@ test('says that a new device has no original', async () => {
 });
 
 test('counts the differences past the first 25', async () => {
-  const longChain = createChain(
+  const longChain = buildChain(
     Array.from({length: 30}, (_, index) =>
       createContent({clientId: `entry-${index}`}),
     ),
   );
 
-  expect(await createEvidence(longChain, createChain([]))).toContain(
+  expect(await createEvidence(longChain, buildChain([]))).toContain(
     '5 more differences are not shown.',
   );
 });

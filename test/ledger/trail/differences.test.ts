@@ -1,9 +1,9 @@
 import {listDifferences} from '@ledger/differences';
+import {buildChain} from '../buildChain';
 import {
   alterEntry,
   alterFund,
   contribution,
-  createChain,
   createContent,
   createReplica,
   pledge,
@@ -102,7 +102,7 @@ describe('the fund', () => {
       type: 'settings',
       payload: {kind: 'terms', targetMinor: 2000_00},
     });
-    const chain = createChain([pledge, contribution, spending, settings]);
+    const chain = buildChain([pledge, contribution, spending, settings]);
 
     expect(
       await compareCopies(original, alterEntry(chain, 1, {memo: 'x'})),

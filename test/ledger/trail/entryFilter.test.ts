@@ -4,7 +4,8 @@ import {
   type EntryFilter,
 } from '@ledger/entryFilter';
 import type {Person} from '@ledger/people';
-import {createChain, createContent} from './replicas';
+import {buildChain} from '../buildChain';
+import {createContent} from './replicas';
 
 const people: Person[] = [
   {id: 'ana', displayName: 'Ana', kind: 'organizer', formerNames: []},
@@ -13,7 +14,7 @@ const people: Person[] = [
   {id: 'chidi', displayName: 'Chidi', kind: 'guest', formerNames: ['Okafor']},
 ];
 
-const {entries} = createChain([
+const {entries} = buildChain([
   createContent({
     type: 'pledge',
     actorId: 'jose',

@@ -1,34 +1,7 @@
-import {appendEntry} from '@ledger/chain';
 import {EMPTY_CONTENT, type Entry, type EntryContent} from '@ledger/entries';
 import {getHeadCheckpoint, type Fund} from '@ledger/funds';
-import {computeFundId, GENESIS_HASH} from '@ledger/hash';
 import type {Membership} from '@ledger/people';
 import {verifySnapshot, type FundCopy, type Replica} from '@ledger/replica';
-
-const founding = {
-  name: 'Roof repair',
-  description: '',
-  targetMinor: 1500_00,
-  currency: 'EUR',
-  deadline: '2030-06-01',
-  createdBy: 'ana',
-  nonce: 'nonce',
-};
-
-const emptyFund: Fund = {
-  ...founding,
-  id: computeFundId(founding),
-  founding,
-  status: 'active',
-  headSeq: 0,
-  headHash: GENESIS_HASH,
-  headSeal: GENESIS_HASH,
-  alarm: null,
-  inviteCode: '482913',
-  createdAt: 0,
-  peopleCount: 2,
-  amountSumMinor: 0,
-};
 
 export function createContent(fields: Partial<EntryContent>): EntryContent {
   return {
@@ -58,16 +31,6 @@ export const spending = createContent({
   recipient: 'Hardware shop',
   amountMinor: 320_00,
 });
-
-export function createChain(contents: EntryContent[]): FundCopy {
-  let fund = emptyFund;
-  const entries = contents.map(content => {
-    const result = appendEntry(fund, content, content.createdAt);
-    fund = result.fund;
-    return result.entry;
-  });
-  return {fund, entries};
-}
 
 /** Changes fields of the entry at `seq` without rehashing it. */
 export function alterEntry(

@@ -1,17 +1,17 @@
 import {HEAD_FAULT} from '@ledger/faults';
+import {buildChain} from '../buildChain';
 import {
   alterEntry,
   alterFund,
   contribution,
-  createChain,
   createContent,
   pledge,
   spending,
 } from './replicas';
 
 export const gift = createContent({clientId: 'gift', amountMinor: 10_00});
-export const original = createChain([pledge, contribution, spending]);
-export const extended = createChain([pledge, contribution, spending, gift]);
+export const original = buildChain([pledge, contribution, spending]);
+export const extended = buildChain([pledge, contribution, spending, gift]);
 
 const [first, second, third] = original.entries;
 
@@ -24,13 +24,9 @@ export const tampered = {
     ...original,
     entries: [first, second, {...second, clientId: 'copy'}, third],
   },
-  rollback: createChain([pledge, contribution]),
-  fork: createChain([pledge, contribution, gift]),
-  rewrite: createChain([
-    {...pledge, amountMinor: 1_00},
-    contribution,
-    spending,
-  ]),
+  rollback: buildChain([pledge, contribution]),
+  fork: buildChain([pledge, contribution, gift]),
+  rewrite: buildChain([{...pledge, amountMinor: 1_00}, contribution, spending]),
   pastHead: {...original, entries: extended.entries},
   unsealed: alterFund(extended, {
     alarm: {...HEAD_FAULT, raisedAt: 0, checkpoints: []},

@@ -5,9 +5,9 @@ import {
   getEntryIndex,
   getSignedAmount,
 } from '@ledger/trail';
+import {buildChain} from '../buildChain';
 import {
   contribution,
-  createChain,
   createContent,
   createReplica,
   pledge,
@@ -15,7 +15,7 @@ import {
 } from './replicas';
 import {original, tampered} from './tamperedCopies';
 
-const {entries: correctedEntries} = createChain([
+const {entries: correctedEntries} = buildChain([
   contribution,
   spending,
   createContent({type: 'reversal', reversesSeq: 2, amountMinor: 320_00}),

@@ -5,6 +5,7 @@ export function getEntryRow(page: Page, seq: number) {
   return page.getByRole('button', {name: `, #${seq} · `});
 }
 
+/** The list recycles its rows, so their DOM order is not their display order. */
 export function getEntryRows(page: Page) {
   return page.getByRole('button', {name: /, #\d+ · /});
 }
