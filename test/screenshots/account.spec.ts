@@ -1,0 +1,55 @@
+import {createAccount} from '../support/accounts';
+import {createFund} from '../support/funds';
+import {createUniqueAddress, readSignInCode} from '../support/inbox';
+import {captureScreen} from './captureScreen';
+import {test} from './fixtures';
+import {pressButton} from './pressButton';
+
+test('sign-in', async ({openDevice, t}) => {
+  const email = createUniqueAddress();
+  const device = await openDevice();
+  const {page} = device;
+  await page.getByLabel(t('signIn.emailLabel')).waitFor();
+  await captureScreen(page, 'sign-in-empty');
+
+  device.setBackendReachable(false);
+  await page.getByLabel(t('signIn.emailLabel')).fill(email);
+  await pressButton(page, t('signIn.sendCode'));
+  await page.getByText(t('errors.request.unreachable')).waitFor();
+  await captureScreen(page, 'sign-in-unreachable');
+
+  device.setBackendReachable(true);
+  await pressButton(page, t('signIn.sendCode'));
+  const codeField = page.getByLabel(t('signIn.code.label'));
+  await codeField.waitFor();
+  await captureScreen(page, 'sign-in-code');
+
+  await codeField.fill('000000');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'sign-in-wrong-code');
+
+  await codeField.fill(await readSignInCode(email));
+  await page.getByLabel(t('profile.displayName')).waitFor();
+  await captureScreen(page, 'choose-name-empty');
+});
+
+test('profile', async ({openDevice, t}) => {
+  const account = await createAccount(
+    'María de los Ángeles Fernández Etxeberri',
+  );
+  const {fundId} = await createFund(account);
+  const {page} = await openDevice({account});
+  await page.getByText(t('common.integrityStatus.verified')).waitFor();
+  await pressButton(page, t('common.openMenu'));
+  await pressButton(page, t('navigation.drawer.profile'));
+  await captureScreen(page, 'profile-default');
+
+  await pressButton(page, t('profile.deletion.action'));
+  await captureScreen(page, 'profile-last-organizer');
+
+  await pressButton(page, t('common.close'));
+  await account.call('archiveFund', {fundId});
+  await page.getByText(t('fundList.readOnly')).waitFor({state: 'attached'});
+  await pressButton(page, t('profile.deletion.action'));
+  await captureScreen(page, 'profile-delete');
+});
