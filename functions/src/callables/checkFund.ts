@@ -1,11 +1,11 @@
 import type {CallableResponse} from '@ledger/api';
 import type {Checkpoint} from '@ledger/faults';
+import {toEntry} from '@ledger/storedDocuments';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';
 import {reserveAttempt} from '../calls/reserveAttempt';
 import {getEntriesRef} from '../firestore/references';
-import {toEntry} from '../firestore/snapshots';
 import type {Dependencies} from '../dependencies';
 import {requireMember} from '../funds/access';
 import {readFundConsistently, type FundContext} from '../funds/fundTransaction';

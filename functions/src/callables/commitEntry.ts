@@ -10,6 +10,7 @@ import {
   type CommitReads,
 } from '@ledger/commit';
 import {isGuestId} from '@ledger/ids';
+import {toEntry, toGuest, toMembership} from '@ledger/storedDocuments';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';
@@ -19,7 +20,6 @@ import {
   getGuestsRef,
   getMembershipsRef,
 } from '../firestore/references';
-import {toEntry, toGuest, toMembership} from '../firestore/snapshots';
 import type {Dependencies} from '../dependencies';
 import {runFundTransaction, type FundContext} from '../funds/fundTransaction';
 import {writeEntries} from '../funds/writeEntries';

@@ -1,9 +1,9 @@
 import type {Fund} from '@ledger/funds';
 import type {Membership} from '@ledger/people';
 import {isLastOrganizer} from '@ledger/roles';
+import {toMembership} from '@ledger/storedDocuments';
 import {createRefusal} from '../calls/refusals';
 import {getMembershipsRef} from '../firestore/references';
-import {toMembership} from '../firestore/snapshots';
 import type {FundContext} from './fundTransaction';
 
 export async function readMembership(

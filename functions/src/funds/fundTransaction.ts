@@ -5,9 +5,9 @@ import type {
 } from 'firebase-admin/firestore';
 import type {Fund} from '@ledger/funds';
 import {computeFundId} from '@ledger/hash';
+import {toFund} from '@ledger/storedDocuments';
 import {createRefusal} from '../calls/refusals';
 import {getFundRef} from '../firestore/references';
-import {toFund} from '../firestore/snapshots';
 import {KeyedMutex} from '../common/KeyedMutex';
 
 /** An open transaction, and the fund as that transaction read it. */

@@ -11,12 +11,13 @@ import {
 import type {Fund} from '@ledger/funds';
 import {listOrganizerIds} from '@ledger/roles';
 import {verifyFund} from '@ledger/verify';
+import {toMembership} from '@ledger/storedDocuments';
 import {
   getEntriesRef,
   getGuestsRef,
   getMembershipsRef,
 } from '../firestore/references';
-import {toMembership, toSortedEntries} from '../firestore/snapshots';
+import {toSortedEntries} from '../firestore/toSortedEntries';
 import type {Dependencies} from '../dependencies';
 import {
   readFundConsistently,

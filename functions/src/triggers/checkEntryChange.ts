@@ -1,6 +1,6 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
+import {toEntry, toFund} from '@ledger/storedDocuments';
 import {getFundRef} from '../firestore/references';
-import {toEntry, toFund} from '../firestore/snapshots';
 import type {Dependencies} from '../dependencies';
 import {auditFund} from '../integrity/auditFund';
 import {KeyedMutex} from '../common/KeyedMutex';

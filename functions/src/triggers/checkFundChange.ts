@@ -1,6 +1,6 @@
 import type {Fund} from '@ledger/funds';
 import {SETTINGS_FIELDS} from '@ledger/terms';
-import {toFund} from '../firestore/snapshots';
+import {toFund} from '@ledger/storedDocuments';
 import type {Dependencies} from '../dependencies';
 import {listChangedFields} from '../funds/listChangedFields';
 import {auditFund} from '../integrity/auditFund';

@@ -1,5 +1,5 @@
 import {getEntriesRef, getMembershipsRef} from '../firestore/references';
-import {toSortedEntries} from '../firestore/snapshots';
+import {toSortedEntries} from '../firestore/toSortedEntries';
 import type {Dependencies} from '../dependencies';
 import {readFundConsistently} from '../funds/fundTransaction';
 import {auditFund} from '../integrity/auditFund';
