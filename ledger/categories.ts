@@ -29,7 +29,7 @@ function sumByCategory(spending: readonly EntryContent[]): CategoryTotal[] {
   );
 }
 
-function listUnreversedSpending(entries: readonly Entry[]): Entry[] {
+export function listUnreversedSpending(entries: readonly Entry[]): Entry[] {
   const reversals = indexReversals(entries);
   return entries.filter(
     ({type, seq}) => type === 'spending' && !reversals.has(seq),

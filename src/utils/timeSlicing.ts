@@ -13,3 +13,11 @@ export function createPause(): () => Promise<void> {
     }
   };
 }
+
+/** Lets a busy state be drawn before synchronous work blocks the thread. */
+export function waitForPaint(): Promise<void> {
+  // The first callback runs before the next frame is drawn, the second after it.
+  return new Promise(resolve =>
+    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
+  );
+}

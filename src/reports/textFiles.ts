@@ -1,0 +1,47 @@
+import {serializeRecord} from '@ledger/record';
+import type {FundCopy} from '@ledger/replica';
+import {writeCsv} from '@ledger/sheets/writeCsv';
+import type {TextFile} from '@services/sharing/Sharing';
+import {buildFileName} from './buildFileName';
+import type {ReportData} from './prepareReport';
+
+export function buildCsvFile(report: ReportData): TextFile {
+  const {t, formatters, entries, currency, getPersonName, warning} = report;
+  return {
+    fileName: buildFileName('csv', report),
+    mimeType: 'text/csv',
+    text: writeCsv({
+      entries,
+      currency,
+      locale: formatters.locale,
+      labels: t('sheetImport.csv', {returnObjects: true}),
+      getPersonName,
+      notice: warning,
+    }),
+  };
+}
+
+export function buildRecordFile(report: ReportData): TextFile {
+  const {fund, entries, getPersonName, warning} = report;
+  const people = [...report.people.keys()].map(id => ({
+    id,
+    displayName: getPersonName(id),
+  }));
+  return {
+    fileName: buildFileName('record', report),
+    mimeType: 'application/json',
+    text: serializeRecord({fund, people, entries}, warning),
+  };
+}
+
+/** The record of a Broken fund as this device last verified it. */
+export function buildVerifiedRecordFile(
+  report: ReportData,
+  {fund, entries}: FundCopy,
+): TextFile {
+  const warning = report.t('reports.verifiedCopyWarning');
+  return {
+    ...buildRecordFile({...report, fund, entries, warning}),
+    fileName: buildFileName('verifiedRecord', report),
+  };
+}
