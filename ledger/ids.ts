@@ -1,4 +1,8 @@
-import {v4 as createRandomUuid, v5 as createNameUuid} from 'uuid';
+import {
+  parse as parseUuid,
+  v4 as createRandomUuid,
+  v5 as createNameUuid,
+} from 'uuid';
 
 const GUEST_ID_PREFIX = 'guest-';
 
@@ -12,6 +16,14 @@ export function createUuid(): string {
 /** Returns the same UUID for the same `parts`, on every device. */
 export function deriveUuid(...parts: (string | number | null)[]): string {
   return createNameUuid(JSON.stringify(parts), UUID_NAMESPACE);
+}
+
+/** As `deriveUuid`, for many names under one `scope`, which is hashed only once. */
+export function createUuidDeriver(
+  ...scope: string[]
+): (name: string) => string {
+  const namespace = parseUuid(deriveUuid(...scope));
+  return name => createNameUuid(name, namespace);
 }
 
 export function toGuestId(uuid: string): string {

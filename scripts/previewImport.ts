@@ -10,7 +10,8 @@ import {LIMITS} from '@ledger/limits';
 import {isCurrencyCode} from '@ledger/money/currencies';
 import {parseSheet} from '@ledger/sheets/parseSheet';
 import {readRows} from '@ledger/sheets/readRows';
-import type {SheetProblem} from '@ledger/sheets/types';
+import {DATE_ORDERS, type SheetProblem} from '@ledger/sheets/types';
+import {describeSheetProblem} from '@utils/describeSheetProblem';
 
 const USAGE =
   'Usage: npm run -s import:preview -- FILE --currency EUR --locale en-US ' +
@@ -37,9 +38,7 @@ const optionsSchema = v.object(
       ),
     ),
     type: v.optional(v.picklist(MONEY_TYPES, USAGE)),
-    'date-order': v.optional(
-      v.picklist(['dayFirst', 'monthFirst'], DATE_ORDER_HINT),
-    ),
+    'date-order': v.optional(v.picklist(DATE_ORDERS, DATE_ORDER_HINT)),
   },
   USAGE,
 );
@@ -53,10 +52,10 @@ void i18n.init({
 
 function createProblemError(
   problem: SheetProblem,
-  {line = 0, text = ''} = {},
+  location: {line?: number; text?: string} = {},
   details: string[] = [],
 ): Error {
-  const message = i18n.t(`sheetImport.problems.${problem}`, {line, text});
+  const message = describeSheetProblem(problem, i18n.t, location);
   return new Error([message, ...details].join('\n'));
 }
 

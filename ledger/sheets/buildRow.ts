@@ -63,6 +63,7 @@ export function buildRow(
   }
 
   const row: RowContent = {
+    columnIndex: amount.columnIndex,
     type,
     name: fields.name || fields.recipient || '',
     amountMinor: Math.abs(amount.amountMinor),

@@ -72,11 +72,12 @@ function splitSections(lines: ListLine[]): {
   let section: Section = {defaults: {}, lines: []};
   const sections = [section];
   for (const [index, line] of lines.entries()) {
-    const defaults = matchSectionHeading(line.body);
+    const hasDigit = /\d/.test(line.body);
+    const defaults = hasDigit ? undefined : matchSectionHeading(line.body);
     const isTitle =
       index === 0 &&
       !line.hasMarker &&
-      (ENDS_WITH_YEAR.test(line.body) || !/\d/.test(line.body));
+      (ENDS_WITH_YEAR.test(line.body) || !hasDigit);
     if (defaults) {
       section = {defaults, lines: []};
       sections.push(section);

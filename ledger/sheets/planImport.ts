@@ -1,8 +1,8 @@
 import type {NewDraft} from '../drafts';
 import type {MoneyType} from '../entries';
-import {deriveUuid, isGuestId} from '../ids';
+import {isGuestId} from '../ids';
 import {LIMITS} from '../limits';
-import {foldText} from '../text';
+import type {IdentifiedRow} from './identifyRows';
 import {
   createPersonMatcher,
   type FundPeople,
@@ -14,6 +14,8 @@ import type {SheetProblem, SheetRow, SkippedRow} from './types';
 export interface ImportTarget extends FundPeople {
   /** Of every entry in the fund's ledger and every draft in its queue. */
   clientIds: ReadonlySet<string>;
+  /** Includes pending drafts. */
+  remainingMinor: number;
 }
 
 export interface PlannedRow {
@@ -35,24 +37,9 @@ export interface ImportSummary {
   drafts: NewDraft[];
   newPeople: NamedPerson[];
   totals: Record<MoneyType, {rowCount: number; amountMinor: number}>;
+  /** The resulting Remaining, if the import lowers it to a negative amount. */
+  overspentBalance: number | null;
   problem: SheetProblem | null;
-}
-
-/** Identifies a row by content, not line. Stored clientIds depend on this format. */
-function getContentKey(row: SheetRow): string {
-  const statedDate = row.isYearAssumed
-    ? row.date?.slice('YYYY-'.length)
-    : row.date;
-  return (
-    row.entryId ??
-    JSON.stringify([
-      row.type,
-      foldText(row.name),
-      row.amountMinor,
-      statedDate,
-      foldText(row.memo ?? ''),
-    ])
-  );
 }
 
 function toDraft(
@@ -72,28 +59,16 @@ function toDraft(
   return {...common, type, memberId: person.id, guestName};
 }
 
-/**
- * Pass every row of the sheet, ticked or not: identical rows are told apart by
- * their occurrence number, which must not depend on the selection.
- */
 export function planImport(
-  rows: readonly SheetRow[],
+  rows: readonly IdentifiedRow[],
   target: ImportTarget,
 ): ImportPlan {
   const plan: ImportPlan = {newRows: [], alreadyImported: [], skipped: []};
-  const matchPerson = createPersonMatcher(rows, target);
-  const occurrenceCounts = new Map<string, number>();
-  for (const row of rows) {
-    const contentKey = getContentKey(row);
-    const occurrence = (occurrenceCounts.get(contentKey) ?? 0) + 1;
-    occurrenceCounts.set(contentKey, occurrence);
-
-    const clientId = deriveUuid(
-      target.fundId,
-      'import',
-      contentKey,
-      occurrence,
-    );
+  const matchPerson = createPersonMatcher(
+    rows.map(({row}) => row),
+    target,
+  );
+  for (const {row, clientId, occurrence} of rows) {
     const isOwnEntry =
       occurrence === 1 &&
       row.entryId !== null &&
@@ -143,10 +118,14 @@ export function summarizeImport(
   ) {
     problem = 'fundFull';
   }
+  const changeMinor =
+    totals.contribution.amountMinor - totals.spending.amountMinor;
+  const balance = target.remainingMinor + changeMinor;
   return {
     drafts: selectedRows.map(({draft}) => draft),
     newPeople: [...newPeople.values()],
     totals,
+    overspentBalance: changeMinor < 0 && balance < 0 ? balance : null,
     problem,
   };
 }

@@ -15,6 +15,7 @@ import type {
 export interface CellAmount {
   /** Signed, and never zero. */
   amountMinor: number;
+  columnIndex: number;
   /** The type that the column states, as a debit column does. */
   columnType: MoneyType | undefined;
 }
@@ -92,7 +93,7 @@ export function createAmountReader(
         }
         return result.amountMinor === 0
           ? []
-          : {amountMinor: result.amountMinor, columnType};
+          : {amountMinor: result.amountMinor, columnIndex: index, columnType};
       },
     );
 }

@@ -5,16 +5,17 @@ import {buildRow, type Fields} from './buildRow';
 import {isAmountColumn} from './detectColumns';
 import {parseDate, type DateCandidates} from './parseDate';
 import {createAmountReader, type CellAmount} from './readAmounts';
-import type {
-  ColumnMeaning,
-  DateOrder,
-  Sheet,
-  SheetContext,
-  SheetProblem,
-  SheetRecord,
-  SheetRow,
-  SkippedRow,
-  SkipReason,
+import {
+  DATE_ORDERS,
+  type ColumnMeaning,
+  type DateOrder,
+  type Sheet,
+  type SheetContext,
+  type SheetProblem,
+  type SheetRecord,
+  type SheetRow,
+  type SkippedRow,
+  type SkipReason,
 } from './types';
 import {
   isExactTotalLabel,
@@ -79,7 +80,7 @@ function mapRecords(
 
 /** The order under which every date is valid, if there is exactly one. */
 function detectDateOrder(records: MappedRecord[]): DateOrder | undefined {
-  const orders = (['dayFirst', 'monthFirst'] as const).filter(order =>
+  const orders = DATE_ORDERS.filter(order =>
     records.every(({dates}) => dates === null || dates[order] !== null),
   );
   return orders.length === 1 ? orders[0] : undefined;

@@ -21,8 +21,10 @@ export const COLUMN_MEANINGS = [
   'ignored',
 ] as const;
 
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+
 export type ColumnMeaning = (typeof COLUMN_MEANINGS)[number];
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** Stops the whole import. */
 export type SheetProblem =
@@ -107,6 +109,8 @@ export interface Sheet {
 export interface SheetRow {
   /** Not unique: a line with several amount columns yields a row for each. */
   line: number;
+  /** Of the amount's cell. */
+  columnIndex: number;
   type: MoneyType;
   /** The giver, or the recipient of spending. Empty for money from nobody. */
   name: string;

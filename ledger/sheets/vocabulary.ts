@@ -97,6 +97,8 @@ const SUMMARY_LABEL = new RegExp(
     '(?:sum|suma|bal|target|goal|budget|remaining|deficit|raised|collected|cash [io]n hand|' +
     'meta|objetivo|presupuesto|faltan?|quedan?|restante|recaudado|llevamos)(?: so far| is)?$',
 );
+const PRINTABLE_ASCII = /^[ -~]*$/;
+const ASCII_WORD = /[a-z\d]+/g;
 const UNPAID_SYMBOLS = /[❌✗✘⏳⌛☐]/;
 const PAID_SYMBOLS = /[✅✓✔☑]/;
 
@@ -129,6 +131,10 @@ const STATUS_INDEX = indexPhrases(STATUS_PHRASES);
 
 /** Lower-case words without accents or punctuation. */
 export function toKeyword(text: string): string {
+  // Most cells are ASCII, and on Hermes Unicode folding costs several times more.
+  if (PRINTABLE_ASCII.test(text)) {
+    return text.toLowerCase().match(ASCII_WORD)?.join(' ') ?? '';
+  }
   return foldText(text)
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import {toCalendarDate} from '../calendar';
-import {findEntry, getEntryTime, type Entry, type EntryType} from '../entries';
+import {findEntry, type Entry, type EntryType} from '../entries';
+import {getEntryDate} from '../entryDates';
 import {replayLinks, resolvePersonId} from '../links';
 import {formatDecimal, getDecimalMark} from '../money/formatMoney';
 import {getMoneyDetails} from '../payloads';
@@ -80,7 +80,7 @@ export function writeCsv({
     formatDecimal(amountMinor, currency).replace('.', decimalMark);
 
   const rows = entries.map((entry, index) => {
-    const {paidOn, category} = getMoneyDetails(entry);
+    const {category} = getMoneyDetails(entry);
     const effect = getMoneyEffect(entry, entries);
     const personId = entry.memberId && resolvePersonId(links, entry.memberId);
     const original =
@@ -90,7 +90,7 @@ export function writeCsv({
     const name = personId ? getPersonName(personId) : original?.recipient;
     const values: Partial<Record<Column, string | null>> = {
       seq: String(entry.seq),
-      date: paidOn ?? toCalendarDate(getEntryTime(entry)),
+      date: getEntryDate(entry),
       type: labels.types[entry.type],
       // A name made only of invisible characters must not become a missing one.
       name: name && (cleanCell(name) || '?'),

@@ -1,4 +1,5 @@
 import {LIMITS} from '@ledger/limits';
+import {identifyRows} from '@ledger/sheets/identifyRows';
 import {
   planImport,
   summarizeImport,
@@ -12,6 +13,7 @@ const EMPTY_FUND: ImportTarget = {
   people: [],
   links: new Map(),
   clientIds: new Set(),
+  remainingMinor: 0,
 };
 const NAMESAKES = [
   {id: 'user-1', displayName: 'Ana'},
@@ -19,7 +21,8 @@ const NAMESAKES = [
 ];
 
 function planText(text: string, overrides: Partial<ImportTarget> = {}) {
-  return planImport(readText(text).rows, {...EMPTY_FUND, ...overrides});
+  const target = {...EMPTY_FUND, ...overrides};
+  return planImport(identifyRows(readText(text).rows, target.fundId), target);
 }
 
 function collectClientIds(rows: PlannedRow[]) {
@@ -98,7 +101,10 @@ describe('planImport', () => {
 
 describe('summarizeImport', () => {
   it('totals the selected rows by type', () => {
-    const {newRows} = planImport(readFixture('clean.csv').rows, EMPTY_FUND);
+    const {newRows} = planImport(
+      identifyRows(readFixture('clean.csv').rows, EMPTY_FUND.fundId),
+      EMPTY_FUND,
+    );
     expect(summarizeImport(newRows, EMPTY_FUND).totals).toEqual({
       pledge: {rowCount: 1, amountMinor: 60000},
       contribution: {rowCount: 2, amountMinor: 160050},
@@ -125,5 +131,29 @@ describe('summarizeImport', () => {
       summarizeImport(planText('Ana 5').newRows, {...EMPTY_FUND, clientIds})
         .problem,
     ).toBe('fundFull');
+  });
+});
+
+describe('overspentBalance', () => {
+  it.each([
+    {remainingMinor: 0, expected: -30_00},
+    {remainingMinor: 30_00, expected: null},
+    {remainingMinor: -5_00, expected: -35_00},
+  ])(
+    'is $expected when a net spend of 30.00 meets $remainingMinor',
+    ({remainingMinor, expected}) => {
+      const {newRows} = planText('Name,Amount\nAna,20\nRoofer,-50');
+      expect(
+        summarizeImport(newRows, {...EMPTY_FUND, remainingMinor})
+          .overspentBalance,
+      ).toBe(expected);
+    },
+  );
+
+  it('is null when the import raises a negative Remaining', () => {
+    const target = {...EMPTY_FUND, remainingMinor: -50_00};
+    expect(
+      summarizeImport(planText('Ana 20').newRows, target).overspentBalance,
+    ).toBeNull();
   });
 });

@@ -6,6 +6,7 @@ import {toEntryContents} from '@ledger/draftEffects';
 import {draftSchema} from '@ledger/drafts';
 import {isMoneyType, MONEY_TYPES, type Entry} from '@ledger/entries';
 import {deriveUuid} from '@ledger/ids';
+import {identifyRows} from '@ledger/sheets/identifyRows';
 import {planImport} from '@ledger/sheets/planImport';
 import {writeCsv, type CsvOptions} from '@ledger/sheets/writeCsv';
 import {computeTotals, indexReversals} from '@ledger/totals';
@@ -176,10 +177,18 @@ describe('importing an exported CSV', () => {
       });
       return {
         entries: buildEntries(drafts),
-        rows: readText(csv, {currency, locale: importLocale}).rows,
+        rows: identifyRows(
+          readText(csv, {currency, locale: importLocale}).rows,
+          'target',
+        ),
       };
     });
-  const target = {fundId: 'target', people: [], links: new Map()};
+  const target = {
+    fundId: 'target',
+    people: [],
+    links: new Map(),
+    remainingMinor: 0,
+  };
   const propertyOptions = {seed: 4180, numRuns: 150};
 
   it('gives a new fund the same totals', () => {
