@@ -27,6 +27,8 @@ export interface TextFieldProps
   characterLimit?: number;
   /** A unit after the value, such as a currency code. */
   suffix?: string;
+  /** A fixed height for a `multiline` field that holds many lines. */
+  tall?: boolean;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
@@ -36,6 +38,7 @@ export function TextField({
   hint,
   characterLimit,
   suffix,
+  tall = false,
   ref,
   onFocus,
   onBlur,
@@ -73,7 +76,10 @@ export function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={inputProps.multiline && styles.multiline}
+            style={[
+              inputProps.multiline && styles.multiline,
+              tall && styles.tall,
+            ]}
           />
         </View>
         {suffix ? <Text color="muted">{suffix}</Text> : null}
@@ -91,4 +97,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
+  tall: {minHeight: 176, maxHeight: 176},
 });

@@ -1,4 +1,111 @@
 export const sheetImport = {
+  title: 'Import',
+  subtitles: {
+    source: 'a list or a sheet',
+    preview: 'check the rows first',
+    progress: 'into {{name}}',
+  },
+  notAllowed: {
+    title: 'You can’t import here',
+    message: 'Only an organizer can import a list or a sheet.',
+  },
+  source: {
+    chooseFile: 'Choose a file',
+    chooseFileHint: 'CSV or TSV, from a spreadsheet or a bank',
+    pasteHeading: 'Or paste from a chat or a spreadsheet',
+    list: 'Names and amounts',
+    listPlaceholder: '1. Ana - 50\n2. Ben 20 ✅\n3. Chidi pledged 30',
+    listHint: 'One person on each line',
+    notice: 'Nothing is recorded until you confirm.',
+    preview: 'Preview',
+    pastedList: 'Pasted list',
+  },
+  preview: {
+    reading: 'Reading the rows…',
+    defaultType: 'Rows without a type are',
+    dateOrder: 'Date order',
+    dateOrders: {
+      dayFirst: 'Day first: {{date}}',
+      monthFirst: 'Month first: {{date}}',
+    },
+    totals: {
+      pledge_one: '{{count}} pledge',
+      pledge_other: '{{count, number}} pledges',
+      contribution_one: '{{count}} contribution',
+      contribution_other: '{{count, number}} contributions',
+      spending_one: '{{count}} spending entry',
+      spending_other: '{{count, number}} spending entries',
+    },
+    sections: {
+      columns_one: '{{count}} column',
+      columns_other: '{{count}} columns',
+      people_one: '{{count}} person will be added',
+      people_other: '{{count, number}} people will be added',
+      imported_one: '{{count}} row already imported',
+      imported_other: '{{count, number}} rows already imported',
+      skipped_one: '{{count}} row skipped',
+      skipped_other: '{{count, number}} rows skipped',
+    },
+    sectionHints: {
+      columns: 'Check or change what each one means',
+      people: 'As people without the app',
+      imported: 'These won’t be added again',
+      skipped: 'These won’t be recorded',
+    },
+    column: 'Column {{number}}',
+    line: 'Line {{line}}',
+    newPerson: 'New person',
+    allRows: 'Rows to record',
+    selectedCount: '{{selected}} of {{total}} ticked',
+    nothingNew:
+      'These rows are already in the fund, so there is nothing to add.',
+    import_one: 'Import {{count}} entry',
+    import_other: 'Import {{count, number}} entries',
+    confirmTitle_one: 'Record {{count}} entry?',
+    confirmTitle_other: 'Record {{count, number}} entries?',
+    confirmMessage:
+      'Everyone in {{name}} will see what you import. Entries can be reversed one by one, but never edited or deleted.',
+  },
+  meanings: {
+    name: 'Name',
+    amount: 'Amount',
+    date: 'Date',
+    type: 'Type',
+    memo: 'Memo',
+    pledge: 'Amount pledged',
+    contribution: 'Amount collected',
+    spending: 'Amount spent',
+    recipient: 'Recipient',
+    category: 'Category',
+    receiptNote: 'Receipt note',
+    currency: 'Currency',
+    status: 'Paid or not',
+    entryId: 'Entry ID',
+    personId: 'Person ID',
+    ignored: 'Not imported',
+  },
+  progress: {
+    sending: {
+      title: 'Recording…',
+      message: 'You can leave this screen. The rest will keep syncing.',
+    },
+    waiting: {
+      title: 'Saved on this phone',
+      message:
+        'The entries will sync as soon as Tallypot can reach the server.',
+    },
+    complete: {
+      title: 'Import complete',
+      message: 'Everyone in the fund can now see these entries.',
+    },
+    failed: {
+      title: 'Some rows weren’t recorded',
+      message:
+        'A row that failed stays on this phone, with its reason, until you delete it.',
+    },
+    recordedCount: '{{recorded}} of {{total}} recorded',
+    openTrail: 'See the trail',
+  },
   problems: {
     empty: 'There is nothing to import. Paste a list or choose another file.',
     undecodable:

@@ -2,6 +2,114 @@ import type {sheetImport as english} from '../en/sheetImport';
 import type {Translation} from '../Translation';
 
 export const sheetImport: Translation<typeof english> = {
+  title: 'Importar',
+  subtitles: {
+    source: 'una lista o una hoja',
+    preview: 'revisa antes las filas',
+    progress: 'en {{name}}',
+  },
+  notAllowed: {
+    title: 'No puedes importar aquí',
+    message: 'Solo un organizador puede importar una lista o una hoja.',
+  },
+  source: {
+    chooseFile: 'Elegir un archivo',
+    chooseFileHint: 'CSV o TSV, de una hoja de cálculo o un banco',
+    pasteHeading: 'O pega desde un chat o una hoja de cálculo',
+    list: 'Nombres e importes',
+    listPlaceholder: '1. Ana - 50\n2. Beto 20 ✅\n3. Carmen promesa 30',
+    listHint: 'Una persona en cada línea',
+    notice: 'No se registra nada hasta que confirmes.',
+    preview: 'Vista previa',
+    pastedList: 'Lista pegada',
+  },
+  preview: {
+    reading: 'Leyendo las filas…',
+    defaultType: 'Las filas sin tipo son',
+    dateOrder: 'Orden de la fecha',
+    dateOrders: {
+      dayFirst: 'Día primero: {{date}}',
+      monthFirst: 'Mes primero: {{date}}',
+    },
+    totals: {
+      pledge_one: '{{count}} promesa',
+      pledge_other: '{{count, number}} promesas',
+      contribution_one: '{{count}} aportación',
+      contribution_other: '{{count, number}} aportaciones',
+      spending_one: '{{count}} gasto',
+      spending_other: '{{count, number}} gastos',
+    },
+    sections: {
+      columns_one: '{{count}} columna',
+      columns_other: '{{count}} columnas',
+      people_one: 'Se añadirá {{count}} persona',
+      people_other: 'Se añadirán {{count, number}} personas',
+      imported_one: '{{count}} fila ya importada',
+      imported_other: '{{count, number}} filas ya importadas',
+      skipped_one: '{{count}} fila omitida',
+      skipped_other: '{{count, number}} filas omitidas',
+    },
+    sectionHints: {
+      columns: 'Revisa o cambia qué significa cada una',
+      people: 'Como personas sin la app',
+      imported: 'No se añadirán otra vez',
+      skipped: 'No se registrarán',
+    },
+    column: 'Columna {{number}}',
+    line: 'Línea {{line}}',
+    newPerson: 'Persona nueva',
+    allRows: 'Filas que se registrarán',
+    selectedCount: 'Marcadas: {{selected}} de {{total}}',
+    nothingNew:
+      'Estas filas ya están en el fondo, así que no hay nada que añadir.',
+    import_one: 'Importar {{count}} movimiento',
+    import_other: 'Importar {{count, number}} movimientos',
+    confirmTitle_one: '¿Registrar {{count}} movimiento?',
+    confirmTitle_other: '¿Registrar {{count, number}} movimientos?',
+    confirmMessage:
+      'Todos en {{name}} verán lo que importes. Los movimientos se pueden anular uno a uno, pero nunca editar ni borrar.',
+  },
+  meanings: {
+    name: 'Nombre',
+    amount: 'Importe',
+    date: 'Fecha',
+    type: 'Tipo',
+    memo: 'Concepto',
+    pledge: 'Importe prometido',
+    contribution: 'Importe recaudado',
+    spending: 'Importe gastado',
+    recipient: 'Destinatario',
+    category: 'Categoría',
+    receiptNote: 'Nota del recibo',
+    currency: 'Moneda',
+    status: 'Pagado o no',
+    entryId: 'ID del movimiento',
+    personId: 'ID de la persona',
+    ignored: 'No se importa',
+  },
+  progress: {
+    sending: {
+      title: 'Registrando…',
+      message:
+        'Puedes salir de esta pantalla. El resto se seguirá sincronizando.',
+    },
+    waiting: {
+      title: 'Guardado en este teléfono',
+      message:
+        'Los movimientos se sincronizarán en cuanto Tallypot conecte con el servidor.',
+    },
+    complete: {
+      title: 'Importación completada',
+      message: 'Todos en el fondo ya pueden ver estos movimientos.',
+    },
+    failed: {
+      title: 'Algunas filas no se registraron',
+      message:
+        'Una fila que falla se queda en este teléfono, con su motivo, hasta que la elimines.',
+    },
+    recordedCount: 'Registrados: {{recorded}} de {{total}}',
+    openTrail: 'Ver el registro',
+  },
   problems: {
     empty: 'No hay nada que importar. Pega una lista o elige otro archivo.',
     undecodable:

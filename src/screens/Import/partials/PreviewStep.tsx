@@ -1,0 +1,77 @@
+import type {ReactElement} from 'react';
+import {usePreventRemove} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/atoms/Button';
+import {Banner} from '@components/molecules/Banner';
+import {LoadingState} from '@components/molecules/LoadingState';
+import {describeSheetProblem} from '@utils/describeSheetProblem';
+import {FundScreen} from '../../shared/FundScreen';
+import type {SheetSource} from '../types';
+import {useConfirmImport} from '../useConfirmImport';
+import {useImportPlan} from '../useImportPlan';
+import {useRowSelection} from '../useRowSelection';
+import {PreviewHeader} from './PreviewHeader';
+import {PreviewList} from './PreviewList';
+
+interface PreviewStepProps {
+  source: SheetSource;
+  onBack: () => void;
+  onQueued: (clientIds: ReadonlySet<string>) => void;
+}
+
+export function PreviewStep({
+  source,
+  onBack,
+  onQueued,
+}: PreviewStepProps): ReactElement {
+  const {t} = useTranslation();
+  const planState = useImportPlan(source.sheet);
+  const selection = useRowSelection(planState.plan.newRows);
+  const {drafts, problem, totals} = selection.summary;
+  const {confirmImport, overspendWarning, isSaving, errorMessage} =
+    useConfirmImport(selection.summary, onQueued);
+  usePreventRemove(true, onBack);
+
+  const error = problem ? describeSheetProblem(problem, t) : errorMessage;
+  const footer = (
+    <>
+      {error ? <Banner variant="error" message={error} /> : null}
+      <Button
+        label={
+          planState.isStale
+            ? t('sheetImport.preview.reading')
+            : t('sheetImport.preview.import', {count: drafts.length})
+        }
+        busy={planState.isStale || isSaving}
+        disabled={drafts.length === 0 || problem !== null}
+        onPress={confirmImport}
+      />
+    </>
+  );
+
+  return (
+    <FundScreen
+      title={t('sheetImport.title')}
+      subtitle={t('sheetImport.subtitles.preview')}
+      scrollable={false}
+      footer={!planState.isLoading && footer}>
+      {planState.isLoading ? (
+        <LoadingState message={t('sheetImport.preview.reading')} />
+      ) : (
+        <PreviewList
+          sheet={source.sheet}
+          planState={planState}
+          selection={selection}
+          header={
+            <PreviewHeader
+              title={source.fileName ?? t('sheetImport.source.pastedList')}
+              planState={planState}
+              totals={totals}
+              overspendWarning={overspendWarning}
+            />
+          }
+        />
+      )}
+    </FundScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@hooks/useFormatters';
+import {useStyles} from '@hooks/useStyles';
+import {themedStyles} from '../styles';
+import {CheckboxRow} from './CheckboxRow';
+
+interface SelectAllRowProps {
+  selectedCount: number;
+  rowCount: number;
+  onPress: () => void;
+}
+
+export function SelectAllRow({
+  selectedCount,
+  rowCount,
+  onPress,
+}: SelectAllRowProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
+  const styles = useStyles(themedStyles);
+  return (
+    <CheckboxRow
+      first
+      style={styles.cardStart}
+      checked={selectedCount === rowCount}
+      title={t('sheetImport.preview.allRows')}
+      subtitle={t('sheetImport.preview.selectedCount', {
+        selected: formatNumber(selectedCount),
+        total: formatNumber(rowCount),
+      })}
+      onPress={onPress}
+    />
+  );
+}

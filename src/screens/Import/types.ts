@@ -1,0 +1,14 @@
+import type {MoneyType} from '@ledger/entries';
+import type {ColumnMeaning, DateOrder, Sheet} from '@ledger/sheets/types';
+
+export interface SheetSource {
+  sheet: Sheet;
+  /** Null for pasted text. */
+  fileName: string | null;
+}
+
+export interface ReadChoices {
+  meanings: readonly ColumnMeaning[];
+  defaultType: MoneyType;
+  dateOrder?: DateOrder;
+}
