@@ -11,7 +11,9 @@ import {
   selectDrawerItem,
   signIn,
 } from '../support/browser/steps/account';
-import {createFund} from '../support/funds';
+import {openDashboard} from '../support/browser/steps/dashboard';
+import {recordEntry} from '../support/browser/steps/entryForm';
+import {createFund, readEntries} from '../support/funds';
 import {createUniqueAddress, readMail, readSignInCode} from '../support/inbox';
 
 function expireSignInCode(email: string) {
@@ -132,4 +134,27 @@ test('account deletion warns about memos, then erases the sign-in', async ({
   await expect(adminAuth.getUser(account.userId)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });
+});
+
+test('a draft that is unsent at sign-out is sent when the account returns', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const {fundId} = await createFund(account);
+  const device = await openDevice({account});
+  const {page} = device;
+  await openDashboard(page);
+  await device.goOffline();
+  await recordEntry(page, 'pledge', {amount: '40', person: 'Ana'});
+
+  await selectDrawerItem(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toContainText('stays on this phone');
+  await confirmDialog(page, 'Sign out');
+  await page.getByLabel('E-mail address').waitFor();
+  await device.goOnline();
+  await signIn(page, account.email);
+
+  await expect
+    .poll(() => readEntries(fundId))
+    .toMatchObject([{amountMinor: 40_00}]);
 });

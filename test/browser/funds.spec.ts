@@ -7,6 +7,8 @@ import {
   selectDrawerItem,
   signIn,
 } from '../support/browser/steps/account';
+import {openDashboard} from '../support/browser/steps/dashboard';
+import {recordEntry} from '../support/browser/steps/entryForm';
 import {
   fillNewFund,
   getFundCard,
@@ -16,7 +18,13 @@ import {
   submitInviteCode,
   submitNewFund,
 } from '../support/browser/steps/funds';
-import {commitDrafts, createFund, getFundReference} from '../support/funds';
+import {openEditTerms, openSettings} from '../support/browser/steps/settings';
+import {
+  commitDrafts,
+  createFund,
+  getFundReference,
+  readEntries,
+} from '../support/funds';
 import {createUniqueAddress} from '../support/inbox';
 
 test('going back from the invite of a new fund lands in that fund', async ({
@@ -145,10 +153,51 @@ test('a cold start offline shows the cached card', async ({openDevice}) => {
   const device = await openDevice({account});
   const card = getFundCard(device.page);
   await expect(card).toContainText('Verified');
+  await expect.poll(() => device.readStorageAsText()).toContain('Roof repair');
 
   await device.goOffline();
   await device.restartApp();
 
   await expect(card).toContainText(/Verified.*€960\.00.*of €1,500\.00.*64%/);
   await expect(device.page.getByText('You’re offline')).toBeVisible();
+});
+
+test('editing terms commits only the changed field', async ({openDevice}) => {
+  const account = await createAccount();
+  const {fundId} = await createFund(account);
+  const {page} = await openDevice({account});
+  await openDashboard(page);
+  await openSettings(page);
+  await openEditTerms(page);
+
+  await page.getByLabel('Target amount').fill('2 000');
+  await page.getByRole('button', {name: 'Save changes'}).click();
+
+  await expect
+    .poll(async () => (await readEntries(fundId)).map(entry => entry.payload))
+    .toEqual([{kind: 'terms', targetMinor: 2000_00}]);
+});
+
+test('a removed member can read and delete an unsent draft', async ({
+  openDevice,
+}) => {
+  const organizer = await createAccount();
+  const account = await createAccount('Ben');
+  const {fundId} = await createFund(organizer, {members: [account]});
+  const device = await openDevice({account});
+  const {page} = device;
+  await openDashboard(page);
+  await device.goOffline();
+  await recordEntry(page, 'contribution', {amount: '40'});
+  await selectDrawerItem(page, 'All funds');
+  await expect(getFundCard(page)).toContainText('€40.00 incl. pending');
+
+  await organizer.call('removeMember', {fundId, userId: account.userId});
+  await device.goOnline();
+
+  await expect(page.getByText('Not recorded in Roof repair')).toBeVisible();
+  await expect(page.getByText('+€40.00')).toBeVisible();
+  await page.getByRole('button', {name: 'Delete draft'}).click();
+  await confirmDialog(page, 'Delete');
+  await expect(page.getByText('No funds yet')).toBeVisible();
 });

@@ -12,3 +12,12 @@ test('getLanguageTags returns the current preferences in order', () => {
 
   expect(locale.getLanguageTags()).toEqual(['es-MX', 'en-US']);
 });
+
+test('getCurrencies returns the currencies of the device regions', () => {
+  const {RNLocalize} = startNativeRuntime('android');
+  const {createDeviceLocale} = require('@services/locale/createDeviceLocale');
+
+  RNLocalize.getCurrencies.mockReturnValue(['MXN', 'USD']);
+
+  expect(createDeviceLocale().getCurrencies()).toEqual(['MXN', 'USD']);
+});

@@ -5,6 +5,8 @@ import {captureScreen} from './captureScreen';
 import {test} from './fixtures';
 import {pressButton} from './pressButton';
 
+const FIRESTORE_REQUESTS = /google\.firestore/;
+
 test('sign-in', async ({openDevice, t}) => {
   const email = createUniqueAddress();
   const device = await openDevice();
@@ -28,7 +30,16 @@ test('sign-in', async ({openDevice, t}) => {
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in-wrong-code');
 
+  await page.route(FIRESTORE_REQUESTS, route => route.abort());
   await codeField.fill(await readSignInCode(email));
+  await page.getByText(t('signIn.name.loading')).waitFor();
+  await captureScreen(page, 'choose-name-loading');
+
+  await device.goOffline();
+  await captureScreen(page, 'choose-name-offline');
+
+  await page.unroute(FIRESTORE_REQUESTS);
+  await device.goOnline();
   await page.getByLabel(t('profile.displayName')).waitFor();
   await captureScreen(page, 'choose-name-empty');
 });

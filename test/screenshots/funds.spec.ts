@@ -1,8 +1,9 @@
+import {addDays} from 'date-fns/addDays';
 import type {Terms} from '@ledger/funds';
 import {LIMITS} from '@ledger/limits';
 import {createAccount, type Account} from '../support/accounts';
+import {openDashboard} from '../support/browser/steps/dashboard';
 import {getFundCard, selectCalendarDate} from '../support/browser/steps/funds';
-import {addDays} from 'date-fns/addDays';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';
 import {captureScreen} from './captureScreen';
 import {expect, test} from './fixtures';
@@ -52,7 +53,8 @@ test('fund list and drawer', async ({openDevice, t}) => {
 });
 
 test('create fund and invite', async ({openDevice, t}) => {
-  const device = await openDevice({account: await createAccount()});
+  const account = await createAccount();
+  const device = await openDevice({account});
   const {page} = device;
   await pressButton(page, t('fundList.create'));
   await captureScreen(page, 'create-fund-empty');
@@ -78,12 +80,19 @@ test('create fund and invite', async ({openDevice, t}) => {
   await captureScreen(page, 'create-fund-offline');
 
   await device.goOnline();
+  const creationReply = page.waitForResponse('**/createFund');
   await pressButton(page, t('createFund.submit'));
+  const {result} = await (await creationReply).json();
   await page.getByRole('img', {name: t('invite.qrCode')}).waitFor();
   await captureScreen(page, 'invite-default');
 
   await pressButton(page, t('invite.regenerate.action'));
   await captureScreen(page, 'invite-regenerate');
+
+  await pressButton(page, t('common.cancel'));
+  await account.call('archiveFund', {fundId: result.fundId});
+  await page.getByText(t('invite.archivedMessage')).waitFor();
+  await captureScreen(page, 'invite-archived');
 });
 
 test('join fund', async ({openDevice, t}) => {
@@ -101,4 +110,68 @@ test('join fund', async ({openDevice, t}) => {
   await pressButton(page, t('join.find'));
   await page.getByText(t('join.notice')).waitFor();
   await captureScreen(page, 'join-preview');
+});
+
+test('fund list with unsent drafts', async ({openDevice, t}) => {
+  const organizer = await createAccount();
+  const account = await createAccount('Ben');
+  const roof = await createFund(organizer, {members: [account]});
+  const trip = await createFund(organizer, {
+    name: 'Class 4B trip',
+    currency: 'JPY',
+    members: [account],
+  });
+  const device = await openDevice({account});
+  const {page} = device;
+  await page.route('**/commitEntry', route => route.abort());
+  for (const [name, currency] of [
+    ['Roof repair', 'EUR'],
+    ['Class 4B trip', 'JPY'],
+  ]) {
+    await openDashboard(page, name);
+    await pressButton(page, t('common.addEntry'));
+    await page.getByLabel(t('entryForm.fields.amount', {currency})).fill('40');
+    await page.getByRole('button', {name: t('entryForm.record')}).click();
+    await pressButton(page, t('common.openMenu'));
+    await pressButton(page, t('navigation.drawer.allFunds'));
+  }
+  await commitDrafts(organizer, roof.fundId, [
+    {type: 'contribution', amountMinor: 500_00, memberId: null},
+  ]);
+  await page.getByText(t('fundList.newEntries', {count: 1})).waitFor();
+  await device.goOffline();
+  await captureScreen(page, 'fund-list-offline');
+
+  await organizer.call('archiveFund', {fundId: trip.fundId});
+  await organizer.call('removeMember', {
+    fundId: roof.fundId,
+    userId: account.userId,
+  });
+  await page.unroute('**/commitEntry');
+  await device.goOnline();
+  await page
+    .getByText(t('fundList.failedDrafts', {count: 1}), {exact: true})
+    .waitFor();
+  await page.getByRole('button', {name: t('trail.drafts.delete')}).waitFor();
+  await captureScreen(page, 'fund-list-failed-drafts');
+
+  await pressButton(page, t('common.openMenu'));
+  await pressButton(page, t('profile.signOut.action'));
+  await captureScreen(page, 'sign-out-unsent-drafts');
+});
+
+test('edit terms', async ({openDevice, t}) => {
+  const account = await createAccount();
+  const {fundId} = await createFund(account, LONGEST_TERMS);
+  const {page} = await openDevice({account});
+  await openDashboard(page, LONGEST_TERMS.name);
+  await page
+    .getByRole('tab', {name: t('navigation.tabs.FundSettings')})
+    .click();
+  await page.getByRole('button', {name: t('settings.terms.edit')}).click();
+  await captureScreen(page, 'edit-terms-default');
+
+  await account.call('archiveFund', {fundId});
+  await page.getByText(t('createFund.edit.archived')).waitFor();
+  await captureScreen(page, 'edit-terms-archived');
 });

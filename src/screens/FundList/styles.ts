@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {SPACING} from '@constants/theme';
+import {SPACING, TYPOGRAPHY} from '@constants/theme';
 
 export const styles = StyleSheet.create({
   card: {marginBottom: 10},
@@ -12,13 +12,17 @@ export const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   name: {flexGrow: 1, flexBasis: 120},
+  figures: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
   amounts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
+  // A long amount keeps its size, since the target can wrap below it.
+  collected: TYPOGRAPHY.figure,
   target: {flexShrink: 1},
-  percent: {marginLeft: 'auto'},
+  percent: {maxWidth: '50%'},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
 });

@@ -29,10 +29,8 @@ export function SignInCode(): ReactElement {
         />
       }>
       <Card>
-        <Text color="muted">
-          {t('signIn.code.instructions')}{' '}
-          <Text variant="bodyStrong">{email}</Text>
-        </Text>
+        <Text color="muted">{t('signIn.code.instructions')}</Text>
+        <Text variant="bodyStrong">{email}</Text>
       </Card>
       <CodeField
         autoFocus

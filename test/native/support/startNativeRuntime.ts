@@ -50,7 +50,10 @@ const createNativeModules = () => ({
   RNGetRandomValues: {
     getRandomBase64: byteCount => randomBytes(byteCount).toString('base64'),
   },
-  RNLocalize: {getLocales: jest.fn(() => [{languageTag: 'en-US'}])},
+  RNLocalize: {
+    getCurrencies: jest.fn(() => ['USD']),
+    getLocales: jest.fn(() => [{languageTag: 'en-US'}]),
+  },
   RNSentry: {
     ...createEventModule(),
     captureEnvelope: jest.fn().mockResolvedValue(true),

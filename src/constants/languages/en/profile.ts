@@ -2,8 +2,7 @@ export const profile = {
   title: 'Your',
   subtitle: 'profile',
   displayName: 'Your name',
-  displayNameHint:
-    'People in your funds see this name, never your e-mail address.',
+  displayNameHint: 'People in your funds see this name, never your e-mail.',
   saveName: 'Save name',
   nameSaved: 'Name saved',
   language: 'Language',

@@ -6,7 +6,7 @@ export const signIn = {
     noMoney: 'Tallypot never holds or moves money.',
   },
   emailLabel: 'E-mail address',
-  emailHint: 'New or returning, we’ll e-mail you a code. No password needed.',
+  emailHint: 'We’ll e-mail you a code to sign in or sign up.',
   sendCode: 'Send code',
   haveCode: 'I already have a code',
   code: {

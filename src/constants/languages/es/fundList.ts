@@ -24,8 +24,8 @@ export const fundList: Translation<typeof english> = {
   unverified: 'Total sin verificar',
   newEntries_one: '{{count}} movimiento nuevo',
   newEntries_other: '{{count}} movimientos nuevos',
-  failedDrafts_one: '{{count}} movimiento fallido',
-  failedDrafts_other: '{{count}} movimientos fallidos',
+  failedDrafts_one: '{{count}} movimiento rechazado',
+  failedDrafts_other: '{{count}} movimientos rechazados',
   otherPerson: 'otra persona',
   unsentHeading: 'Sin registrar en {{name}}',
 };

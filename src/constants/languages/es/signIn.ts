@@ -9,7 +9,7 @@ export const signIn: Translation<typeof english> = {
     noMoney: 'Tallypot nunca guarda ni mueve dinero.',
   },
   emailLabel: 'Correo electrónico',
-  emailHint: 'Tengas cuenta o no, te enviaremos un código. Sin contraseñas.',
+  emailHint: 'Recibirás un código para entrar o crear tu cuenta.',
   sendCode: 'Enviar código',
   haveCode: 'Ya tengo un código',
   code: {

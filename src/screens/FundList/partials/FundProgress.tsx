@@ -32,13 +32,20 @@ export function FundProgress({
   return (
     <>
       <View>
-        <View style={styles.amounts}>
-          <Money variant="figure" amountMinor={collected} currency={currency} />
-          <Text color="muted" style={styles.target}>
-            {t('fundList.ofTarget', {
-              amount: formatMoney(targetMinor, currency),
-            })}
-          </Text>
+        <View style={styles.figures}>
+          <View style={styles.amounts}>
+            <Money
+              variant="figure"
+              amountMinor={collected}
+              currency={currency}
+              style={styles.collected}
+            />
+            <Text color="muted" style={styles.target}>
+              {t('fundList.ofTarget', {
+                amount: formatMoney(targetMinor, currency),
+              })}
+            </Text>
+          </View>
           <Text variant="bodyStrong" style={styles.percent}>
             {formatPercent(progress)}
           </Text>
