@@ -19,7 +19,9 @@ export function findSmallTargets(page: Page) {
   return page.locator(TARGET_SELECTOR).evaluateAll(
     (elements, minSize) =>
       elements.flatMap(element => {
-        const {width, height} = element.getBoundingClientRect();
+        // A press anywhere on a text field's frame focuses its input.
+        const frame = element.closest('[data-testid=text-field-frame]');
+        const {width, height} = (frame ?? element).getBoundingClientRect();
         const isExposed =
           width > 0 && !element.closest('[aria-hidden=true], [inert]');
         const name = element.getAttribute('aria-label') ?? element.textContent;

@@ -54,6 +54,7 @@ export function TextField({
   return (
     <FieldFrame focused={isFocused} error={error} hint={hint}>
       <Pressable
+        testID="text-field-frame"
         accessible={false}
         tabIndex={-1}
         onPress={focusInput}
