@@ -5,6 +5,10 @@ import {
   confirmDialog,
   selectDrawerItem,
 } from '../support/browser/steps/account';
+import {
+  fillEntryForm,
+  submitEntryForm,
+} from '../support/browser/steps/entryForm';
 import {getFundCard} from '../support/browser/steps/funds';
 import {
   filterTrail,
@@ -121,6 +125,23 @@ test('a reversal and its original point at each other', async ({
   await expect(
     page.getByRole('button', {name: 'Original entry #2'}),
   ).toBeVisible();
+});
+
+test('Correct leads back to the original, which points at its replacement', async ({
+  openDevice,
+}) => {
+  const {ana} = await seedFund();
+  const {page} = await openDevice({account: ana});
+  await openVerifiedTrail(page);
+  await getEntryRow(page, 3).click();
+
+  await page.getByRole('button', {name: 'Correct', exact: true}).click();
+  await fillEntryForm(page, {amount: '90'});
+  await submitEntryForm(page);
+
+  await expect(
+    page.getByRole('button', {name: 'Correction in #5'}),
+  ).toContainText('€90.00');
 });
 
 test('an entry with a queued reversal offers no action', async ({

@@ -144,6 +144,18 @@ test('drafts', async ({openDevice, t}) => {
     .getByText(t('entryDetail.reversalSaved'))
     .waitFor({state: 'hidden'});
   await captureScreen(page, 'trail-pending');
+
+  await page.getByRole('tab', {name: t('navigation.tabs.Dashboard')}).click();
+  await page
+    .getByRole('button', {
+      name: t('common.integrityStatus.pending'),
+      exact: true,
+    })
+    .click();
+  await captureScreen(page, 'integrity-pending');
+  await pressButton(page, t('common.back'));
+
+  await page.getByRole('tab', {name: t('navigation.tabs.Trail')}).click();
   await device.goOnline();
   await captureWhenVisible(page, t('trail.drafts.delete'), 'trail-failed');
 });

@@ -53,8 +53,7 @@ export function IntegrityReport(): ReactElement {
             />
             <Button
               label={t('integrity.recheck')}
-              busy={state === 'running'}
-              disabled={state === 'offline'}
+              disabled={state === 'running' || state === 'offline'}
               onPress={startRecheck}
             />
           </ButtonRow>
@@ -66,12 +65,12 @@ export function IntegrityReport(): ReactElement {
         message={report.message}
       />
       <DetailCard rows={report.summary} />
-      {report.differences.map((difference, index) => (
-        <DifferenceSection key={index} difference={difference} />
-      ))}
       {report.differencesNote ? (
         <Banner variant="info" message={report.differencesNote} />
       ) : null}
+      {report.differences.map((difference, index) => (
+        <DifferenceSection key={index} difference={difference} />
+      ))}
       <Advice report={report} />
     </AppScreen>
   );

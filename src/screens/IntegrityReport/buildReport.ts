@@ -83,9 +83,13 @@ function describeOmissions(
   {t}: EntryTextContext,
 ): string | null {
   if (differences.length > MAX_DIFFERENCE_COUNT) {
-    return t('integrity.moreDifferences', {
-      count: differences.length - MAX_DIFFERENCE_COUNT,
+    return t('integrity.truncated', {
+      shownCount: MAX_DIFFERENCE_COUNT,
+      totalCount: differences.length,
     });
+  }
+  if (cause === 'unsealed') {
+    return t('integrity.unknownEntry');
   }
   const hasNoOriginal = differences.every(({kind}) => kind === 'noOriginal');
   return hasNoOriginal && cause !== 'vanished'

@@ -3,6 +3,7 @@ import {SPACING} from '@constants/theme';
 
 export const styles = StyleSheet.create({
   comparison: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  comparisonLabel: {width: '100%', paddingHorizontal: SPACING.xs},
   // Side by side while both values fit; otherwise one above the other.
   comparisonCard: {
     flexGrow: 1,

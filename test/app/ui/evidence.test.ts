@@ -58,7 +58,7 @@ test('says that a new device has no original', async () => {
   );
 });
 
-test('counts the differences past the first 25', async () => {
+test('says when it omits differences', async () => {
   const longChain = buildChain(
     Array.from({length: 30}, (_, index) =>
       createContent({clientId: `entry-${index}`}),
@@ -66,6 +66,6 @@ test('counts the differences past the first 25', async () => {
   );
 
   expect(await createEvidence(longChain, buildChain([]))).toContain(
-    '5 more differences are not shown.',
+    'These are the first 25 of 30 differences.',
   );
 });

@@ -55,8 +55,10 @@ export const integrity = {
     organizers: 'Organizers',
   },
   fundStatus: {active: 'Active', archived: 'Archived'},
-  moreDifferences_one: '{{count}} more difference is not shown.',
-  moreDifferences_other: '{{count}} more differences are not shown.',
+  truncated:
+    'These are the first {{shownCount}} of {{totalCount}} differences.',
+  unknownEntry:
+    'Tallypot can’t tell which entries are genuine. Starting from the newest, check each one with the person who recorded it.',
   noOriginal:
     'This phone has no earlier copy of what changed. Ask someone who had the fund on their phone before to share their evidence.',
   aboutVerified: 'What Verified means',

@@ -58,8 +58,10 @@ export const integrity: Translation<typeof english> = {
     organizers: 'Organizadores',
   },
   fundStatus: {active: 'Activo', archived: 'Archivado'},
-  moreDifferences_one: 'Hay {{count}} diferencia más que no se muestra.',
-  moreDifferences_other: 'Hay {{count}} diferencias más que no se muestran.',
+  truncated:
+    'Estas son las primeras {{shownCount}} de {{totalCount}} diferencias.',
+  unknownEntry:
+    'Tallypot no puede saber qué movimientos son auténticos. Empieza por el más reciente y comprueba cada uno con quien lo anotó.',
   noOriginal:
     'Este teléfono no tiene una copia anterior de lo que cambió. Pide a alguien que ya tuviera el fondo en su teléfono que comparta sus pruebas.',
   aboutVerified: 'Qué significa Verificado',

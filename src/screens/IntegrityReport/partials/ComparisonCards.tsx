@@ -29,14 +29,14 @@ export function ComparisonCards({
       role="group"
       aria-label={`${label}: ${sentence}`}
       style={styles.comparison}>
+      <Text variant="bodyStrong" style={styles.comparisonLabel}>
+        {label}
+      </Text>
       {sides.map(({title, value, color}) => (
         <Card key={title} style={styles.comparisonCard}>
           <Text color="muted">{title}</Text>
           <Text variant={variant} color={color}>
             {value}
-          </Text>
-          <Text variant="caption" color="muted">
-            {label}
           </Text>
         </Card>
       ))}
