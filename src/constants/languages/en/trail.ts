@@ -75,5 +75,6 @@ export const trail = {
     invalid: 'Not recorded: the server didn’t accept these details.',
     'already-reversed': 'Not recorded: that entry was already reversed.',
     'fund-full': 'Not recorded: this fund is full. Start a new one.',
+    vanished: 'Not recorded: the fund no longer exists.',
   },
 } as const;

@@ -77,5 +77,6 @@ export const trail: Translation<typeof english> = {
     invalid: 'No se anotó: el servidor no aceptó estos datos.',
     'already-reversed': 'No se anotó: ese movimiento ya estaba anulado.',
     'fund-full': 'No se anotó: este fondo está lleno. Crea uno nuevo.',
+    vanished: 'No se anotó: el fondo ya no existe.',
   },
 };
