@@ -19,8 +19,10 @@ export function findSmallTargets(page: Page) {
   return page.locator(TARGET_SELECTOR).evaluateAll(
     (elements, minSize) =>
       elements.flatMap(element => {
-        // A press anywhere on a text field's frame focuses its input.
-        const frame = element.closest('[data-testid=text-field-frame]');
+        // A press anywhere on its frame focuses a text field or toggles a switch.
+        const frame = element.closest(
+          '[data-testid=text-field-frame], [data-testid=switch-frame]',
+        );
         const {width, height} = (frame ?? element).getBoundingClientRect();
         const isExposed =
           width > 0 && !element.closest('[aria-hidden=true], [inert]');

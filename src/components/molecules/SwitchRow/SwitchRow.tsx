@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
 import {Row, type RowProps} from '@components/atoms/Row';
 import {Text} from '@components/atoms/Text';
-import {MIN_TOUCH_SIZE} from '@constants/theme';
+import {MIN_TOUCH_SIZE, SPACING} from '@constants/theme';
 import {useTheme} from '@hooks/useTheme';
 
 interface SwitchRowProps extends Pick<RowProps, 'first' | 'last' | 'disabled'> {
@@ -30,30 +30,40 @@ export function SwitchRow({
         tabIndex={-1}
         disabled={disabled}
         onPress={() => onChange(!value)}
-        style={styles.labels}>
-        <Text
-          aria-hidden
-          variant="bodyStrong"
-          color={disabled ? 'muted' : 'text'}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" color="muted">
-            {description}
+        testID="switch-frame"
+        style={styles.frame}>
+        <View style={styles.labels}>
+          <Text
+            aria-hidden
+            variant="bodyStrong"
+            color={disabled ? 'muted' : 'text'}>
+            {label}
           </Text>
-        ) : null}
+          {description ? (
+            <Text variant="caption" color="muted">
+              {description}
+            </Text>
+          ) : null}
+        </View>
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          color={colors.moneyIn}
+        />
       </Pressable>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        color={colors.moneyIn}
-      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: {flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  frame: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  labels: {flex: 1},
 });
