@@ -88,7 +88,7 @@ test('records for a person found by search', async ({openDevice}) => {
   await expect(getPersonRows(page)).toHaveCount(1);
   await getPersonRows(page).click();
 
-  await page.getByRole('button', {name: 'Record for Zoë'}).click();
+  await page.getByRole('button', {name: 'Record for this person'}).click();
   await fillEntryForm(page, {amount: '30'});
   await submitEntryForm(page);
 

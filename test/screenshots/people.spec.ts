@@ -87,6 +87,9 @@ test('members and their pages', async ({openDevice, t}) => {
   await page.getByRole('textbox').fill('Carmen Ruiz');
   await captureScreen(page, 'person-rename');
   await pressButton(page, t('common.save'));
+  await pressButton(page, t('person.record'));
+  await page.getByRole('textbox').first().fill('30');
+  await pressButton(page, /30[.,]00/);
   await captureScreen(page, 'person-guest-offline');
   await pressButton(page, t('person.link.title'));
   await captureScreen(page, 'person-link');

@@ -1,4 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import {useAction} from '@hooks/useAction';
+import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useServices} from '@hooks/useServices';
 import {getReminderTime, REMINDER_OFFSETS} from '@ledger/reminders';
@@ -10,8 +12,8 @@ import {selectReminderOffsets} from '@store/session/sessionSlice';
 
 interface ReminderOption {
   offsetDays: number;
-  timestamp: number;
-  hasPassed: boolean;
+  /** When the reminder appears, or why it will not. */
+  description: string;
   isEnabled: boolean;
 }
 
@@ -25,6 +27,8 @@ interface ReminderSettings {
 }
 
 export function useReminders(): ReminderSettings {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormatters();
   const dispatch = useAppDispatch();
   const {notifications} = useServices();
   const {fund} = useFund();
@@ -34,20 +38,28 @@ export function useReminders(): ReminderSettings {
   // A reminder's time can pass while the app is in the background.
   useAppSelector(selectForegroundCount);
 
+  // While busy, the system's permission prompt may still be unanswered.
+  const isBlocked = enabledOffsets.length > 0 && !hasPermission && !isBusy;
+
+  function describeReminder(offsetDays: number): string {
+    const timestamp = getReminderTime(fund.deadline, offsetDays);
+    if (timestamp <= Date.now()) {
+      return t('reminders.passed');
+    }
+    return isBlocked && enabledOffsets.includes(offsetDays)
+      ? t('reminders.blocked')
+      : formatDateTime(timestamp);
+  }
+
   return {
-    options: REMINDER_OFFSETS.map(offsetDays => {
-      const timestamp = getReminderTime(fund.deadline, offsetDays);
-      return {
-        offsetDays,
-        timestamp,
-        hasPassed: timestamp <= Date.now(),
-        isEnabled: enabledOffsets.includes(offsetDays),
-      };
-    }),
+    options: REMINDER_OFFSETS.map(offsetDays => ({
+      offsetDays,
+      description: describeReminder(offsetDays),
+      isEnabled: enabledOffsets.includes(offsetDays),
+    })),
     setEnabled: (offsetDays, isEnabled) =>
       run(() => dispatch(setReminderEnabled(fund.id, offsetDays, isEnabled))),
-    // While busy, the system's permission prompt may still be unanswered.
-    isBlocked: enabledOffsets.length > 0 && !hasPermission && !isBusy,
+    isBlocked,
     openSystemSettings: () => run(() => notifications.openSettings()),
     errorMessage,
   };

@@ -70,7 +70,7 @@ export function Members(): ReactElement {
     <FundScreen
       leading="menu"
       title={t('members.title')}
-      subtitle={t('members.subtitle', {name: fund.name})}
+      subtitle={t('members.subtitle')}
       trailing={
         !isArchived && (
           <IconButton

@@ -1,5 +1,5 @@
 import {useDeferredValue, useMemo, useState} from 'react';
-import {useFundSelector} from '@hooks/useFund';
+import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {
   searchRoster,
   sortRoster,
@@ -19,7 +19,7 @@ interface MembersState {
 }
 
 export function useMembers(): MembersState {
-  const roster = useFundSelector(selectRoster);
+  const roster = useFocusedFundSelector(selectRoster);
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<RosterOrder>('name');
   const deferredQuery = useDeferredValue(query);

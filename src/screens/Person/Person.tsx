@@ -30,9 +30,7 @@ export function Person(): ReactElement {
         canRecord && (
           <Button
             icon="plus"
-            label={
-              isOwnPage ? t('person.recordOwn') : t('person.record', {name})
-            }
+            label={t(isOwnPage ? 'person.recordOwn' : 'person.record')}
             onPress={() =>
               navigation.navigate('AddEntry', {
                 fundId: fund.id,
@@ -48,7 +46,9 @@ export function Person(): ReactElement {
         <EntryList
           entries={entries}
           drafts={drafts}
-          header={<PersonSummary details={details} />}
+          header={
+            <PersonSummary details={details} hasEntries={entries.length > 0} />
+          }
           emptyState={
             <EmptyState
               icon="receipt"

@@ -9,14 +9,14 @@ export function setReminderEnabled(
   offsetDays: number,
   isEnabled: boolean,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {services}) => {
+  return async (dispatch, getState, {services: {notifications}}) => {
     const otherOffsets = selectReminderOffsets(getState(), fundId).filter(
       offset => offset !== offsetDays,
     );
     const offsets = isEnabled ? [...otherOffsets, offsetDays] : otherOffsets;
     await dispatch(saveReminderOffsets(fundId, offsets));
-    if (isEnabled) {
-      const hasPermission = await services.notifications.requestPermission();
+    if (isEnabled && !(await notifications.hasPermission())) {
+      const hasPermission = await notifications.requestPermission();
       dispatch(setNotificationPermission(hasPermission));
     }
   };

@@ -18,6 +18,8 @@ interface ListRowProps extends RowProps {
   leading?: ReactNode;
   /** Right-aligned; moves below the title when both do not fit. */
   trailing?: ReactNode;
+  /** A full-width line below the title and `trailing`. */
+  footnote?: string;
   chevron?: boolean;
 }
 
@@ -29,6 +31,7 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  footnote,
   chevron = false,
   ...rowProps
 }: ListRowProps): ReactElement {
@@ -54,6 +57,11 @@ export function ListRow({
           ) : null}
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {footnote ? (
+          <Text variant="caption" color="muted" style={styles.footnote}>
+            {footnote}
+          </Text>
+        ) : null}
       </View>
       {chevron && <Icon name="chevronRight" size={14} color="muted" />}
     </Row>
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: {flexGrow: 1, flexBasis: '48%'},
+  footnote: {width: '100%', paddingTop: SPACING.xs},
   trailing: {maxWidth: '100%', alignItems: 'flex-end'},
 });

@@ -1,10 +1,11 @@
 export const person = {
-  record: 'Record for {{name}}',
+  record: 'Record for this person',
   recordOwn: 'Record for yourself',
   formerNames_one: 'Former name',
   formerNames_other: 'Former names',
   linkedName: 'Linked name, counted in these totals',
   linkedTo: 'Linked to {{name}}. These entries count in their totals.',
+  balanceHint: 'Below each amount is the whole fund’s balance.',
   emptyTitle: 'No entries yet',
   emptyMessage: 'Pledges and contributions from {{name}} will appear here.',
   reminder: {
@@ -17,7 +18,7 @@ export const person = {
   },
   promote: {
     title: 'Make organizer',
-    hint: 'Lets them record spending and manage the fund',
+    hint: 'They can then manage the fund',
     question: 'Make {{name}} an organizer?',
     message:
       'They will be able to record for anyone, reverse entries, change the terms, archive the fund and remove members, you included.',

@@ -4,6 +4,7 @@ export const reminders = {
   daysBefore_other: '{{count}} days before',
   onTheDay: 'On the day',
   passed: 'Already passed for this deadline',
+  blocked: 'Won’t appear until you allow notifications',
   notificationsOff: 'Notifications off – open settings',
   notification: {
     today: 'The deadline is today.',

@@ -3,7 +3,7 @@ import type {Translation} from '../Translation';
 
 export const members: Translation<typeof english> = {
   title: 'Miembros',
-  subtitle: 'de {{name}}',
+  subtitle: 'y sus totales',
   invite: 'Invitar a más personas',
   aloneMessage:
     'Por ahora solo estás tú. Invita a los demás o anota por personas sin la app.',

@@ -2,13 +2,14 @@ import type {person as english} from '../en/person';
 import type {Translation} from '../Translation';
 
 export const person: Translation<typeof english> = {
-  record: 'Anotar por {{name}}',
+  record: 'Anotar por esta persona',
   recordOwn: 'Anotar a tu nombre',
   formerNames_one: 'Nombre anterior',
   formerNames_other: 'Nombres anteriores',
   linkedName: 'Nombre vinculado, incluido en estos totales',
   linkedTo:
     'Nombre vinculado a {{name}}. Estos movimientos cuentan en sus totales.',
+  balanceHint: 'Bajo cada importe está el saldo de todo el fondo.',
   emptyTitle: 'Aún no hay movimientos',
   emptyMessage: 'Aquí aparecerán las promesas y aportaciones de {{name}}.',
   reminder: {

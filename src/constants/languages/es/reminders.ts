@@ -7,6 +7,7 @@ export const reminders: Translation<typeof english> = {
   daysBefore_other: '{{count}} días antes',
   onTheDay: 'El mismo día',
   passed: 'Ya pasó para esta fecha límite',
+  blocked: 'No aparecerá hasta que permitas las notificaciones',
   notificationsOff: 'Notificaciones desactivadas: abrir ajustes',
   notification: {
     today: 'La fecha límite es hoy.',

@@ -5,19 +5,17 @@ import {SectionHeading} from '@components/atoms/SectionHeading';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowError} from '@components/molecules/RowError';
 import {SwitchRow} from '@components/molecules/SwitchRow';
-import {useFormatters} from '@hooks/useFormatters';
 import {useReminders} from '../useReminders';
 
 export function RemindersSection(): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
   const {options, setEnabled, isBlocked, openSystemSettings, errorMessage} =
     useReminders();
   return (
     <>
       <SectionHeading title={t('reminders.title')} />
       <Card padded={false}>
-        {options.map(({offsetDays, timestamp, hasPassed, isEnabled}) => (
+        {options.map(({offsetDays, description, isEnabled}) => (
           <SwitchRow
             key={offsetDays}
             label={
@@ -25,9 +23,7 @@ export function RemindersSection(): ReactElement {
                 ? t('reminders.onTheDay')
                 : t('reminders.daysBefore', {count: offsetDays})
             }
-            description={
-              hasPassed ? t('reminders.passed') : formatDateTime(timestamp)
-            }
+            description={description}
             value={isEnabled}
             onChange={value => setEnabled(offsetDays, value)}
           />

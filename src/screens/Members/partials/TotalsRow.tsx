@@ -48,8 +48,9 @@ export function TotalsRow({
     name => totalsWithPending[name] !== totals[name],
   ).map(name => describeTotal(totalsWithPending, name));
   const pending =
-    changedTotals.length > 0 &&
-    t('members.amountsWithPending', {amounts: joinParts(changedTotals)});
+    changedTotals.length > 0
+      ? t('members.amountsWithPending', {amounts: joinParts(changedTotals)})
+      : undefined;
 
   return (
     <ListRow
@@ -60,10 +61,8 @@ export function TotalsRow({
         ', ',
       )}
       title={title}
-      subtitle={joinParts(
-        [joinParts([description, pledged]), note, pending],
-        '\n',
-      )}
+      subtitle={joinParts([description, note, pledged], '\n')}
+      footnote={pending}
       trailing={
         <>
           <Money

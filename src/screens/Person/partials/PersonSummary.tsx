@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {FieldMessage} from '@components/atoms/FieldMessage';
 import {Banner} from '@components/molecules/Banner';
 import {SPACING} from '@constants/theme';
 import {useOpenPerson} from '@hooks/useOpenPerson';
@@ -10,11 +11,15 @@ import type {PersonDetails} from '../usePerson';
 import {OtherNames} from './OtherNames';
 import {PersonActions} from './PersonActions';
 
+interface PersonSummaryProps {
+  details: PersonDetails;
+  hasEntries: boolean;
+}
+
 export function PersonSummary({
   details,
-}: {
-  details: PersonDetails;
-}): ReactElement {
+  hasEntries,
+}: PersonSummaryProps): ReactElement {
   const {t} = useTranslation();
   const getPersonName = usePersonName();
   const openPerson = useOpenPerson();
@@ -36,6 +41,7 @@ export function PersonSummary({
       )}
       <OtherNames person={person} linkedPeople={linkedPeople} />
       <PersonActions details={details} />
+      {hasEntries && <FieldMessage hint={t('person.balanceHint')} />}
     </View>
   );
 }
