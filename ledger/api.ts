@@ -50,6 +50,8 @@ export const DRAFT_REFUSALS = [
   'invalid',
   'already-reversed',
   'fund-full',
+  // Set by the device, when the user forgets a fund that the server no longer holds.
+  'vanished',
 ] as const;
 
 export type DraftRefusal = (typeof DRAFT_REFUSALS)[number];

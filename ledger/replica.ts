@@ -1,9 +1,18 @@
-import {isSameEntry, type Entry} from './entries';
-import {isSameFault, type Alarm, type Checkpoint, type Fault} from './faults';
-import type {Fund} from './funds';
+import {INVALID_SEQ, isSameEntry, type Entry} from './entries';
+import {
+  HEAD_FAULT,
+  isSameFault,
+  TERMS_FAULT,
+  type Alarm,
+  type Checkpoint,
+  type Fault,
+} from './faults';
+import {getHeadCheckpoint, type Fund} from './funds';
 import type {FundPeople} from './people';
 import {listOrganizerIds} from './roles';
 import {getValidPrefix, verifyFundInSlices} from './verify';
+
+const RECENT_HEAD_COUNT = 4;
 
 export interface Verdict {
   /** What this device found. It outranks the alarm. */
@@ -13,6 +22,11 @@ export interface Verdict {
   checkedAt: number;
   /** Null while an audit, with the server's check of the seal, is outstanding. */
   auditedAt: number | null;
+  /**
+   * Heads seen since the last clean audit: the first and the most recent. Only
+   * the server can tell which are sealed, so `checkFund` judges them.
+   */
+  witnessedHeads: readonly Checkpoint[];
 }
 
 export interface FundCopy {
@@ -44,22 +58,35 @@ export function isVerified(verdict: Verdict): boolean {
   return getFault(verdict) === null && verdict.auditedAt !== null;
 }
 
-/** Whether `next` shows a new or cleared fault, or a new or deleted alarm. */
+/** Whether `next` shows a new, changed or cleared fault or alarm. */
 export function hasVerdictChanged(previous: Replica, next: Replica): boolean {
   return (
     !isSameFault(previous.verdict.fault, next.verdict.fault) ||
-    (previous.verdict.alarm === null) !== (next.fund.alarm === null)
+    !isSameFault(previous.verdict.alarm, next.fund.alarm)
   );
+}
+
+/** The index in `known` from which `snapshot` replaces the entries. */
+function findWindowIndex(
+  known: readonly Entry[],
+  {entries: [first], fromSeq}: FundSnapshot,
+): number {
+  if (fromSeq === 1) {
+    return 0;
+  }
+  const index = known.findIndex(({seq, clientId}) =>
+    seq === INVALID_SEQ ? clientId === first?.clientId : seq >= fromSeq,
+  );
+  return index === -1 ? known.length : index;
 }
 
 /** Keeps the identity of unchanged entries, and of `known` itself if none changed. */
 function mergeEntries(
   known: readonly Entry[],
-  {entries, fromSeq}: FundSnapshot,
+  snapshot: FundSnapshot,
 ): readonly Entry[] {
-  const windowIndex = known.findIndex(entry => entry.seq >= fromSeq);
-  const startIndex = windowIndex === -1 ? known.length : windowIndex;
-  const windowEntries = entries.map((entry, offset) => {
+  const startIndex = findWindowIndex(known, snapshot);
+  const windowEntries = snapshot.entries.map((entry, offset) => {
     const knownEntry = known[startIndex + offset];
     return knownEntry && isSameEntry(knownEntry, entry) ? knownEntry : entry;
   });
@@ -69,6 +96,18 @@ function mergeEntries(
       (entry, offset) => entry === known[startIndex + offset],
     );
   return isUnchanged ? known : known.slice(0, startIndex).concat(windowEntries);
+}
+
+function addWitnessedHead(
+  heads: readonly Checkpoint[],
+  fund: Fund,
+): readonly Checkpoint[] {
+  const head = getHeadCheckpoint(fund);
+  if (heads.some(({hash, seal}) => hash === head.hash && seal === head.seal)) {
+    return heads;
+  }
+  const recentHeads = [...heads.slice(1), head].slice(-RECENT_HEAD_COUNT);
+  return [...heads.slice(0, 1), ...recentHeads];
 }
 
 interface VerificationOptions {
@@ -104,16 +143,24 @@ export async function verifySnapshot(
     },
     pause,
   );
+  // A snapshot whose organizers were not compared cannot clear a fault in them.
+  const isTermsFaultUnresolved =
+    !snapshot.arePeopleAtHead &&
+    isSameFault(previous?.verdict.fault ?? null, TERMS_FAULT);
   return {
     fund,
     entries,
     people,
     verified: previous?.verified ?? null,
     verdict: {
-      fault,
+      fault: fault ?? (isTermsFaultUnresolved ? TERMS_FAULT : null),
       alarm: fund.alarm ?? previous?.verdict.alarm ?? null,
       checkedAt: Date.now(),
       auditedAt: previous?.verdict.auditedAt ?? null,
+      witnessedHeads: addWitnessedHead(
+        previous?.verdict.witnessedHeads ?? [],
+        fund,
+      ),
     },
   };
 }
@@ -123,4 +170,23 @@ export function updateVerdict(
   changes: Partial<Verdict>,
 ): Replica {
   return {...replica, verdict: {...replica.verdict, ...changes}};
+}
+
+/** Keeps whatever the device has of `fund`, which the server no longer holds. */
+export function markVanished(previous: Replica | null, fund: Fund): Replica {
+  return {
+    fund,
+    entries: [],
+    people: {memberships: [], guests: []},
+    verified: null,
+    ...previous,
+    verdict: {
+      alarm: null,
+      witnessedHeads: [],
+      ...previous?.verdict,
+      fault: HEAD_FAULT,
+      checkedAt: Date.now(),
+      auditedAt: null,
+    },
+  };
 }

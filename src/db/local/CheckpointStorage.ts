@@ -20,4 +20,8 @@ export class CheckpointStorage {
   write(fund: Fund): Promise<void> {
     return this.storage.write({[fund.id]: addChecksum(fund)});
   }
+
+  remove(fundId: string): Promise<void> {
+    return this.storage.remove([fundId]);
+  }
 }

@@ -2,9 +2,11 @@ import * as v from 'valibot';
 import {DRAFT_REFUSALS} from '@ledger/api';
 import {draftSchema} from '@ledger/drafts';
 import {timestampSchema} from '@ledger/fields';
-import type {ScopedStorage} from './ScopedStorage';
+import {splitIntoChunks} from '@utils/splitIntoChunks';
+import {MAX_KEYS_PER_CALL, type ScopedStorage} from './ScopedStorage';
 
 const LAST_CREATED_AT_KEY = 'lastCreatedAt';
+const DRAFTS_PER_WRITE = MAX_KEYS_PER_CALL - 1;
 
 const storedDraftSchema = v.object({
   fundId: v.string(),
@@ -16,6 +18,17 @@ const storedDraftSchema = v.object({
 });
 
 export type StoredDraft = v.InferOutput<typeof storedDraftSchema>;
+
+function toStoredValues(
+  drafts: readonly StoredDraft[],
+): Record<string, StoredDraft> {
+  return Object.fromEntries(
+    drafts.map(({fundId, fundName, currency, draft, refusal}) => [
+      draft.clientId,
+      {fundId, fundName, currency, draft, refusal},
+    ]),
+  );
+}
 
 /** One key per draft, so that no write can overwrite another draft. */
 export class DraftStorage {
@@ -42,14 +55,31 @@ export class DraftStorage {
     };
   }
 
-  write(drafts: readonly StoredDraft[], lastCreatedAt: number): Promise<void> {
-    const values: Record<string, unknown> = {
-      [LAST_CREATED_AT_KEY]: lastCreatedAt,
-    };
-    for (const {fundId, fundName, currency, draft, refusal} of drafts) {
-      values[draft.clientId] = {fundId, fundName, currency, draft, refusal};
+  /** A large import takes several writes. If one fails, the earlier ones are undone. */
+  async add(
+    drafts: readonly StoredDraft[],
+    lastCreatedAt: number,
+  ): Promise<void> {
+    const writtenIds: string[] = [];
+    try {
+      for (const chunk of splitIntoChunks(drafts, DRAFTS_PER_WRITE)) {
+        const values = toStoredValues(chunk);
+        await this.storage.write({
+          ...values,
+          [LAST_CREATED_AT_KEY]: lastCreatedAt,
+        });
+        writtenIds.push(...Object.keys(values));
+      }
+    } catch (error) {
+      await this.remove(writtenIds);
+      throw error;
     }
-    return this.storage.write(values);
+  }
+
+  async update(drafts: readonly StoredDraft[]): Promise<void> {
+    for (const chunk of splitIntoChunks(drafts, DRAFTS_PER_WRITE)) {
+      await this.storage.write(toStoredValues(chunk));
+    }
   }
 
   remove(clientIds: readonly string[]): Promise<void> {

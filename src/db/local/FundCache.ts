@@ -1,7 +1,8 @@
+import {Mutex} from 'async-mutex';
 import type {Entry} from '@ledger/entries';
 import type {Fund} from '@ledger/funds';
 import {parseGuest, parseMembership, type FundPeople} from '@ledger/people';
-import type {Replica, Verdict} from '@ledger/replica';
+import {getFault, type Replica, type Verdict} from '@ledger/replica';
 import {computeTotals, type Totals} from '@ledger/totals';
 import {addChecksum, readChecksummed} from './checksum';
 import {readEntryChunks, writeEntryChunks} from './entryChunks';
@@ -33,6 +34,8 @@ function getDisputedEntries(replica: Replica | null): readonly Entry[] | null {
  */
 export class FundCache {
   private readonly manifests: ScopedStorage;
+  // A write takes several storage calls, which must not interleave with a removal.
+  private readonly writeLock = new Mutex();
 
   constructor(private readonly storage: ScopedStorage) {
     this.manifests = storage.createScope('manifests');
@@ -47,7 +50,7 @@ export class FundCache {
     return summaries.filter(summary => summary !== null);
   }
 
-  /** Returns null if entries are missing. The caller must still rehash them. */
+  /** Returns null if verified entries are missing. The caller must still rehash them. */
   async readReplica(summary: FundSummary): Promise<Replica | null> {
     const {fund, people, verdict, verifiedFund, disputedEntryCount} = summary;
     const scope = this.storage.createScope(fund.id);
@@ -55,27 +58,64 @@ export class FundCache {
       scope.createScope('verified'),
       verifiedFund?.headSeq ?? 0,
     );
-    const entries =
+    if (!verifiedEntries) {
+      return null;
+    }
+    const disputedEntries =
       disputedEntryCount === null
-        ? verifiedEntries
+        ? null
         : await readEntryChunks(
             scope.createScope('disputed'),
             disputedEntryCount,
           );
-    if (!verifiedEntries || !entries) {
-      return null;
-    }
     return {
       fund,
-      entries,
+      // Disputed entries can be downloaded again; the originals and the verdict cannot.
+      entries: disputedEntries ?? verifiedEntries,
       people,
       verdict,
       verified: verifiedFund && {fund: verifiedFund, entries: verifiedEntries},
     };
   }
 
-  /** Writes what differs from `stored`. The manifest goes last, so an interruption is harmless. */
-  async writeReplica(replica: Replica, stored: Replica | null): Promise<void> {
+  /** Writes what differs from `stored`. */
+  writeReplica(replica: Replica, stored: Replica | null): Promise<void> {
+    return this.writeLock.runExclusive(() =>
+      this.writeChanges(replica, stored),
+    );
+  }
+
+  remove(fundId: string): Promise<void> {
+    return this.writeLock.runExclusive(() =>
+      this.removeKeys(key => key.includes(fundId)),
+    );
+  }
+
+  /** Also removes damaged and half-written copies. */
+  removeAllExceptBroken(): Promise<void> {
+    return this.writeLock.runExclusive(async () => {
+      const brokenFundIds = (await this.readSummaries())
+        .filter(({verdict}) => getFault(verdict) !== null)
+        .map(({fund}) => fund.id);
+      await this.removeKeys(key => !brokenFundIds.some(id => key.includes(id)));
+    });
+  }
+
+  /** Resolves once the writes and removals requested so far have ended. */
+  waitForWrites(): Promise<void> {
+    return this.writeLock.waitForUnlock();
+  }
+
+  private async removeKeys(predicate: (key: string) => boolean): Promise<void> {
+    const keys = await this.storage.listKeys();
+    await this.storage.remove(keys.filter(predicate));
+  }
+
+  /** The manifest goes last, so that after an interruption the previous one still applies. */
+  private async writeChanges(
+    replica: Replica,
+    stored: Replica | null,
+  ): Promise<void> {
     const {fund, people, verdict, verified} = replica;
     const scope = this.storage.createScope(fund.id);
     const disputedEntries = getDisputedEntries(replica);
@@ -106,11 +146,6 @@ export class FundCache {
       disputedEntryCount: disputedEntries?.length ?? null,
     };
     await this.manifests.write({[fund.id]: addChecksum(manifest)});
-  }
-
-  async remove(fundId: string): Promise<void> {
-    await this.manifests.remove([fundId]);
-    await this.storage.createScope(fundId).clear();
   }
 
   private async readSummary(fundId: string): Promise<FundSummary | null> {

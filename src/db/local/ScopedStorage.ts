@@ -1,6 +1,10 @@
 import type {KeyValueStorage} from '@services/storage/KeyValueStorage';
+import {splitIntoChunks} from '@utils/splitIntoChunks';
 
 const STORAGE_FORMAT_VERSION = 1;
+
+/** AsyncStorage binds one SQL variable per key; SQLite allows 999 on Android 11 and older. */
+export const MAX_KEYS_PER_CALL = 999;
 
 function parseJson(text: string | null | undefined): unknown {
   try {
@@ -27,12 +31,15 @@ export class ScopedStorage {
   }
 
   async readMany(keys: readonly string[]): Promise<unknown[]> {
-    const fullKeys = keys.map(key => this.prefix + key);
-    const items = await this.storage.getMany(fullKeys);
-    return fullKeys.map(key => parseJson(items[key]));
+    const values: unknown[] = [];
+    for (const fullKeys of this.toFullKeyChunks(keys)) {
+      const items = await this.storage.getMany(fullKeys);
+      values.push(...fullKeys.map(key => parseJson(items[key])));
+    }
+    return values;
   }
 
-  /** Atomic. */
+  /** Atomic. `values` has at most `MAX_KEYS_PER_CALL` keys. */
   write(values: Record<string, unknown>): Promise<void> {
     return this.storage.setMany(
       Object.fromEntries(
@@ -44,8 +51,10 @@ export class ScopedStorage {
     );
   }
 
-  remove(keys: readonly string[]): Promise<void> {
-    return this.storage.removeMany(keys.map(key => this.prefix + key));
+  async remove(keys: readonly string[]): Promise<void> {
+    for (const fullKeys of this.toFullKeyChunks(keys)) {
+      await this.storage.removeMany(fullKeys);
+    }
   }
 
   async listKeys(): Promise<string[]> {
@@ -57,6 +66,13 @@ export class ScopedStorage {
 
   async clear(): Promise<void> {
     await this.remove(await this.listKeys());
+  }
+
+  private toFullKeyChunks(keys: readonly string[]): string[][] {
+    return splitIntoChunks(
+      keys.map(key => this.prefix + key),
+      MAX_KEYS_PER_CALL,
+    );
   }
 }
 

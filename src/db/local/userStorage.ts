@@ -1,5 +1,4 @@
 import {profileSchema, type Profile} from '@ledger/people';
-import {getFault} from '@ledger/replica';
 import {CheckpointStorage} from './CheckpointStorage';
 import {DraftStorage} from './DraftStorage';
 import {FundCache} from './FundCache';
@@ -10,6 +9,8 @@ import {
   type UserPreferences,
 } from './preferences';
 import type {ScopedStorage} from './ScopedStorage';
+
+const PROFILE_KEY = 'profile';
 
 export interface UserStorage {
   cache: FundCache;
@@ -30,7 +31,7 @@ export function createUserStorage(
   const cache = new FundCache(storage.createScope('cache'));
   const profile = createStoredValue<Profile | null>(
     storage,
-    'profile',
+    PROFILE_KEY,
     profileSchema,
     null,
   );
@@ -42,13 +43,12 @@ export function createUserStorage(
     drafts: new DraftStorage(storage.createScope('drafts')),
     preferences: createUserPreferences(storage),
     async clearForSignOut() {
-      for (const {fund, verdict} of await cache.readSummaries()) {
-        if (getFault(verdict) === null) {
-          await cache.remove(fund.id);
-        }
-      }
-      await profile.write(null);
+      await cache.removeAllExceptBroken();
+      await storage.remove([PROFILE_KEY]);
     },
-    clearAll: () => storage.clear(),
+    async clearAll() {
+      await cache.waitForWrites();
+      await storage.clear();
+    },
   };
 }

@@ -1,7 +1,7 @@
 import {Mutex} from 'async-mutex';
 import * as v from 'valibot';
 import type {StoredDraft} from '@db/local/DraftStorage';
-import type {DraftResult} from '@ledger/api';
+import type {DraftRefusal, DraftResult} from '@ledger/api';
 import {draftSchema, type NewDraft} from '@ledger/drafts';
 import type {Entry} from '@ledger/entries';
 import type {Fund} from '@ledger/funds';
@@ -25,6 +25,10 @@ function toQueuedDraft(stored: StoredDraft): QueuedDraft {
   };
 }
 
+function markFailed(queued: QueuedDraft, refusal: DraftRefusal): QueuedDraft {
+  return {...queued, state: 'failed', refusal};
+}
+
 function applyResult(queued: QueuedDraft, results: DraftResult[]): QueuedDraft {
   const result = results.find(
     ({clientId}) => clientId === queued.draft.clientId,
@@ -36,7 +40,7 @@ function applyResult(queued: QueuedDraft, results: DraftResult[]): QueuedDraft {
   }
   return result.status === 'committed'
     ? {...queued, state: 'committed'}
-    : {...queued, state: 'failed', refusal: result.reason};
+    : markFailed(queued, result.reason);
 }
 
 /** Stores drafts and sends each fund's in order, until committed or refused. */
@@ -84,7 +88,7 @@ export class DraftQueue {
             refusal: null,
           }),
         );
-      await storage.drafts.write(queuedDrafts, this.lastCreatedAt);
+      await storage.drafts.add(queuedDrafts, this.lastCreatedAt);
       // Importing a row again replaces its failed draft.
       dispatch(removeDrafts(queuedDrafts.map(({draft}) => draft.clientId)));
       dispatch(addDrafts(queuedDrafts));
@@ -99,14 +103,21 @@ export class DraftQueue {
     );
   }
 
+  /** Fails the drafts of a fund that no longer exists, even those that it had accepted. */
+  failVanished(fundId: string): Promise<void> {
+    return this.recordFailures(
+      this.listDrafts(fundId)
+        .filter(({state}) => state !== 'failed')
+        .map(queued => markFailed(queued, 'vanished')),
+    );
+  }
+
   /** Call once `entries` are on disk, so that a restart finds the draft or its entry. */
   async removeSettled(
     fundId: string,
     entries: readonly Entry[],
   ): Promise<void> {
-    if (
-      this.context.getState().drafts.some(queued => queued.fundId === fundId)
-    ) {
+    if (this.listDrafts(fundId).length > 0) {
       const clientIds = new Set(entries.map(entry => entry.clientId));
       await this.removeWhere(
         queued =>
@@ -116,12 +127,26 @@ export class DraftQueue {
   }
 
   /** A removed member will never see the entries of their committed drafts. */
-  removeUnobservable(): Promise<void> {
-    return this.removeWhere(
-      ({fundId, state}) =>
-        state === 'committed' &&
-        this.context.getState().funds.access[fundId] === 'removed',
-    );
+  async removeUnobservable(fundId: string): Promise<void> {
+    const {storage, getState} = this.context;
+    const isRemoved = (): boolean =>
+      getState().funds.access[fundId] === 'removed';
+    if (isRemoved()) {
+      // Until the cached fund is deleted, a restart would show it without these drafts.
+      await storage.cache.waitForWrites();
+      await this.removeWhere(
+        queued =>
+          queued.fundId === fundId &&
+          queued.state === 'committed' &&
+          isRemoved(),
+      );
+    }
+  }
+
+  private listDrafts(fundId: string): QueuedDraft[] {
+    return this.context
+      .getState()
+      .drafts.filter(queued => queued.fundId === fundId);
   }
 
   /** Rises strictly, even when the device clock goes back. */
@@ -160,11 +185,9 @@ export class DraftQueue {
   }
 
   private async sendNextBatch(fundId: string): Promise<void> {
-    const {server, userId, dispatch, getState} = this.context;
-    const batch = getState()
-      .drafts.filter(
-        queued => queued.fundId === fundId && queued.state === 'pending',
-      )
+    const {server, userId, dispatch} = this.context;
+    const batch = this.listDrafts(fundId)
+      .filter(({state}) => state === 'pending')
       .slice(0, LIMITS.draftsPerCommit)
       .map((queued): QueuedDraft => ({
         ...queued,
@@ -172,7 +195,7 @@ export class DraftQueue {
         attempts: queued.attempts + 1,
       }));
     if (batch.length === 0) {
-      await this.removeUnobservable();
+      await this.removeUnobservable(fundId);
       return;
     }
     dispatch(replaceDrafts(batch));
@@ -184,7 +207,7 @@ export class DraftQueue {
         drafts,
       });
       const answered = batch.map(queued => applyResult(queued, results));
-      await this.storeRefusals(
+      await this.recordFailures(
         answered.filter(({state}) => state === 'failed'),
       );
       dispatch(replaceDrafts(answered));
@@ -204,11 +227,21 @@ export class DraftQueue {
   }
 
   /** A draft is shown as Failed only once a restart can no longer send it again. */
-  private async storeRefusals(failedDrafts: QueuedDraft[]): Promise<void> {
-    if (failedDrafts.length > 0 && !this.isStopped) {
-      await this.writeLock.runExclusive(() =>
-        this.context.storage.drafts.write(failedDrafts, this.lastCreatedAt),
-      );
+  private async recordFailures(failedDrafts: QueuedDraft[]): Promise<void> {
+    if (failedDrafts.length === 0 || this.isStopped) {
+      return;
     }
+    await this.writeLock.runExclusive(async () => {
+      const {storage, dispatch, getState} = this.context;
+      // Writing a draft that has left the queue would bring it back at the next start.
+      const queuedIds = new Set(
+        getState().drafts.map(({draft}) => draft.clientId),
+      );
+      const queuedDrafts = failedDrafts.filter(({draft}) =>
+        queuedIds.has(draft.clientId),
+      );
+      await storage.drafts.update(queuedDrafts);
+      dispatch(replaceDrafts(queuedDrafts));
+    });
   }
 }

@@ -1,6 +1,8 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {toEntryContents} from '@ledger/draftEffects';
+import {getReversedSeq} from '@ledger/drafts';
 import {findEntry, type Entry, type EntryContent} from '@ledger/entries';
+import {indexReversals} from '@ledger/totals';
 import {selectEntries} from '../funds/fundSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
@@ -16,6 +18,25 @@ const selectFundIdArgument = (_state: RootState, fundId: string): string =>
 const getClientIds = weakMapMemoize(
   (entries: readonly Entry[]) => new Set(entries.map(entry => entry.clientId)),
 );
+
+const getReversals = weakMapMemoize(indexReversals);
+
+/** An entry is reversed at most once, so a later draft that reverses it again will be refused. */
+function omitRepeatedReversals(
+  drafts: readonly QueuedDraft[],
+  entries: readonly Entry[],
+): QueuedDraft[] {
+  const pendingSeqs = new Set<number>();
+  return drafts.filter(({draft}) => {
+    const seq = getReversedSeq(draft);
+    if (seq === null) {
+      return true;
+    }
+    const isRepeated = pendingSeqs.has(seq) || getReversals(entries).has(seq);
+    pendingSeqs.add(seq);
+    return !isRepeated;
+  });
+}
 
 /** The fund's drafts that its entries do not show yet, failed ones included. */
 export const selectFundDrafts = createSelector(
@@ -42,7 +63,7 @@ export const selectPendingContents = createSelector(
   (drafts, entries, userId): readonly EntryContent[] =>
     drafts.length === 0
       ? NO_CONTENTS
-      : drafts.flatMap(({draft}) =>
+      : omitRepeatedReversals(drafts, entries).flatMap(({draft}) =>
           toEntryContents(draft, userId ?? '', seq => findEntry(entries, seq)),
         ),
 );

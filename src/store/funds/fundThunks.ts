@@ -1,6 +1,7 @@
 import type {CallableRequest} from '@ledger/api';
 import {callServer} from '../callServer';
 import type {AppThunk} from '../types';
+import {selectSyncActivity} from './fundSelectors';
 
 /** Resolves to the fund id. Retrying with the same request creates one fund. */
 export function createFund(
@@ -30,7 +31,20 @@ export function leaveFund(fundId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {sessions}) => {
     const {funds} = sessions.requireCurrent();
     await dispatch(callServer('leaveFund', {fundId}));
-    funds.applyAccess({[fundId]: 'removed'});
+    funds.applyRemoval(fundId);
+  };
+}
+
+/**
+ * Deletes this device's copy and checkpoint of a fund whose `isMissing` is set,
+ * and rejects for any other. Its unsent drafts become Failed.
+ */
+export function forgetFund(fundId: string): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, {sessions}) => {
+    if (!selectSyncActivity(getState(), fundId).isMissing) {
+      throw new Error(`Fund ${fundId} is not missing`);
+    }
+    await sessions.requireCurrent().funds.forgetFund(fundId);
   };
 }
 

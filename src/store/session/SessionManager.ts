@@ -83,10 +83,12 @@ export class SessionManager {
       return;
     }
     this.replaceSession(userId);
-    await Promise.all([
-      this.saveDevicePreferences(),
-      previous?.context.storage.clearForSignOut(),
-    ]);
+    try {
+      await previous?.context.storage.clearForSignOut();
+    } finally {
+      // Saved last, so that the next start finishes an interrupted sign-out.
+      await this.saveDevicePreferences();
+    }
   }
 
   private replaceSession(userId: string | null): void {

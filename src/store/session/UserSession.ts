@@ -20,6 +20,7 @@ export class UserSession {
   private readonly startTask: RetryingTask;
   private finalState: RootState | null = null;
   private unsubscribeProfile: Unsubscribe | null = null;
+  private hasRequestedDeletion = false;
 
   constructor(
     userId: string,
@@ -70,6 +71,21 @@ export class UserSession {
     this.funds.stop();
   }
 
+  async deleteAccount(): Promise<void> {
+    this.hasRequestedDeletion = true;
+    await this.context.server.call('deleteAccount', {});
+    await this.eraseAndSignOut();
+  }
+
+  private async eraseAndSignOut(): Promise<void> {
+    this.stop();
+    try {
+      await this.context.storage.clearAll();
+    } finally {
+      await this.services.auth.signOut();
+    }
+  }
+
   private async start(): Promise<void> {
     const {storage, database, userId, dispatch, reportError} = this.context;
     const [profile, preferences, storedQueue, summaries, checkpointFundIds] =
@@ -102,11 +118,15 @@ export class UserSession {
   private async applyProfile(profile: Profile | null): Promise<void> {
     // The server creates the profile before the first sign-in, so its absence
     // means that the account was deleted.
-    if (profile === null) {
+    if (profile !== null) {
+      this.context.dispatch(setProfile(profile));
+      await this.context.storage.profile.write(profile);
+    } else if (this.hasRequestedDeletion) {
+      // The reply of `deleteAccount` may never arrive.
+      await this.eraseAndSignOut();
+    } else {
+      // A database edit alone must not be able to erase drafts and checkpoints.
       await this.services.auth.signOut();
-      return;
     }
-    this.context.dispatch(setProfile(profile));
-    await this.context.storage.profile.write(profile);
   }
 }

@@ -31,11 +31,8 @@ export function updateDisplayName(
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {sessions}) => {
-    const session = sessions.requireCurrent();
-    await dispatch(callServer('deleteAccount', {}));
-    session.stop();
-    await dispatch(signOut());
-    await session.context.storage.clearAll();
+  return async (_dispatch, getState, {sessions}) => {
+    assertOnline(getState());
+    await sessions.requireCurrent().deleteAccount();
   };
 }

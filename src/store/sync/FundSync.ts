@@ -1,43 +1,30 @@
-import {HEAD_FAULT} from '@ledger/faults';
-import {LIMITS} from '@ledger/limits';
-import {
-  hasVerdictChanged,
-  isVerified,
-  updateVerdict,
-  verifySnapshot,
-  type FundSnapshot,
-  type Replica,
-} from '@ledger/replica';
+import {millisecondsInWeek} from 'date-fns/constants';
+import {isVerified, type FundSnapshot} from '@ledger/replica';
 import {RetryingTask} from '@utils/RetryingTask';
-import {createPause} from '@utils/timeSlicing';
 import {updateActivity, type SyncActivity} from '../funds/fundsSlice';
 import type {SessionContext} from '../session/SessionContext';
+import {fetchAccess} from './fetchAccess';
 import {fetchSnapshot} from './fetchSnapshot';
 import {FundWatcher} from './FundWatcher';
 import type {ReplicaRepository} from './ReplicaRepository';
+import {ReplicaUpdater} from './ReplicaUpdater';
+import {SyncStep} from './SyncStep';
 
 const LIVE_ENTRY_COUNT = 200;
-const AUDIT_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
-/**
- * Keeps one fund's replica current and decides its verdict.
- *
- * A listener's snapshot can extend the replica but never change the verdict,
- * because it may be stale. A direct read can make the fund Broken. Only an audit
- * followed by the server's check of the seal can make it Verified.
- */
+/** Decides when one fund is listened to, read and audited, and retries what fails. */
 export class FundSync {
   private readonly task: RetryingTask;
   private readonly watcher: FundWatcher;
+  private readonly updater: ReplicaUpdater;
   private liveSnapshot: FundSnapshot | null = null;
-  private liveEntryCount = 0;
+  private isLoaded = false;
+  private isOpen = false;
   private isStopped = false;
 
-  // Outstanding steps. Each stays set until it succeeds.
-  private isAuditAgeCheckDue = true;
-  private isAuditDue = false;
-  private isServerCheckDue = false;
-  private isReadDue = false;
+  private readonly auditStep = new SyncStep();
+  private readonly serverCheckStep = new SyncStep();
+  private readonly readStep = new SyncStep();
 
   constructor(
     private readonly fundId: string,
@@ -45,32 +32,41 @@ export class FundSync {
     private readonly context: SessionContext,
     private readonly onRemoved: () => void,
   ) {
+    this.updater = new ReplicaUpdater(repository, context.server);
     this.task = new RetryingTask(
       () => this.sync(),
       error => context.reportError(error, {operation: 'sync', fundId}),
     );
     this.watcher = new FundWatcher(fundId, context.database, snapshot => {
       this.liveSnapshot = snapshot;
-      this.isReadDue ||= snapshot === null;
+      if (snapshot === null) {
+        this.readStep.request();
+      }
       this.task.run();
     });
   }
 
   /** Widens the listener to the newest known entries, and audits if the last audit is old. */
   open(): void {
-    this.liveEntryCount = LIVE_ENTRY_COUNT;
-    this.isAuditAgeCheckDue = true;
+    this.isOpen = true;
+    this.task.run();
+  }
+
+  /** Narrows the listener to new entries. */
+  close(): void {
+    this.isOpen = false;
+    this.watcher.expireWindow();
     this.task.run();
   }
 
   requestAudit(): void {
-    this.isAuditDue = true;
+    this.auditStep.request();
     this.setActivity({isAuditing: true, hasFailed: false, progress: 0});
     this.task.run();
   }
 
   requestRead(): void {
-    this.isReadDue = true;
+    this.readStep.request();
     this.task.run();
   }
 
@@ -82,63 +78,56 @@ export class FundSync {
     this.isStopped = true;
     this.task.stop();
     this.watcher.stop();
-    this.repository.close();
+    this.repository.stop();
   }
 
   private async sync(): Promise<void> {
-    await this.repository.loadOnce();
+    await this.loadOnce();
     try {
       // Live updates continue even while an audit cannot finish.
       await this.auditIfDue().finally(() => this.followListener());
-      this.setActivity({hasFailed: false, isMissing: false});
+      this.setActivity({hasFailed: false});
     } catch (error) {
-      this.setActivity({hasFailed: true});
-      await this.checkAccess();
+      await this.handleFailure();
       throw error;
     }
   }
 
+  private async loadOnce(): Promise<void> {
+    if (this.isLoaded) {
+      return;
+    }
+    await this.repository.load();
+    this.isLoaded = true;
+    const {replica} = this.repository;
+    if (!replica || !isVerified(replica.verdict)) {
+      this.auditStep.request();
+    }
+  }
+
   private async auditIfDue(): Promise<void> {
-    this.isAuditDue ||= this.isAuditAgeCheckDue && this.isAuditOutdated();
-    this.isAuditAgeCheckDue = false;
-    if (this.isAuditDue) {
+    if (this.isWeeklyAuditDue()) {
+      this.auditStep.request();
+    }
+    await this.auditStep.runIfDue(async () => {
       this.setActivity({isAuditing: true, progress: 0});
-      await this.readAndVerify({fromSeq: 1, shouldReuseHashes: false});
-      this.isAuditDue = false;
-      this.isServerCheckDue = true;
-    }
-    if (this.isServerCheckDue && this.repository.replica) {
-      await this.checkWithServer(this.repository.replica);
-      this.isServerCheckDue = false;
-      this.setActivity({isAuditing: this.isAuditDue});
-    }
-  }
-
-  private isAuditOutdated(): boolean {
-    const verdict = this.repository.replica?.verdict;
-    if (!verdict || !isVerified(verdict)) {
-      return true;
-    }
-    const isOpen = this.liveEntryCount > 0;
-    return (
-      isOpen &&
-      Math.abs(Date.now() - (verdict.auditedAt ?? 0)) > AUDIT_INTERVAL_MS
-    );
-  }
-
-  private async checkWithServer(replica: Replica): Promise<void> {
-    const {fault, alarm: knownAlarm} = replica.verdict;
-    const checkpoints = [
-      ...this.repository.getCheckpoints(),
-      ...(knownAlarm?.checkpoints ?? []),
-    ];
-    const {alarm} = await this.context.server.call('checkFund', {
-      fundId: this.fundId,
-      checkpoints: checkpoints.slice(0, LIMITS.checkpointsPerCheck),
-      hasFault: fault !== null || knownAlarm !== null,
+      await this.updater.applyDirectRead(await this.readFrom(1), {
+        shouldReuseHashes: false,
+      });
+      this.serverCheckStep.request();
     });
-    await this.repository.save(
-      updateVerdict(replica, {alarm, auditedAt: Date.now()}),
+    await this.serverCheckStep.runIfDue(async () => {
+      await this.updater.checkWithServer();
+      this.setActivity({isAuditing: this.auditStep.isDue});
+    });
+  }
+
+  private isWeeklyAuditDue(): boolean {
+    const auditedAt = this.repository.replica?.verdict.auditedAt ?? 0;
+    return (
+      this.isOpen &&
+      !this.serverCheckStep.isDue &&
+      Math.abs(Date.now() - auditedAt) > millisecondsInWeek
     );
   }
 
@@ -146,10 +135,32 @@ export class FundSync {
     if (!this.repository.replica) {
       return;
     }
-    await this.applyLiveSnapshot(this.repository.replica);
-    if (this.isReadDue) {
-      await this.confirmByRead();
+    // Until the audit has run, the replica may hold cached entries that were never rehashed.
+    const options = {shouldReuseHashes: !this.auditStep.isDue};
+    const snapshot = this.liveSnapshot;
+    this.liveSnapshot = null;
+    if (
+      snapshot &&
+      !(await this.updater.tryApplyLiveSnapshot(snapshot, options))
+    ) {
+      this.readStep.request();
     }
+    await this.readStep.runIfDue(async () => {
+      this.setActivity({isConfirming: true});
+      const fromSeq = Math.min(
+        this.getWindowStart(),
+        this.watcher.getFromSeq(),
+      );
+      if (
+        await this.updater.applyDirectRead(
+          await this.readFrom(fromSeq),
+          options,
+        )
+      ) {
+        this.requestAudit();
+      }
+      this.setActivity({isConfirming: false});
+    });
     this.watcher.watchFrom(this.getWindowStart());
   }
 
@@ -159,113 +170,33 @@ export class FundSync {
       replica?.entries.at(-1)?.seq ?? 0,
       replica?.fund.headSeq ?? 0,
     );
-    return Math.max(1, lastKnownSeq + 1 - this.liveEntryCount);
+    return Math.max(1, lastKnownSeq + 1 - (this.isOpen ? LIVE_ENTRY_COUNT : 0));
   }
 
-  private async applyLiveSnapshot(replica: Replica): Promise<void> {
-    const snapshot = this.liveSnapshot;
-    this.liveSnapshot = null;
-    if (!snapshot) {
-      return;
-    }
-    const next = await this.verify(snapshot, true);
-    if (
-      snapshot.fund.headSeq < replica.fund.headSeq ||
-      hasVerdictChanged(replica, next)
-    ) {
-      this.isReadDue = true;
-    } else {
-      await this.repository.save(next);
-    }
-  }
-
-  private async confirmByRead(): Promise<void> {
-    this.setActivity({isConfirming: true});
-    // Cleared first, because the listener may ask for another read during this one.
-    this.isReadDue = false;
-    try {
-      const fromSeq = Math.min(
-        this.getWindowStart(),
-        this.watcher.getFromSeq(),
-      );
-      const hasChanged = await this.readAndVerify({
-        fromSeq,
-        shouldReuseHashes: true,
-      });
-      if (hasChanged) {
-        this.requestAudit();
-      }
-    } catch (error) {
-      this.isReadDue = true;
-      throw error;
-    }
-    this.setActivity({isConfirming: false});
-  }
-
-  /** Resolves to whether the verdict changed, which voids the last audit. */
-  private async readAndVerify(options: {
-    fromSeq: number;
-    shouldReuseHashes: boolean;
-  }): Promise<boolean> {
+  private async readFrom(fromSeq: number): Promise<FundSnapshot> {
     const snapshot = await fetchSnapshot(
       this.context.database,
       this.fundId,
-      options.fromSeq,
+      fromSeq,
       progress => this.setActivity({progress}),
     );
-    const previous = this.repository.replica;
-    const next = await this.verify(snapshot, options.shouldReuseHashes);
-    const hasChanged = previous !== null && hasVerdictChanged(previous, next);
-    await this.repository.save(
-      hasChanged ? updateVerdict(next, {auditedAt: null}) : next,
-    );
-    return hasChanged;
+    this.setActivity({isMissing: false});
+    return snapshot;
   }
 
-  private verify(
-    snapshot: FundSnapshot,
-    shouldReuseHashes: boolean,
-  ): Promise<Replica> {
-    return verifySnapshot(this.repository.replica, snapshot, {
-      checkpoints: this.repository.getCheckpoints(),
-      shouldReuseHashes,
-      pause: createPause(),
-    });
-  }
-
-  /** A failed read proves nothing; the user's own membership tells removal from deletion. */
-  private async checkAccess(): Promise<void> {
+  private async handleFailure(): Promise<void> {
+    this.setActivity({hasFailed: true});
     const {database, userId} = this.context;
-    const membership = await database.fetchMembership(this.fundId, userId);
+    const access = await fetchAccess(database, this.fundId, userId);
     if (this.isStopped) {
       return;
     }
-    if (membership?.status === 'removed') {
+    if (access === 'removed') {
       this.onRemoved();
-    } else if (!membership || !(await database.fetchFund(this.fundId))) {
-      await this.markMissing();
-    }
-  }
-
-  private async markMissing(): Promise<void> {
-    this.isAuditDue = true;
-    this.setActivity({isMissing: true, isAuditing: false, hasFailed: false});
-    const {replica, checkpointFund} = this.repository;
-    const fund = replica?.fund ?? checkpointFund;
-    if (fund) {
-      await this.repository.save({
-        fund,
-        entries: [],
-        people: {memberships: [], guests: []},
-        verified: null,
-        ...replica,
-        verdict: {
-          fault: HEAD_FAULT,
-          alarm: replica?.verdict.alarm ?? null,
-          checkedAt: Date.now(),
-          auditedAt: null,
-        },
-      });
+    } else if (access === 'missing') {
+      this.auditStep.request();
+      this.updater.markVanished();
+      this.setActivity({isMissing: true, isAuditing: false, hasFailed: false});
     }
   }
 

@@ -3,7 +3,12 @@ import type {Membership} from '@ledger/people';
 import {subscribeWithRetry} from '@utils/subscribeWithRetry';
 import type {Unsubscribe} from '@utils/unsubscribe';
 import type {DraftQueue} from '../drafts/DraftQueue';
-import {removeFundState, setFundState, updateAccess} from '../funds/fundsSlice';
+import {
+  removeFundState,
+  setFundState,
+  updateAccess,
+  updateActivity,
+} from '../funds/fundsSlice';
 import type {SessionContext} from '../session/SessionContext';
 import {FundSync} from './FundSync';
 import {ReplicaRepository} from './ReplicaRepository';
@@ -11,6 +16,8 @@ import {ReplicaRepository} from './ReplicaRepository';
 /** Runs a `FundSync` for each fund that the user belongs to or that this device has verified. */
 export class FundSyncManager {
   private readonly syncs = new Map<string, FundSync>();
+  /** Verified funds with no cached copy. They wait for the first list of memberships. */
+  private uncachedFundIds: string[] = [];
   private openFundId: string | null = null;
   private unsubscribeMemberships: Unsubscribe | null = null;
   private isStopped = false;
@@ -21,28 +28,12 @@ export class FundSyncManager {
   ) {}
 
   start(summaries: FundSummary[], checkpointFundIds: string[]): void {
-    const {database, userId, dispatch, getState, reportError} = this.context;
     for (const summary of summaries) {
-      dispatch(setFundState(summary));
+      this.context.dispatch(setFundState(summary));
       this.startSync(summary.fund.id, summary);
     }
-    this.unsubscribeMemberships = subscribeWithRetry<Membership[]>(
-      observer => database.watchOwnMemberships(userId, observer),
-      {
-        next: memberships => {
-          this.applyAccess(
-            Object.fromEntries(
-              memberships.map(({fundId, status}) => [fundId, status]),
-            ),
-          );
-          // A verified fund that has no membership at all may have been deleted.
-          checkpointFundIds
-            .filter(fundId => getState().funds.access[fundId] === undefined)
-            .forEach(fundId => this.startSync(fundId, null));
-        },
-        error: error => reportError(error, {operation: 'sync'}),
-      },
-    );
+    this.uncachedFundIds = checkpointFundIds.filter(id => !this.syncs.has(id));
+    this.watchMemberships();
   }
 
   getSync(fundId: string): FundSync | undefined {
@@ -50,21 +41,43 @@ export class FundSyncManager {
   }
 
   openFund(fundId: string): void {
+    if (this.openFundId !== null && this.openFundId !== fundId) {
+      this.syncs.get(this.openFundId)?.close();
+    }
     this.openFundId = fundId;
     this.syncs.get(fundId)?.open();
   }
 
   applyAccess(access: Record<string, Membership['status']>): void {
-    this.context.dispatch(updateAccess(access));
+    const {dispatch, getState, reportError} = this.context;
+    const previousAccess = getState().funds.access;
+    dispatch(updateAccess(access));
     for (const [fundId, status] of Object.entries(access)) {
       if (status === 'active') {
         this.startSync(fundId, null);
-      } else {
+      } else if (previousAccess[fundId] !== 'removed' && !this.isStopped) {
         this.removeFund(fundId).catch(error =>
-          this.context.reportError(error, {operation: 'storage', fundId}),
+          reportError(error, {operation: 'storage', fundId}),
         );
       }
     }
+  }
+
+  /** For a removal learned from a reply. The user may have rejoined since, so the list is read again. */
+  applyRemoval(fundId: string): void {
+    this.applyAccess({[fundId]: 'removed'});
+    this.watchMemberships();
+  }
+
+  async forgetFund(fundId: string): Promise<void> {
+    const {storage, dispatch} = this.context;
+    await this.queue.failVanished(fundId);
+    this.stopSync(fundId);
+    // A membership can outlive its fund, which must not look like a first download.
+    dispatch(updateActivity({fundId, changes: {isMissing: true}}));
+    // The cache also holds the checkpoint, so an interruption here loses nothing.
+    await storage.checkpoints.remove(fundId);
+    await storage.cache.remove(fundId);
   }
 
   resume(): void {
@@ -78,6 +91,36 @@ export class FundSyncManager {
     this.syncs.clear();
   }
 
+  private watchMemberships(): void {
+    if (this.isStopped) {
+      return;
+    }
+    const {database, userId, reportError} = this.context;
+    this.unsubscribeMemberships?.();
+    this.unsubscribeMemberships = subscribeWithRetry<Membership[]>(
+      observer => database.watchOwnMemberships(userId, observer),
+      {
+        next: memberships => this.applyMemberships(memberships),
+        error: error => reportError(error, {operation: 'sync'}),
+      },
+    );
+  }
+
+  private applyMemberships(memberships: Membership[]): void {
+    const access = Object.fromEntries(
+      memberships.map(({fundId, status}) => [fundId, status]),
+    );
+    this.applyAccess(access);
+    // A known fund that has no membership at all may have been deleted.
+    for (const fundId of [...this.syncs.keys(), ...this.uncachedFundIds]) {
+      if (access[fundId] === undefined) {
+        this.startSync(fundId, null);
+        this.syncs.get(fundId)?.requestRead();
+      }
+    }
+    this.uncachedFundIds = [];
+  }
+
   private startSync(fundId: string, summary: FundSummary | null): void {
     if (this.isStopped || this.syncs.has(fundId)) {
       return;
@@ -89,7 +132,7 @@ export class FundSyncManager {
       this.queue,
     );
     const sync = new FundSync(fundId, repository, this.context, () =>
-      this.applyAccess({[fundId]: 'removed'}),
+      this.applyRemoval(fundId),
     );
     this.syncs.set(fundId, sync);
     if (fundId === this.openFundId) {
@@ -99,17 +142,16 @@ export class FundSyncManager {
     }
   }
 
+  private stopSync(fundId: string): void {
+    this.syncs.get(fundId)?.stop();
+    this.syncs.delete(fundId);
+    this.context.dispatch(removeFundState(fundId));
+  }
+
   /** The checkpoint stays, in case the user rejoins. */
   private async removeFund(fundId: string): Promise<void> {
-    const sync = this.syncs.get(fundId);
-    if (sync) {
-      sync.stop();
-      this.syncs.delete(fundId);
-      this.context.dispatch(removeFundState(fundId));
-      await Promise.all([
-        this.context.storage.cache.remove(fundId),
-        this.queue.removeUnobservable(),
-      ]);
-    }
+    this.stopSync(fundId);
+    await this.context.storage.cache.remove(fundId);
+    await this.queue.removeUnobservable(fundId);
   }
 }

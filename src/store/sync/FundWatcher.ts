@@ -12,6 +12,7 @@ const MAX_WINDOW_LAG = 300;
 export class FundWatcher {
   private subscription: {fromSeq: number; unsubscribe: Unsubscribe} | null =
     null;
+  private isWindowExpired = false;
   private isStopped = false;
 
   /** `onChange` receives null when the listener cannot give a complete snapshot. */
@@ -31,6 +32,7 @@ export class FundWatcher {
     const previous = this.subscription;
     const isCovered =
       previous &&
+      !this.isWindowExpired &&
       fromSeq >= previous.fromSeq &&
       fromSeq < previous.fromSeq + MAX_WINDOW_LAG;
     if (this.isStopped || isCovered) {
@@ -56,8 +58,14 @@ export class FundWatcher {
       },
     );
     this.subscription = {fromSeq, unsubscribe};
+    this.isWindowExpired = false;
     // Detaching last lets the SDK keep the targets that both listeners share.
     previous?.unsubscribe();
+  }
+
+  /** Makes the next `watchFrom` move the listener, even if it covers that seq. */
+  expireWindow(): void {
+    this.isWindowExpired = true;
   }
 
   stop(): void {

@@ -3,6 +3,7 @@ import type {Checkpoint} from '@ledger/faults';
 import {getHeadCheckpoint, type Fund} from '@ledger/funds';
 import {getFault, isVerified, type Replica} from '@ledger/replica';
 import {verifyFundInSlices} from '@ledger/verify';
+import {RetryingTask} from '@utils/RetryingTask';
 import {createPause} from '@utils/timeSlicing';
 import type {DraftQueue} from '../drafts/DraftQueue';
 import {removeFundState, setFundState} from '../funds/fundsSlice';
@@ -18,97 +19,109 @@ async function isCacheIntact({verified}: Replica): Promise<boolean> {
   return fault === null;
 }
 
+/** A first download is stored once, when its verdict is known. */
+function isAwaitingFirstVerdict({verified, verdict}: Replica): boolean {
+  return verified === null && getFault(verdict) === null;
+}
+
 /** Holds one fund's replica and checkpoint, in step with the store and device storage. */
 export class ReplicaRepository {
   replica: Replica | null = null;
-  /** The newest fund document that verified. It outlives the cache. */
+  /** The fund document in which the highest head first verified. It outlives the cache. */
   checkpointFund: Fund | null = null;
 
+  // Writes run apart from sync, so that a full disk cannot stop updates on screen.
+  private readonly persistTask: RetryingTask;
   private storedReplica: Replica | null = null;
-  private isLoaded = false;
-  private isClosed = false;
+  private storedCheckpointFund: Fund | null = null;
+  private isStopped = false;
 
   constructor(
     private readonly fundId: string,
     private readonly summary: FundSummary | null,
     private readonly context: SessionContext,
     private readonly queue: DraftQueue,
-  ) {}
+  ) {
+    this.persistTask = new RetryingTask(
+      () => this.persist(),
+      error => context.reportError(error, {operation: 'storage', fundId}),
+    );
+  }
 
   getCheckpoints(): Checkpoint[] {
     return this.checkpointFund ? [getHeadCheckpoint(this.checkpointFund)] : [];
   }
 
-  /** Shows the cached entries at once, then rehashes them. A damaged cache is dropped. */
-  async loadOnce(): Promise<void> {
-    if (this.isLoaded) {
-      return;
-    }
-    const {storage} = this.context;
+  async load(): Promise<void> {
+    const {checkpoints} = this.context.storage;
+    this.storedCheckpointFund = await checkpoints.read(this.fundId);
     this.checkpointFund =
-      (await storage.checkpoints.read(this.fundId)) ??
-      this.summary?.verifiedFund ??
-      null;
-    const cached =
-      this.summary && (await storage.cache.readReplica(this.summary));
-    this.publish(cached);
-    if (cached && (await isCacheIntact(cached))) {
-      this.storedReplica = cached;
-      await this.queue
-        .removeSettled(this.fundId, cached.entries)
-        .catch(error => this.reportStorageError(error));
+      this.storedCheckpointFund ?? this.summary?.verifiedFund ?? null;
+    if (this.summary) {
+      await this.loadCache(this.summary);
+    }
+  }
+
+  /** Publishes `replica` and stores it in the background. Only a verified one moves the checkpoint. */
+  save(replica: Replica): void {
+    const {fund, entries, verdict} = replica;
+    if (isVerified(verdict)) {
+      this.advanceCheckpoint(fund);
+      this.publish({...replica, verified: {fund, entries}});
     } else {
+      this.publish(replica);
+    }
+    this.persistTask.run();
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.persistTask.stop();
+  }
+
+  /** Shows the cached entries at once, then rehashes them. A damaged cache is dropped. */
+  private async loadCache(summary: FundSummary): Promise<void> {
+    const cached = await this.context.storage.cache.readReplica(summary);
+    this.publish(cached);
+    if (cached && !(await isCacheIntact(cached))) {
       this.publish(null);
     }
-    this.isLoaded = true;
+    this.storedReplica = this.replica;
+    // Finishes a `persist` that the previous process did not.
+    this.persistTask.run();
   }
 
-  /** Publishes `replica`. Only a verified one moves the checkpoint, so it never moves back. */
-  async save(replica: Replica): Promise<void> {
-    const {fund, entries, verdict} = replica;
-    const next = isVerified(verdict)
-      ? {...replica, verified: {fund, entries}}
-      : replica;
-    if (isVerified(verdict)) {
+  /** An equal head is ignored, so that an altered seal cannot replace the valid one. */
+  private advanceCheckpoint(fund: Fund): void {
+    if (!this.checkpointFund || fund.headSeq > this.checkpointFund.headSeq) {
       this.checkpointFund = fund;
     }
-    this.publish(next);
-    // A first download is stored once, when its verdict is known.
-    const isAwaitingFirstVerdict =
-      next.verified === null && getFault(verdict) === null;
-    if (!this.isClosed && !isAwaitingFirstVerdict) {
-      // A full disk must not stop the fund from updating on screen.
-      await this.persist(next).catch(error => this.reportStorageError(error));
-    }
-  }
-
-  close(): void {
-    this.isClosed = true;
   }
 
   private publish(replica: Replica | null): void {
     this.replica = replica;
-    if (!this.isClosed) {
+    if (!this.isStopped) {
       this.context.dispatch(
         replica ? setFundState(replica) : removeFundState(this.fundId),
       );
     }
   }
 
-  private async persist(replica: Replica): Promise<void> {
+  private async persist(): Promise<void> {
     const {storage} = this.context;
-    if (isVerified(replica.verdict)) {
-      await storage.checkpoints.write(replica.fund);
+    const {replica, checkpointFund} = this;
+    if (checkpointFund && checkpointFund !== this.storedCheckpointFund) {
+      await storage.checkpoints.write(checkpointFund);
+      this.storedCheckpointFund = checkpointFund;
     }
-    await storage.cache.writeReplica(replica, this.storedReplica);
-    this.storedReplica = replica;
+    // After `stop`, the cache may already have been removed.
+    if (this.isStopped || !replica || isAwaitingFirstVerdict(replica)) {
+      return;
+    }
+    if (replica !== this.storedReplica) {
+      await storage.cache.writeReplica(replica, this.storedReplica);
+      this.storedReplica = replica;
+    }
     await this.queue.removeSettled(this.fundId, replica.entries);
-  }
-
-  private reportStorageError(error: unknown): void {
-    this.context.reportError(error, {
-      operation: 'storage',
-      fundId: this.fundId,
-    });
   }
 }
