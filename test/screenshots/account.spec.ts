@@ -1,3 +1,4 @@
+import {RESEND_DELAY_SECONDS} from '@ledger/api';
 import {createAccount} from '../support/accounts';
 import {createFund} from '../support/funds';
 import {createUniqueAddress, readSignInCode} from '../support/inbox';
@@ -29,6 +30,12 @@ test('sign-in', async ({openDevice, t}) => {
   await codeField.fill('000000');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'sign-in-wrong-code');
+
+  await page
+    .getByRole('button', {name: t('signIn.code.resend'), exact: true})
+    .click({timeout: 2 * RESEND_DELAY_SECONDS * 1000});
+  await page.getByText(t('signIn.code.resent')).waitFor();
+  await captureScreen(page, 'sign-in-code-resent');
 
   await page.route(FIRESTORE_REQUESTS, route => route.abort());
   await codeField.fill(await readSignInCode(email));
@@ -63,4 +70,29 @@ test('profile', async ({openDevice, t}) => {
   await page.getByText(t('fundList.readOnly')).waitFor({state: 'attached'});
   await pressButton(page, t('profile.deletion.action'));
   await captureScreen(page, 'profile-delete');
+});
+
+test('fund list before its first load', async ({openDevice, t}) => {
+  const {inviteCode} = await createFund(await createAccount());
+  const device = await openDevice({account: await createAccount('Ben')});
+  const {page} = device;
+  await page.getByText(t('fundList.emptyTitle')).waitFor();
+  await page.route(FIRESTORE_REQUESTS, route => route.abort());
+  await device.restartApp();
+  await page.getByText(t('fundList.loading')).waitFor();
+  await captureScreen(page, 'fund-list-loading');
+
+  await device.goOffline();
+  await captureScreen(page, 'fund-list-offline-empty');
+
+  await device.goOnline();
+  await page.evaluate(
+    url => window.tallypotDev.links.openLink(url),
+    `tallypot://join/${inviteCode}`,
+  );
+  await pressButton(page, t('common.confirm'));
+  await page.getByLabel(t('invite.code')).waitFor({state: 'detached'});
+  await pressButton(page, t('common.back'));
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'fund-list-downloading');
 });

@@ -97,7 +97,8 @@ test('create fund and invite', async ({openDevice, t}) => {
 
 test('join fund', async ({openDevice, t}) => {
   const {inviteCode} = await createFund(await createAccount(), LONGEST_TERMS);
-  const {page} = await openDevice({account: await createAccount('Ben')});
+  const account = await createAccount('Ben');
+  const {page} = await openDevice({account});
   await pressButton(page, t('fundList.join'));
   await captureScreen(page, 'join-empty');
 
@@ -110,6 +111,16 @@ test('join fund', async ({openDevice, t}) => {
   await pressButton(page, t('join.find'));
   await page.getByText(t('join.notice')).waitFor();
   await captureScreen(page, 'join-preview');
+
+  await Promise.allSettled(
+    Array.from({length: 3}, () =>
+      account.call('joinFund', {code: '000000', step: 'preview'}),
+    ),
+  );
+  await page.getByLabel(t('invite.code')).fill('000000');
+  await pressButton(page, t('join.find'));
+  await page.getByText(t('errors.retryInMinutes', {count: 10})).waitFor();
+  await captureScreen(page, 'join-lockout');
 });
 
 test('fund list with unsent drafts', async ({openDevice, t}) => {
