@@ -22,7 +22,7 @@ export function createFirebaseClients(settings: {
     firestore: getFirestore(app),
     firestoreLite: getFirestoreLite(app),
     // The SDK recognizes a region by `new URL(region)` throwing. React Native's
-    // URL never throws, so with a bare region the callable URLs have no host.
+    // URL accepts a bare region, which leaves the callable URLs without a host.
     functions: getFunctions(
       app,
       `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net`,
