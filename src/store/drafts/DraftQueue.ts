@@ -25,6 +25,13 @@ function toQueuedDraft(stored: StoredDraft): QueuedDraft {
   };
 }
 
+function filterByState(
+  drafts: QueuedDraft[],
+  state: QueuedDraft['state'],
+): QueuedDraft[] {
+  return drafts.filter(queued => queued.state === state);
+}
+
 function markFailed(queued: QueuedDraft, refusal: DraftRefusal): QueuedDraft {
   return {...queued, state: 'failed', refusal};
 }
@@ -186,8 +193,7 @@ export class DraftQueue {
 
   private async sendNextBatch(fundId: string): Promise<void> {
     const {server, userId, dispatch} = this.context;
-    const batch = this.listDrafts(fundId)
-      .filter(({state}) => state === 'pending')
+    const batch = filterByState(this.listDrafts(fundId), 'pending')
       .slice(0, LIMITS.draftsPerCommit)
       .map((queued): QueuedDraft => ({
         ...queued,
@@ -207,14 +213,12 @@ export class DraftQueue {
         drafts,
       });
       const answered = batch.map(queued => applyResult(queued, results));
-      await this.recordFailures(
-        answered.filter(({state}) => state === 'failed'),
-      );
-      dispatch(replaceDrafts(answered));
+      dispatch(replaceDrafts(filterByState(answered, 'committed')));
+      await this.recordFailures(filterByState(answered, 'failed'));
     } catch (error) {
       dispatch(
         replaceDrafts(
-          batch.map(queued => ({
+          filterByState(this.listDrafts(fundId), 'syncing').map(queued => ({
             ...queued,
             state: 'pending',
             lastError: String(error),

@@ -19,15 +19,13 @@ export const draftsSlice = createSlice({
   reducers: {
     addDrafts: (state, action: PayloadAction<QueuedDraft[]>) =>
       current(state).concat(action.payload),
-    /** Ignores drafts that have failed or left the queue. */
+    /** Ignores drafts that have left the queue. */
     replaceDrafts(state, action: PayloadAction<QueuedDraft[]>) {
       const replacements = new Map(
         action.payload.map(queued => [queued.draft.clientId, queued]),
       );
-      return current(state).map(queued =>
-        queued.state === 'failed'
-          ? queued
-          : (replacements.get(queued.draft.clientId) ?? queued),
+      return current(state).map(
+        queued => replacements.get(queued.draft.clientId) ?? queued,
       );
     },
     removeDrafts(state, action: PayloadAction<string[]>) {

@@ -1,6 +1,8 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import type {Backend, ServerApi} from '@db/Backend';
 import {REQUEST_SCHEMAS, type CallableName} from '@ledger/api';
+import {parseEntry} from '@ledger/entries';
 import {isLastOrganizer} from '@ledger/roles';
 import {RequestError} from '@utils/RequestError';
 import type {Observer} from '@utils/subscribeWithRetry';
@@ -10,6 +12,8 @@ import type {SimulatedAuth} from './SimulatedAuth';
 import type {SimulatedNetwork} from './SimulatedNetwork';
 
 type Handler<Value> = (callerId: string) => Value;
+
+const parseEntryOnce = weakMapMemoize(parseEntry);
 
 function requirePermission(isAllowed: boolean) {
   if (!isAllowed) {
@@ -57,7 +61,10 @@ export function createMemoryBackend(
       server.getDocuments(fundId);
     return {
       fund: isFundDeleted ? null : fund,
-      entries: entries.filter(({seq}) => seq >= fromSeq).slice(0, limit),
+      entries: entries
+        .filter(({seq}) => seq >= fromSeq)
+        .slice(0, limit)
+        .map(entry => parseEntryOnce(entry)),
       people: {memberships, guests},
     };
   }
