@@ -16,7 +16,9 @@ function doubleTextSize(page: Page) {
   return page.evaluateHandle(() => {
     const elements = [
       ...document.querySelectorAll<HTMLElement>('[dir=auto]'),
-    ].filter(element => !element.closest('[role=heading], [role=tab]'));
+    ].filter(
+      element => !element.closest('[role=heading], [role=tab], [role=img]'),
+    );
     const originalStyles = elements.map(element => element.style.cssText);
     const sizes = elements.map(element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
