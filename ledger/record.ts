@@ -14,6 +14,7 @@ export interface FundRecord {
 const recordFileSchema = v.object({
   format: v.literal(RECORD_FORMAT),
   version: v.literal(RECORD_VERSION),
+  warning: v.optional(v.unknown()),
   fund: v.looseObject({id: v.string()}),
   entries: v.array(v.unknown()),
 });
@@ -39,10 +40,13 @@ export function serializeRecord(
 }
 
 /** Throws when `text` is not a record file. A damaged record parses, and fails verification. */
-export function parseRecord(text: string): Omit<FundRecord, 'people'> {
+export function parseRecord(
+  text: string,
+): Omit<FundRecord, 'people'> & {hasWarning: boolean} {
   const file = v.parse(recordFileSchema, JSON.parse(text));
   return {
     fund: parseFundHeader(file.fund),
     entries: file.entries.map(parseEntry),
+    hasWarning: file.warning !== undefined,
   };
 }

@@ -65,11 +65,14 @@ function runVerification(): number {
     throw new Error(USAGE);
   }
   const checkpoints = (values.checkpoint ?? []).map(parseCheckpoint);
-  const {fund, entries} = readRecord(filePath);
+  const {fund, entries, hasWarning} = readRecord(filePath);
   const fault = verifyFund({fund, entries, checkpoints, organizerIds: null});
   const totals = computeTotals(entries, fund.targetMinor);
   const status = fault ? 'broken' : 'verified';
 
+  if (hasWarning) {
+    console.error('Warning: the fund was Broken when this file was exported.');
+  }
   if (values.json) {
     console.log(
       JSON.stringify({status, kind: null, firstBadSeq: null, ...fault, totals}),
