@@ -1,34 +1,44 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Entry} from '@ledger/entries';
 import {getEntryDate} from '@ledger/entryDates';
 import {getMoneyDetails} from '@ledger/payloads';
-import {computeRunningBalances, indexReversals} from '@ledger/totals';
+import {
+  computeRunningBalances,
+  getBalanceChange,
+  indexReversals,
+} from '@ledger/totals';
 import {getSignedAmount} from '@ledger/trail';
 import {describeEntry} from '@utils/describeEntry';
 import type {ReportData} from '../prepareReport';
 import {html, isolateText, type Html, type HtmlContent} from './html';
 import {renderTable} from './renderTable';
 
-function renderDescription(
-  entry: Entry,
-  reversalSeq: number | undefined,
-  report: ReportData,
-): Html {
-  const {t, getPersonName} = report;
-  const {category, correctsSeq} = getMoneyDetails(entry);
+function renderTitle(entry: Entry, report: ReportData): HtmlContent {
   // Without its memo, the title of a pledge or contribution names the giver.
   const title = describeEntry({...entry, memo: null}, report);
+  // A sentence keeps the page's direction, even if it starts with an Arabic name.
+  return entry.type === 'spending' ? isolateText(title) : title;
+}
+
+function renderDetails(
+  entry: Entry,
+  actorText: string,
+  reversalSeq: number | undefined,
+  {t}: ReportData,
+): Html {
+  const {category, correctsSeq} = getMoneyDetails(entry);
   const details = [
     entry.type === 'spending' && t('trail.types.spending'),
     category,
     entry.memo,
     entry.receiptNote,
-    t('reports.statement.recordedBy', {name: getPersonName(entry.actorId)}),
+    actorText,
     correctsSeq && t('trail.row.corrects', {seq: correctsSeq}),
     reversalSeq && t('reports.statement.reversedBy', {seq: reversalSeq}),
   ]
     .flatMap(detail => (detail ? isolateText(detail) : []))
     .map((detail, index) => (index === 0 ? detail : [' · ', detail]));
-  return html`${isolateText(title)}<small class="details">${details}</small>`;
+  return html`<small class="details">${details}</small>`;
 }
 
 function renderAmount(
@@ -40,17 +50,37 @@ function renderAmount(
   if (amountMinor === null) {
     return '';
   }
-  const text =
-    entry.type === 'pledge'
-      ? formatters.formatMoney(amountMinor, currency)
+  const amount =
+    getBalanceChange(entry, entries) === 0
+      ? html`<i class="muted"
+          >${formatters.formatMoney(amountMinor, currency)}</i
+        >`
       : formatters.formatSignedMoney(amountMinor, currency);
-  return isReversed ? html`<s>${text}</s>` : text;
+  return isReversed ? html`<s>${amount}</s>` : amount;
 }
 
 export function renderTrailTable(report: ReportData): Html {
-  const {t, formatters, currency, entries} = report;
+  const {t, formatters, currency, entries, getPersonName} = report;
   const balances = computeRunningBalances(entries);
   const reversals = indexReversals(entries);
+  // Thousands of entries share a few dates and actors.
+  const formatDate = weakMapMemoize(formatters.formatCalendarDate);
+  const describeActor = weakMapMemoize((actorId: string) =>
+    t('reports.statement.recordedBy', {name: getPersonName(actorId)}),
+  );
+  const rows = entries.map((entry, index) => {
+    const reversalSeq = reversals.get(entry.seq);
+    return [
+      String(entry.seq),
+      formatDate(getEntryDate(entry)),
+      [
+        renderTitle(entry, report),
+        renderDetails(entry, describeActor(entry.actorId), reversalSeq, report),
+      ],
+      renderAmount(entry, reversalSeq !== undefined, report),
+      formatters.formatMoney(balances[index] ?? 0, currency),
+    ];
+  });
   return renderTable({
     title: t('reports.statement.trail'),
     columns: [
@@ -60,13 +90,7 @@ export function renderTrailTable(report: ReportData): Html {
       {label: t('entryDetail.fields.amountMinor'), kind: 'amount'},
       {label: t('reports.statement.balance'), kind: 'amount'},
     ],
-    rows: entries.map((entry, index) => [
-      String(entry.seq),
-      formatters.formatCalendarDate(getEntryDate(entry)),
-      renderDescription(entry, reversals.get(entry.seq), report),
-      renderAmount(entry, reversals.has(entry.seq), report),
-      formatters.formatMoney(balances[index] ?? 0, currency),
-    ]),
+    rows,
     emptyMessage: t('trail.emptyTitle'),
   });
 }

@@ -1,7 +1,7 @@
 export const reports = {
   screen: {
     title: 'Share',
-    subtitle: 'and export',
+    subtitle: 'or export',
     files: 'Files',
     update: 'Update for your group chat',
     shareUpdate: 'Share update',

@@ -4,7 +4,7 @@ import type {Translation} from '../Translation';
 export const reports: Translation<typeof english> = {
   screen: {
     title: 'Compartir',
-    subtitle: 'y exportar',
+    subtitle: 'o exportar',
     files: 'Archivos',
     update: 'Resumen para el chat del grupo',
     shareUpdate: 'Enviar resumen',
