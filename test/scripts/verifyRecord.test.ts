@@ -1,13 +1,7 @@
-import {spawnSync} from 'node:child_process';
 import roof from '../fixtures/records/roof.json';
+import {runVerify} from '../support/runVerify';
 
 const RECORDS = 'test/fixtures/records';
-
-function runVerify(...commandArguments: string[]) {
-  return spawnSync('npm', ['run', '-s', 'verify', '--', ...commandArguments], {
-    encoding: 'utf8',
-  });
-}
 
 test('exits 0 and prints the totals of a verified record', () => {
   const {status, stdout} = runVerify(`${RECORDS}/roof.json`, '--json');
