@@ -44,6 +44,20 @@ test('leaving returns to the fund list', async ({openDevice}) => {
   await expect(page.getByRole('heading', {name: 'No funds yet'})).toBeVisible();
 });
 
+test('says that leaving needs a connection', async ({openDevice}) => {
+  const member = await createAccount('Ben');
+  await createFund(await createAccount('Ana'), {members: [member]});
+  const device = await openDevice({account: member});
+  await openDashboard(device.page);
+  await openSettings(device.page);
+
+  await device.goOffline();
+
+  const row = getActionRow(device.page, 'Leave fund');
+  await expect(row).toContainText('Needs a connection');
+  await expect(row).toBeDisabled();
+});
+
 test('warns about an unsent draft before leaving', async ({openDevice}) => {
   const member = await createAccount('Ben');
   await createFund(await createAccount('Ana'), {members: [member]});
