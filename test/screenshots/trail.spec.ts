@@ -86,7 +86,7 @@ test('trail', async ({openDevice, t}) => {
   ]);
   await captureWhenVisible(page, 'Bake sale', 'trail-entries');
 
-  await pressButton(page, t('trail.filters.everyone'));
+  await pressButton(page, t('trail.filters.person'));
   await captureScreen(page, 'trail-person-filter');
   await page.getByRole('radio', {name: 'Chidi'}).click();
   await pressButton(page, t('trail.search'));

@@ -22,7 +22,7 @@ const BANNER_BY_STATUS = {
 export function IntegrityReport(): ReactElement {
   const {t} = useTranslation();
   const {report, shareEvidence, shareErrorMessage} = useIntegrityReport();
-  const {state, progress, startRecheck} = useRecheck();
+  const {state, progress, canStart, startRecheck} = useRecheck();
   const heading = {
     title: t('integrity.title'),
     subtitle: t('integrity.subtitle'),
@@ -53,7 +53,7 @@ export function IntegrityReport(): ReactElement {
             />
             <Button
               label={t('integrity.recheck')}
-              disabled={state === 'running' || state === 'offline'}
+              disabled={!canStart}
               onPress={startRecheck}
             />
           </ButtonRow>

@@ -12,6 +12,7 @@ interface Recheck {
   state: RecheckState;
   /** From 0 to 1. */
   progress: number;
+  canStart: boolean;
   startRecheck: () => void;
 }
 
@@ -37,5 +38,8 @@ export function useRecheck(): Recheck {
     setWasRequested(true);
   }
 
-  return {state: getState(), progress, startRecheck};
+  // An automatic audit can begin during a press, so it does not disable the button.
+  const state = getState();
+  const canStart = isOnline && !(wasRequested && state === 'running');
+  return {state, progress, canStart, startRecheck};
 }
