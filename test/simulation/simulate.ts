@@ -11,8 +11,6 @@ import {
 import {runSchedule} from './schedule/runSchedule';
 import {listSeeds, mergeSummaries, type Summary} from './schedule/runSchedules';
 
-const MAX_PRINTED_FAILURE_COUNT = 20;
-
 function parsePositiveInteger(option: string, text: string) {
   if (!/^[1-9]\d*$/.test(text)) {
     throw new CommandError(
@@ -58,12 +56,6 @@ async function runInParallel(scheduleCount: number) {
   );
   for (const [event, count] of Object.entries(eventCounts).sort()) {
     console.log(`${String(count).padStart(9)}  ${event}`);
-  }
-  for (const {seed, violation} of failures.slice(
-    0,
-    MAX_PRINTED_FAILURE_COUNT,
-  )) {
-    console.log(`Seed ${seed}: ${violation}`);
   }
   if (failures.length > 0) {
     throw new CommandError(

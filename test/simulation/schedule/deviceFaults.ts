@@ -1,4 +1,4 @@
-import {millisecondsInYear} from 'date-fns/constants';
+import {secondsInYear} from 'date-fns/constants';
 import type {Action} from './Simulation';
 
 const MAX_OUTAGE_MS = 30_000;
@@ -79,8 +79,7 @@ export const damageCache: Action = (simulation, device) => {
 export const jumpClock: Action = simulation => {
   const {random, clock} = simulation;
   const offsetMs =
-    random.pickItem([-1000, 1000]) *
-    random.getLogUniform(millisecondsInYear / 1000);
+    random.pickItem([-1000, 1000]) * random.getLogUniform(secondsInYear);
   simulation.record('devices', 'clockJump', `${offsetMs} ms`);
   clock.setSystemTime(clock.now + offsetMs);
 };
