@@ -9,6 +9,7 @@ import {
 import {sumSpendingByCategory, type CategoryTotal} from './categories';
 import type {Entry} from './entries';
 import {getEntryDate} from './entryDates';
+import {compareText} from './text';
 import {indexReversals, type Totals} from './totals';
 
 interface DatedAmount {
@@ -57,7 +58,7 @@ export async function computeChartData(
     collectedByDate: [...amountsByDate]
       .map(([date, amountMinor]) => ({date, amountMinor}))
       .filter(({date}) => isCalendarDate(date))
-      .sort((first, second) => (first.date < second.date ? -1 : 1)),
+      .sort((first, second) => compareText(first.date, second.date)),
     spendingByCategory: sumSpendingByCategory(entries),
   };
 }

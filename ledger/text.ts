@@ -50,3 +50,11 @@ export function toAsciiDigits(text: string): string {
 export function normalizeCode(text: string): string {
   return toAsciiDigits(text).replace(/\D/g, '');
 }
+
+/** Orders by code unit. On Hermes, `localeCompare` calls into the platform each time. */
+export function compareText(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

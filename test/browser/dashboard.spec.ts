@@ -1,18 +1,12 @@
-import {createAccount} from '../support/accounts';
 import {expect, test} from '../support/browser/fixtures';
-import {getTotal, openDashboard} from '../support/browser/steps/dashboard';
+import {getTotal, openNewFund} from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
-import {commitDrafts, createFund} from '../support/funds';
+import {commitDrafts} from '../support/funds';
 
 test('states a negative Remaining in words', async ({openDevice}) => {
-  const account = await createAccount();
-  const {fundId} = await createFund(account);
-  await commitDrafts(account, fundId, [
+  const {page} = await openNewFund(openDevice, [
     {type: 'spending', recipient: 'Roofer', amountMinor: 25_00},
   ]);
-  const {page} = await openDevice({account});
-
-  await openDashboard(page);
 
   await expect(getTotal(page, 'Remaining')).toHaveAccessibleName(
     'Remaining: −€25.00, Overspent',
@@ -22,10 +16,7 @@ test('states a negative Remaining in words', async ({openDevice}) => {
 test('the charts follow entries that arrive while it is open', async ({
   openDevice,
 }) => {
-  const account = await createAccount();
-  const {fundId} = await createFund(account);
-  const {page} = await openDevice({account});
-  await openDashboard(page);
+  const {page, account, fundId} = await openNewFund(openDevice);
   await expect(page.getByText('Nothing collected yet')).toBeVisible();
 
   await commitDrafts(account, fundId, [
@@ -52,11 +43,7 @@ test('the charts follow entries that arrive while it is open', async ({
 });
 
 test('the notice of a failed draft opens the trail', async ({openDevice}) => {
-  const account = await createAccount();
-  const {fundId} = await createFund(account);
-  const device = await openDevice({account});
-  const {page} = device;
-  await openDashboard(page);
+  const {page, device, account, fundId} = await openNewFund(openDevice);
   await device.goOffline();
   await recordEntry(page, 'contribution', {amount: '40'});
   await account.call('archiveFund', {fundId});

@@ -2,8 +2,9 @@ import type {Page} from '@playwright/test';
 import {createUuid, toGuestId} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
 import {createAccount} from '../support/accounts';
-import {openDashboard} from '../support/browser/steps/dashboard';
+import {openDashboard, openNewFund} from '../support/browser/steps/dashboard';
 import {getEntryField} from '../support/browser/steps/entryForm';
+import {getEntryRow} from '../support/browser/steps/trail';
 import {commitDrafts, createFund} from '../support/funds';
 import {captureScreen} from './captureScreen';
 import {expect, test} from './fixtures';
@@ -52,9 +53,7 @@ test('entry form for a contribution', async ({openDevice, t}) => {
 });
 
 test('entry form for spending', async ({openDevice, t}) => {
-  const account = await createAccount();
-  const {fundId} = await createFund(account);
-  await commitDrafts(account, fundId, [
+  const {page, account, fundId} = await openNewFund(openDevice, [
     {
       type: 'spending',
       recipient: 'Roofer',
@@ -68,8 +67,6 @@ test('entry form for spending', async ({openDevice, t}) => {
       amountMinor: 30_00,
     },
   ]);
-  const {page} = await openDevice({account});
-  await openDashboard(page);
   await pressButton(page, t('dashboard.add.spending'));
   await pressButton(page, t('entryForm.record'));
   await captureScreen(page, 'entry-form-errors');
@@ -91,4 +88,20 @@ test('entry form for spending', async ({openDevice, t}) => {
   await account.call('archiveFund', {fundId});
   await expect(page.getByText(t('entryForm.refusal.archived'))).toBeVisible();
   await captureScreen(page, 'entry-form-archived');
+});
+
+test('entry form for a correction, offline', async ({openDevice, t}) => {
+  const {page, device} = await openNewFund(openDevice, [
+    {
+      type: 'contribution',
+      memberId: null,
+      amountMinor: 120_50,
+      paidOn: '2025-03-01',
+    },
+  ]);
+  await device.goOffline();
+  await page.getByRole('tab', {name: t('navigation.tabs.Trail')}).click();
+  await getEntryRow(page, 1).click();
+  await pressButton(page, t('entryDetail.correct'));
+  await captureScreen(page, 'entry-form-correction');
 });

@@ -16,4 +16,12 @@ export const styles = StyleSheet.create({
   detailsButton: {alignSelf: 'flex-start'},
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
   note: {marginTop: 'auto'},
+  // One row of fixed proportions leaves the most room above the keyboard.
+  saveButtons: {flexDirection: 'row', gap: SPACING.sm},
+  continueButton: {flex: 2, paddingVertical: SPACING.xs},
+  recordButton: {
+    flex: 3,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
 });

@@ -1,7 +1,8 @@
 import {useMemo, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useNavigation} from '@react-navigation/native';
-import {useForm} from 'react-hook-form';
+import {useForm, type FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useAction} from '@hooks/useAction';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
@@ -28,6 +29,13 @@ const TEXT_FIELDS = [
   'memo',
   'category',
 ] as const;
+
+/** The person field cannot take focus, so the keyboard could cover its error. */
+function revealPersonError(errors: FieldErrors<EntryFormValues>): void {
+  if (errors.personId) {
+    Keyboard.dismiss();
+  }
+}
 
 interface AddEntryModel extends EntryFormProps {
   correctsSeq: number | null;
@@ -95,7 +103,7 @@ export function useAddEntry(initialValues: EntryFormValues): AddEntryModel {
         if (draft) {
           savedMessage = t('entryForm.saved', {summary: summarizeDraft(draft)});
         }
-      })();
+      }, revealPersonError)();
       if (savedMessage) {
         onSaved(savedMessage);
       }

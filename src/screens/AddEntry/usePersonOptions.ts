@@ -1,11 +1,12 @@
 import {useMemo} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 import type {PickerOption} from '@components/organisms/PickerSheet';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
 import {NOBODY_ID} from '@ledger/entryForm';
-import {foldText} from '@ledger/text';
+import {compareText, foldText} from '@ledger/text';
 import {selectPeople} from '@store/funds/peopleSelectors';
 import {
   selectLinksWithPending,
@@ -19,10 +20,13 @@ interface PersonOptions {
   describeOption(personId: string): string;
 }
 
+// The list is rebuilt whenever a draft changes state, and names rarely change.
+const getSortKey = weakMapMemoize(foldText);
+
 function sortByLabel(options: PickerOption[]): PickerOption[] {
   return options
-    .map(option => ({option, sortKey: foldText(option.label)}))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(option => ({option, sortKey: getSortKey(option.label)}))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
     .map(({option}) => option);
 }
 

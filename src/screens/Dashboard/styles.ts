@@ -12,7 +12,8 @@ export const styles = StyleSheet.create({
     rowGap: SPACING.md,
     padding: SPACING.xs,
   },
-  legend: {gap: SPACING.sm},
+  // Moves below the donut when its widest line does not fit beside it.
+  legend: {flexGrow: 1, maxWidth: '100%', gap: SPACING.sm},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
   tile: {flexGrow: 1, flexBasis: '40%', padding: SPACING.md, gap: 0},
   fullWidth: {flexBasis: '100%'},
@@ -26,5 +27,4 @@ export const styles = StyleSheet.create({
   description: {flex: 1, paddingVertical: SPACING.xs},
   fill: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  axisLabels: {flexDirection: 'row', gap: SPACING.sm, marginTop: -SPACING.sm},
 });

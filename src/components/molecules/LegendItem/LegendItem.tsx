@@ -35,6 +35,6 @@ export function LegendItem({
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   swatch: {width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: 3},
-  label: {flex: 1},
+  label: {flexShrink: 1},
   value: {paddingLeft: SWATCH_SIZE + SPACING.sm},
 });

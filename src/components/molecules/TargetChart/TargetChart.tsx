@@ -13,6 +13,8 @@ interface TargetChartProps {
   values: readonly number[];
   target: number;
   targetLabel: string;
+  startLabel: string;
+  endLabel: string;
 }
 
 const PLOT_HEIGHT = 130;
@@ -29,32 +31,15 @@ export function TargetChart({
   values,
   target,
   targetLabel,
+  startLabel,
+  endLabel,
 }: TargetChartProps): ReactElement {
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
   const scale = AXIS_MAXIMUM / Math.max(target, ...values);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <View style={styles.legend}>
-        <Svg width={LEGEND_LINE_WIDTH} height={DASH.thickness}>
-          <Line
-            x2={LEGEND_LINE_WIDTH}
-            y1={DASH.thickness / 2}
-            y2={DASH.thickness / 2}
-            stroke={colors.accent}
-            strokeWidth={DASH.thickness}
-            strokeDasharray={[DASH.dashWidth, DASH.dashGap]}
-          />
-        </Svg>
-        <Text variant="caption" color="muted" style={styles.legendLabel}>
-          {targetLabel}
-        </Text>
-      </View>
-      <View style={styles.frame}>
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View accessible role="img" aria-label={label} style={styles.frame}>
         {width > 0 && (
           <LineChart
             areaChart
@@ -83,13 +68,51 @@ export function TargetChart({
           />
         )}
       </View>
+      <View aria-hidden style={styles.axis}>
+        <Text variant="caption" color="muted" style={styles.caption}>
+          {startLabel}
+        </Text>
+        <Text
+          variant="caption"
+          color="muted"
+          align="right"
+          style={styles.caption}>
+          {endLabel}
+        </Text>
+      </View>
+      <View aria-hidden style={styles.legend}>
+        <Svg width={LEGEND_LINE_WIDTH} height={DASH.thickness}>
+          <Line
+            x2={LEGEND_LINE_WIDTH}
+            y1={DASH.thickness / 2}
+            y2={DASH.thickness / 2}
+            stroke={colors.accent}
+            strokeWidth={DASH.thickness}
+            strokeDasharray={[DASH.dashWidth, DASH.dashGap]}
+          />
+        </Svg>
+        <Text variant="caption" color="muted" style={styles.caption}>
+          {targetLabel}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  legendLabel: {flex: 1},
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  caption: {flexShrink: 1},
   frame: {
     height: PLOT_HEIGHT + PLOT_MARGIN,
     overflow: 'hidden',

@@ -12,7 +12,10 @@ export interface PickerOption<Value extends string = string> {
 export function searchOptions<Value extends string>(
   options: readonly PickerOption<Value>[],
   query: string,
-): PickerOption<Value>[] {
+): readonly PickerOption<Value>[] {
+  if (query === '') {
+    return options;
+  }
   const words = foldText(query).split(' ');
   return options.filter(({label, description = ''}) => {
     const searchText = foldText(`${label} ${description}`);

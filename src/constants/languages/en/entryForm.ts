@@ -58,7 +58,7 @@ export const entryForm = {
   overspend: {
     title: 'Spend more than remains?',
     message:
-      'Remaining would go from {{before}} to {{after}}, counting any entries waiting to sync.',
+      'Remaining, incl. pending: {{before}}\nAfter this entry: {{after}}',
     confirm: 'Record anyway',
   },
   correction: {

@@ -31,7 +31,7 @@ export const dashboard: Translation<typeof english> = {
     outstanding: 'Promesas pendientes',
     stillToRaise: 'Por recaudar',
   },
-  includingPending: '{{amount}} con lo no sincronizado',
+  includingPending: '{{amount}} con pendientes',
   loadingCharts: 'Dibujando los gráficos…',
   history: {
     title: 'Evolución de lo recaudado',

@@ -61,7 +61,7 @@ export const entryForm: Translation<typeof english> = {
   overspend: {
     title: '¿Gastar más de lo disponible?',
     message:
-      'Lo disponible pasaría de {{before}} a {{after}}, contando los movimientos por sincronizar.',
+      'Disponible, con pendientes: {{before}}\nTras este gasto: {{after}}',
     confirm: 'Registrar igualmente',
   },
   correction: {

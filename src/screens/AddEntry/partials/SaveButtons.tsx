@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
+import {styles} from '../styles';
 import type {EntryFormProps} from '../types';
 import {useAmountPreview} from '../useAmountPreview';
 
@@ -30,13 +32,14 @@ export function SaveButtons({
     );
   }
   return (
-    <>
+    <View style={styles.saveButtons}>
       <Button
-        variant="text"
+        variant="outline"
         compact
         label={t('entryForm.saveAndAddAnother')}
         disabled={disabled}
         onPress={onSaveAndContinue}
+        style={styles.continueButton}
       />
       <Button
         label={
@@ -44,7 +47,8 @@ export function SaveButtons({
         }
         disabled={disabled}
         onPress={onSave}
+        style={styles.recordButton}
       />
-    </>
+    </View>
   );
 }

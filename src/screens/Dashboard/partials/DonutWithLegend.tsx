@@ -5,7 +5,6 @@ import {Money} from '@components/atoms/Money';
 import {Donut, type DonutSlice} from '@components/molecules/Donut';
 import {LegendItem} from '@components/molecules/LegendItem';
 import {styles} from '../styles';
-import {useIsSingleColumn} from '../useIsSingleColumn';
 
 export interface LabeledSlice extends DonutSlice {
   label: string;
@@ -26,16 +25,10 @@ export function DonutWithLegend({
   currency,
   ...donutProps
 }: DonutWithLegendProps): ReactElement {
-  const isSingleColumn = useIsSingleColumn();
   return (
     <View style={styles.donutRow}>
       <Donut {...donutProps} diameter={DIAMETER} />
-      <View
-        role="list"
-        style={[
-          styles.legend,
-          isSingleColumn ? styles.fullWidth : styles.fill,
-        ]}>
+      <View role="list" style={styles.legend}>
         {donutProps.slices.map(({color, label, amountMinor}) => (
           <LegendItem key={color} color={color} label={label}>
             <Money

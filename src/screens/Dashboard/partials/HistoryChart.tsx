@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from '@components/atoms/Text';
 import {TargetChart} from '@components/molecules/TargetChart';
@@ -10,7 +9,6 @@ import {
   sumAmounts,
   type ChartData,
 } from '@ledger/chartData';
-import {styles} from '../styles';
 import {EmptyChart} from './EmptyChart';
 
 interface HistoryChartProps extends Pick<ChartData, 'collectedByDate'> {
@@ -53,15 +51,9 @@ export const HistoryChart = memo(function HistoryChartView({
         values={history.samples}
         target={targetMinor}
         targetLabel={t('dashboard.history.target', {amount: target})}
+        startLabel={formatCalendarDate(history.startDate)}
+        endLabel={formatCalendarDate(history.endDate)}
       />
-      <View aria-hidden style={styles.axisLabels}>
-        <Text variant="caption" color="muted" style={styles.fill}>
-          {formatCalendarDate(history.startDate)}
-        </Text>
-        <Text variant="caption" color="muted" align="right" style={styles.fill}>
-          {formatCalendarDate(history.endDate)}
-        </Text>
-      </View>
     </>
   );
 });

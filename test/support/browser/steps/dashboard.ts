@@ -1,4 +1,8 @@
 import {expect, type Page} from '@playwright/test';
+import type {DraftInput} from '../../../../dev/client/commitDrafts';
+import {createAccount, type Account} from '../../accounts';
+import {commitDrafts, createFund} from '../../funds';
+import type {Device} from '../Device';
 
 type TotalName =
   | 'Collected'
@@ -13,6 +17,19 @@ type TotalName =
 export async function openDashboard(page: Page, fundName = 'Roof repair') {
   await page.getByRole('button', {name: fundName}).click();
   await expect(page.getByRole('heading', {name: fundName})).toBeVisible();
+}
+
+/** Creates a fund that holds `drafts`, and opens its dashboard as the organizer. */
+export async function openNewFund(
+  openDevice: (options: {account: Account}) => Promise<Device>,
+  drafts: DraftInput[] = [],
+) {
+  const account = await createAccount();
+  const {fundId} = await createFund(account);
+  await commitDrafts(account, fundId, drafts);
+  const device = await openDevice({account});
+  await openDashboard(device.page);
+  return {account, fundId, device, page: device.page};
 }
 
 /** A tile, or the donut's legend item for the one total that has no tile. */

@@ -87,3 +87,10 @@ export async function recordEntry(
   await fillEntryForm(page, input);
   await submitEntryForm(page);
 }
+
+/** Starts and ends on Entry Detail. */
+export async function correctEntry(page: Page, changes: EntryInput) {
+  await page.getByRole('button', {name: 'Correct', exact: true}).click();
+  await fillEntryForm(page, changes);
+  await submitEntryForm(page);
+}
