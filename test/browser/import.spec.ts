@@ -57,7 +57,7 @@ test('requires a date order for ambiguous dates', async () => {
   await expect(page.getByText('03/02/2026 on line 2')).toBeVisible();
   await expect(getImportButton(page)).toBeDisabled();
 
-  await page.getByRole('radio', {name: 'Day first: Feb 3, 2026'}).check();
+  await page.getByRole('radio', {name: 'Feb 3, 2026'}).check();
   await completeImport(page);
 
   expect(await readEntries(fundId)).toMatchObject([
@@ -85,9 +85,7 @@ test('warns of an overspend before recording', async () => {
 
   await getImportButton(page).click();
 
-  await expect(page.getByRole('dialog')).toContainText(
-    'Remaining would go from €0.00 to −€30.00',
-  );
+  await expect(page.getByRole('dialog')).toContainText('overspent by €30.00');
 });
 
 test('keeps the pasted text after a cancelled import', async () => {

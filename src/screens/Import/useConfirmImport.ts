@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useAction} from '@hooks/useAction';
 import {useConfirm} from '@hooks/useConfirm';
 import {useFormatters} from '@hooks/useFormatters';
-import {useFund, useFundSelector} from '@hooks/useFund';
+import {useFund} from '@hooks/useFund';
 import type {ImportSummary} from '@ledger/sheets/planImport';
 import {saveDrafts} from '@store/drafts/draftThunks';
-import {selectTotalsWithPending} from '@store/funds/totalsSelectors';
 import {useAppDispatch} from '@store/hooks';
 import {joinParts} from '@utils/describeEntry';
 import {waitForPaint} from '@utils/timeSlicing';
@@ -25,7 +24,6 @@ export function useConfirmImport(
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
   const {fund} = useFund();
-  const {remaining} = useFundSelector(selectTotalsWithPending);
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {run, isBusy, errorMessage} = useAction();
@@ -33,9 +31,8 @@ export function useConfirmImport(
   const overspendWarning =
     overspentBalance === null
       ? null
-      : t('entryForm.overspend.message', {
-          before: formatMoney(remaining, fund.currency),
-          after: formatMoney(overspentBalance, fund.currency),
+      : t('sheetImport.preview.overspend', {
+          amount: formatMoney(-overspentBalance, fund.currency),
         });
 
   async function queueDrafts(): Promise<void> {

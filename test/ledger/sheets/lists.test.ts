@@ -1,3 +1,4 @@
+import {LANGUAGES, TRANSLATIONS} from '@constants/languages';
 import {readFixture, readText} from './readText';
 
 describe('chat lists', () => {
@@ -115,4 +116,15 @@ describe('chat lists', () => {
       {line: 2, reason},
     ]);
   });
+});
+
+test.each(LANGUAGES)("reads the Import screen's example in %s", language => {
+  const {rows} = readText(
+    TRANSLATIONS[language].sheetImport.source.listPlaceholder,
+  );
+  expect(rows.map(({type, amountMinor}) => [type, amountMinor])).toEqual([
+    ['contribution', 50_00],
+    ['contribution', 20_00],
+    ['pledge', 30_00],
+  ]);
 });

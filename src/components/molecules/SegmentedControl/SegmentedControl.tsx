@@ -9,7 +9,7 @@ interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly {value: Value; label: string}[];
-  value: Value | undefined;
+  value: Value;
   onChange: (value: Value) => void;
 }
 

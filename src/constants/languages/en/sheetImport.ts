@@ -14,7 +14,8 @@ export const sheetImport = {
     chooseFileHint: 'CSV or TSV, from a spreadsheet or a bank',
     pasteHeading: 'Or paste from a chat or a spreadsheet',
     list: 'Names and amounts',
-    listPlaceholder: '1. Ana - 50\n2. Ben 20 ✅\n3. Chidi pledged 30',
+    listPlaceholder:
+      'For example:\n1. Ana - 50\n2. Ben 20 ✅\n3. Chidi pledged 30',
     listHint: 'One person on each line',
     notice: 'Nothing is recorded until you confirm.',
     preview: 'Preview',
@@ -22,11 +23,14 @@ export const sheetImport = {
   },
   preview: {
     reading: 'Reading the rows…',
+    saving: 'Saving the rows…',
+    overspend:
+      'This would leave the fund overspent by {{amount}}, counting any entries waiting to sync.',
     defaultType: 'Rows without a type are',
-    dateOrder: 'Date order',
+    dateOrder: 'The date {{text}} means',
     dateOrders: {
-      dayFirst: 'Day first: {{date}}',
-      monthFirst: 'Month first: {{date}}',
+      dayFirst: 'Day first',
+      monthFirst: 'Month first',
     },
     totals: {
       pledge_one: '{{count}} pledge',

@@ -17,7 +17,8 @@ export const sheetImport: Translation<typeof english> = {
     chooseFileHint: 'CSV o TSV, de una hoja de cálculo o un banco',
     pasteHeading: 'O pega desde un chat o una hoja de cálculo',
     list: 'Nombres e importes',
-    listPlaceholder: '1. Ana - 50\n2. Beto 20 ✅\n3. Carmen promesa 30',
+    listPlaceholder:
+      'Por ejemplo:\n1. Ana - 50\n2. Beto 20 ✅\n3. Carmen promesa 30',
     listHint: 'Una persona en cada línea',
     notice: 'No se registra nada hasta que confirmes.',
     preview: 'Vista previa',
@@ -25,11 +26,14 @@ export const sheetImport: Translation<typeof english> = {
   },
   preview: {
     reading: 'Leyendo las filas…',
+    saving: 'Guardando las filas…',
+    overspend:
+      'El fondo quedaría con {{amount}} gastados de más, contando los movimientos por sincronizar.',
     defaultType: 'Las filas sin tipo son',
-    dateOrder: 'Orden de la fecha',
+    dateOrder: 'La fecha {{text}} significa',
     dateOrders: {
-      dayFirst: 'Día primero: {{date}}',
-      monthFirst: 'Mes primero: {{date}}',
+      dayFirst: 'Primero el día',
+      monthFirst: 'Primero el mes',
     },
     totals: {
       pledge_one: '{{count}} promesa',

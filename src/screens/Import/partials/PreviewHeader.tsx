@@ -8,10 +8,10 @@ import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useStyles} from '@hooks/useStyles';
 import {MONEY_TYPES} from '@ledger/entries';
 import type {ImportSummary} from '@ledger/sheets/planImport';
-import {DATE_ORDERS} from '@ledger/sheets/types';
 import {describeSheetProblem} from '@utils/describeSheetProblem';
 import {themedStyles} from '../styles';
 import type {ImportPlanState} from '../useImportPlan';
+import {DateOrderField} from './DateOrderField';
 
 interface PreviewHeaderProps {
   title: string;
@@ -61,20 +61,11 @@ export function PreviewHeader({
         />
       )}
       {dateQuestion && (
-        <>
-          <SectionHeading title={t('sheetImport.preview.dateOrder')} />
-          <SegmentedControl
-            label={t('sheetImport.preview.dateOrder')}
-            options={DATE_ORDERS.map(order => ({
-              value: order,
-              label: t(`sheetImport.preview.dateOrders.${order}`, {
-                date: formatters.formatCalendarDate(dateQuestion[order]),
-              }),
-            }))}
-            value={choices.dateOrder}
-            onChange={dateOrder => changeChoices({dateOrder})}
-          />
-        </>
+        <DateOrderField
+          question={dateQuestion}
+          value={choices.dateOrder}
+          onChange={dateOrder => changeChoices({dateOrder})}
+        />
       )}
       <SectionHeading title={t('sheetImport.preview.defaultType')} />
       <SegmentedControl

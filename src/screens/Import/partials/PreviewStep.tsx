@@ -32,46 +32,57 @@ export function PreviewStep({
     useConfirmImport(selection.summary, onQueued);
   usePreventRemove(true, onBack);
 
-  const error = problem ? describeSheetProblem(problem, t) : errorMessage;
-  const footer = (
-    <>
-      {error ? <Banner variant="error" message={error} /> : null}
-      <Button
-        label={
-          planState.isStale
-            ? t('sheetImport.preview.reading')
-            : t('sheetImport.preview.import', {count: drafts.length})
-        }
-        busy={planState.isStale || isSaving}
-        disabled={drafts.length === 0 || problem !== null}
-        onPress={confirmImport}
-      />
-    </>
-  );
+  const heading = {
+    title: t('sheetImport.title'),
+    subtitle: t('sheetImport.subtitles.preview'),
+  };
+  if (planState.isLoading || isSaving) {
+    return (
+      <FundScreen {...heading}>
+        <LoadingState
+          message={t(
+            isSaving
+              ? 'sheetImport.preview.saving'
+              : 'sheetImport.preview.reading',
+          )}
+        />
+      </FundScreen>
+    );
+  }
 
+  const error = problem ? describeSheetProblem(problem, t) : errorMessage;
+  const buttonLabel =
+    drafts.length === 0
+      ? t('sheetImport.title')
+      : t('sheetImport.preview.import', {count: drafts.length});
   return (
     <FundScreen
-      title={t('sheetImport.title')}
-      subtitle={t('sheetImport.subtitles.preview')}
+      {...heading}
       scrollable={false}
-      footer={!planState.isLoading && footer}>
-      {planState.isLoading ? (
-        <LoadingState message={t('sheetImport.preview.reading')} />
-      ) : (
-        <PreviewList
-          sheet={source.sheet}
-          planState={planState}
-          selection={selection}
-          header={
-            <PreviewHeader
-              title={source.fileName ?? t('sheetImport.source.pastedList')}
-              planState={planState}
-              totals={totals}
-              overspendWarning={overspendWarning}
-            />
-          }
-        />
-      )}
+      footer={
+        <>
+          {error ? <Banner variant="error" message={error} /> : null}
+          <Button
+            label={buttonLabel}
+            busy={planState.isStale}
+            disabled={drafts.length === 0 || problem !== null}
+            onPress={confirmImport}
+          />
+        </>
+      }>
+      <PreviewList
+        sheet={source.sheet}
+        planState={planState}
+        selection={selection}
+        header={
+          <PreviewHeader
+            title={source.fileName ?? t('sheetImport.source.pastedList')}
+            planState={planState}
+            totals={totals}
+            overspendWarning={overspendWarning}
+          />
+        }
+      />
     </FundScreen>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@hooks/useFormatters';
 import {useStyles} from '@hooks/useStyles';
 import {themedStyles} from '../styles';
-import {CheckboxRow} from './CheckboxRow';
+import {ChoiceRow} from './ChoiceRow';
 
 interface SelectAllRowProps {
   selectedCount: number;
@@ -20,7 +20,8 @@ export function SelectAllRow({
   const {formatNumber} = useFormatters();
   const styles = useStyles(themedStyles);
   return (
-    <CheckboxRow
+    <ChoiceRow
+      role="checkbox"
       first
       style={styles.cardStart}
       checked={selectedCount === rowCount}

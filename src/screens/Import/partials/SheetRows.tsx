@@ -6,7 +6,7 @@ import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import type {PlannedRow} from '@ledger/sheets/planImport';
 import type {SheetRow} from '@ledger/sheets/types';
 import {joinParts, type EntryTextContext} from '@utils/describeEntry';
-import {CheckboxRow} from './CheckboxRow';
+import {ChoiceRow} from './ChoiceRow';
 
 interface SheetRowProps {
   textContext: EntryTextContext;
@@ -81,7 +81,8 @@ export const SelectableRow = memo(function SelectableRowView({
   const {t} = textContext;
   const {row, person} = planned;
   return (
-    <CheckboxRow
+    <ChoiceRow
+      role="checkbox"
       last={last}
       checked={isSelected}
       onPress={() => onToggle(row)}

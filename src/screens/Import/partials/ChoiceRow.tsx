@@ -5,22 +5,25 @@ import {ListRow} from '@components/molecules/ListRow';
 import {useStyles} from '@hooks/useStyles';
 import {themedStyles} from '../styles';
 
-interface CheckboxRowProps extends ComponentProps<typeof ListRow> {
+interface ChoiceRowProps extends ComponentProps<typeof ListRow> {
+  role: 'checkbox' | 'radio';
   checked: boolean;
 }
 
-export function CheckboxRow({
+export function ChoiceRow({
+  role,
   checked,
   ...rowProps
-}: CheckboxRowProps): ReactElement {
+}: ChoiceRowProps): ReactElement {
   const styles = useStyles(themedStyles);
   return (
     <ListRow
       {...rowProps}
-      role="checkbox"
+      role={role}
       aria-checked={checked}
       leading={
-        <View style={[styles.checkbox, checked && styles.checked]}>
+        <View
+          style={[styles.indicator, styles[role], checked && styles.checked]}>
           {checked && <Icon name="check" size={13} color="onPrimary" />}
         </View>
       }
