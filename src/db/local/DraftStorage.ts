@@ -55,30 +55,16 @@ export class DraftStorage {
     };
   }
 
-  /** A large import takes several writes. If one fails, the earlier ones are undone. */
-  async add(
+  /** Atomic for up to `DRAFTS_PER_WRITE` drafts. */
+  async write(
     drafts: readonly StoredDraft[],
     lastCreatedAt: number,
   ): Promise<void> {
-    const writtenIds: string[] = [];
-    try {
-      for (const chunk of splitIntoChunks(drafts, DRAFTS_PER_WRITE)) {
-        const values = toStoredValues(chunk);
-        await this.storage.write({
-          ...values,
-          [LAST_CREATED_AT_KEY]: lastCreatedAt,
-        });
-        writtenIds.push(...Object.keys(values));
-      }
-    } catch (error) {
-      await this.remove(writtenIds);
-      throw error;
-    }
-  }
-
-  async update(drafts: readonly StoredDraft[]): Promise<void> {
     for (const chunk of splitIntoChunks(drafts, DRAFTS_PER_WRITE)) {
-      await this.storage.write(toStoredValues(chunk));
+      await this.storage.write({
+        ...toStoredValues(chunk),
+        [LAST_CREATED_AT_KEY]: lastCreatedAt,
+      });
     }
   }
 

@@ -1,7 +1,6 @@
 import {Mutex} from 'async-mutex';
 import * as v from 'valibot';
 import type {StoredDraft} from '@db/local/DraftStorage';
-import type {DraftRefusal, DraftResult} from '@ledger/api';
 import {draftSchema, type NewDraft} from '@ledger/drafts';
 import type {Entry} from '@ledger/entries';
 import type {Fund} from '@ledger/funds';
@@ -15,40 +14,13 @@ import {
   replaceDrafts,
   type QueuedDraft,
 } from './draftsSlice';
-
-function toQueuedDraft(stored: StoredDraft): QueuedDraft {
-  return {
-    ...stored,
-    state: stored.refusal ? 'failed' : 'pending',
-    attempts: 0,
-    lastError: null,
-  };
-}
-
-function filterByState(
-  drafts: QueuedDraft[],
-  state: QueuedDraft['state'],
-): QueuedDraft[] {
-  return drafts.filter(queued => queued.state === state);
-}
-
-function markFailed(queued: QueuedDraft, refusal: DraftRefusal): QueuedDraft {
-  return {...queued, state: 'failed', refusal};
-}
-
-function applyResult(queued: QueuedDraft, results: DraftResult[]): QueuedDraft {
-  const result = results.find(
-    ({clientId}) => clientId === queued.draft.clientId,
-  );
-  if (!result) {
-    throw new Error(
-      `commitEntry returned no result for clientId ${queued.draft.clientId}`,
-    );
-  }
-  return result.status === 'committed'
-    ? {...queued, state: 'committed'}
-    : markFailed(queued, result.reason);
-}
+import {
+  applyResult,
+  filterByState,
+  listClientIds,
+  markFailed,
+  toQueuedDraft,
+} from './queuedDrafts';
 
 /** Stores drafts and sends each fund's in order, until committed or refused. */
 export class DraftQueue {
@@ -79,7 +51,7 @@ export class DraftQueue {
   /** Resolves once all of `drafts` are on disk. Skips a clientId that is already recorded. */
   add(fund: Fund, drafts: readonly NewDraft[]): Promise<void> {
     return this.writeLock.runExclusive(async () => {
-      const {storage, dispatch, getState} = this.context;
+      const {dispatch, getState} = this.context;
       const isRecorded = selectIsRecorded(getState(), fund.id);
       const queuedDrafts = drafts
         .filter(({clientId}) => !isRecorded(clientId))
@@ -95,9 +67,9 @@ export class DraftQueue {
             refusal: null,
           }),
         );
-      await storage.drafts.add(queuedDrafts, this.lastCreatedAt);
+      await this.writeOrRollBack(queuedDrafts);
       // Importing a row again replaces its failed draft.
-      dispatch(removeDrafts(queuedDrafts.map(({draft}) => draft.clientId)));
+      dispatch(removeDrafts(listClientIds(queuedDrafts)));
       dispatch(addDrafts(queuedDrafts));
       this.startSending(fund.id);
     });
@@ -156,6 +128,24 @@ export class DraftQueue {
       .drafts.filter(queued => queued.fundId === fundId);
   }
 
+  private getQueuedIds(): Set<string> {
+    return new Set(listClientIds(this.context.getState().drafts));
+  }
+
+  /** A large import takes several writes, and the disk can fill between them. */
+  private async writeOrRollBack(drafts: QueuedDraft[]): Promise<void> {
+    const {storage} = this.context;
+    try {
+      await storage.drafts.write(drafts, this.lastCreatedAt);
+    } catch (error) {
+      const queuedIds = this.getQueuedIds();
+      await storage.drafts.remove(
+        listClientIds(drafts).filter(id => !queuedIds.has(id)),
+      );
+      throw error;
+    }
+  }
+
   /** Rises strictly, even when the device clock goes back. */
   private takeCreatedAt(): number {
     this.lastCreatedAt = Math.max(Date.now(), this.lastCreatedAt + 1);
@@ -166,10 +156,9 @@ export class DraftQueue {
     predicate: (queued: QueuedDraft) => boolean,
   ): Promise<void> {
     return this.writeLock.runExclusive(async () => {
-      const clientIds = this.context
-        .getState()
-        .drafts.filter(predicate)
-        .map(({draft}) => draft.clientId);
+      const clientIds = listClientIds(
+        this.context.getState().drafts.filter(predicate),
+      );
       if (clientIds.length > 0) {
         await this.context.storage.drafts.remove(clientIds);
         this.context.dispatch(removeDrafts(clientIds));
@@ -236,15 +225,13 @@ export class DraftQueue {
       return;
     }
     await this.writeLock.runExclusive(async () => {
-      const {storage, dispatch, getState} = this.context;
+      const {storage, dispatch} = this.context;
       // Writing a draft that has left the queue would bring it back at the next start.
-      const queuedIds = new Set(
-        getState().drafts.map(({draft}) => draft.clientId),
-      );
+      const queuedIds = this.getQueuedIds();
       const queuedDrafts = failedDrafts.filter(({draft}) =>
         queuedIds.has(draft.clientId),
       );
-      await storage.drafts.update(queuedDrafts);
+      await storage.drafts.write(queuedDrafts, this.lastCreatedAt);
       dispatch(replaceDrafts(queuedDrafts));
     });
   }

@@ -78,11 +78,15 @@ export class UserSession {
   }
 
   private async eraseAndSignOut(): Promise<void> {
+    // Once this session has ended, `signOut` would apply to the next user.
+    const isCurrentSession = this.finalState === null;
     this.stop();
     try {
       await this.context.storage.clearAll();
     } finally {
-      await this.services.auth.signOut();
+      if (isCurrentSession) {
+        await this.services.auth.signOut();
+      }
     }
   }
 

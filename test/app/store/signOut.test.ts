@@ -3,6 +3,7 @@ import {selectFault} from '@store/funds/integritySelectors';
 import {deleteAccount, signOut} from '@store/session/accountThunks';
 import {saveReminderOffsets} from '@store/session/preferenceThunks';
 import type {SimulatedDevice} from '../../simulation/model/SimulatedDevice';
+import {sleep} from '../../simulation/model/sleep';
 import {
   awaitWithTimers,
   createContribution,
@@ -178,6 +179,24 @@ describe('deleting the account', () => {
     ).rejects.toThrow('The reply was lost');
 
     expect(listUserKeys(device)).toEqual([]);
+  });
+
+  test('leaves the next user signed in if the reply is late', async () => {
+    const {server, device} = await startScenario();
+    jest
+      .spyOn(device.app.backend.server, 'call')
+      .mockImplementationOnce(async () => {
+        server.deleteProfile('ben');
+        await sleep(1500);
+        return null;
+      });
+    const deletion = device.dispatch(deleteAccount());
+    await finishPendingWork();
+
+    device.auth.setUser('ana');
+    await awaitWithTimers(deletion);
+
+    expect(device.state.session.userId).toBe('ana');
   });
 
   test('from elsewhere only signs this device out', async () => {
