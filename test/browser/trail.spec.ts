@@ -21,7 +21,12 @@ import {
   reverseEntry,
   searchTrail,
 } from '../support/browser/steps/trail';
-import {commitDrafts, createFund, getEntryReference} from '../support/funds';
+import {
+  commitDrafts,
+  createFund,
+  getEntryReference,
+  getFundReference,
+} from '../support/funds';
 
 const gift = {type: 'contribution', memberId: null, amountMinor: 5_00} as const;
 
@@ -212,4 +217,19 @@ test('the report shares what changed as evidence', async ({openDevice}) => {
   expect((await device.takeSharedItem()).text).toContain(
     'Amount: This phone saw €100.00; it now says €520.00',
   );
+});
+
+test('the report removes a vanished fund from the device', async ({
+  openDevice,
+}) => {
+  const {ben, fundId} = await seedFund();
+  const {page} = await openDevice({account: ben});
+  await openVerifiedTrail(page);
+  await getFundReference(fundId).delete();
+
+  await getBrokenBanner(page).click();
+  await page.getByRole('button', {name: 'Remove from this phone'}).click();
+  await confirmDialog(page, 'Remove');
+
+  await expect(page.getByRole('heading', {name: 'No funds yet'})).toBeVisible();
 });

@@ -8,6 +8,7 @@ import {DetailCard} from '@components/organisms/DetailCard';
 import {AppScreen} from '../shared/AppScreen';
 import {Advice} from './partials/Advice';
 import {DifferenceSection} from './partials/DifferenceSection';
+import {ForgetFundButton} from './partials/ForgetFundButton';
 import {RecheckStatus} from './partials/RecheckStatus';
 import {useIntegrityReport} from './useIntegrityReport';
 import {useRecheck} from './useRecheck';
@@ -72,6 +73,7 @@ export function IntegrityReport(): ReactElement {
         <DifferenceSection key={index} difference={difference} />
       ))}
       <Advice report={report} />
+      <ForgetFundButton />
     </AppScreen>
   );
 }

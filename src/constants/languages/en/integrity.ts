@@ -79,6 +79,13 @@ export const integrity = {
   },
   exportRecord: 'Export the record',
   startNewFund: 'Start a new fund',
+  forget: {
+    action: 'Remove from this phone',
+    title: 'Remove {{name}} from this phone?',
+    message:
+      'This may be the last copy of the record, and it can’t be brought back. Export it first.',
+    confirm: 'Remove',
+  },
   shareEvidence: 'Share evidence',
   evidence: {
     title: 'Tallypot integrity report for {{name}}',

@@ -82,6 +82,13 @@ export const integrity: Translation<typeof english> = {
   },
   exportRecord: 'Exportar el registro',
   startNewFund: 'Crear un fondo nuevo',
+  forget: {
+    action: 'Quitar de este teléfono',
+    title: '¿Quitar {{name}} de este teléfono?',
+    message:
+      'Puede que sea la última copia del registro y no se podrá recuperar. Expórtala antes.',
+    confirm: 'Quitar',
+  },
   shareEvidence: 'Compartir pruebas',
   evidence: {
     title: 'Informe de integridad de Tallypot: {{name}}',
