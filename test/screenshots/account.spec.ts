@@ -6,7 +6,7 @@ import {captureScreen} from './captureScreen';
 import {test} from './fixtures';
 import {pressButton} from './pressButton';
 
-const FIRESTORE_REQUESTS = /google\.firestore/;
+const FIRESTORE_REQUESTS = /google\.firestore|\/databases\//;
 
 test('sign-in', async ({openDevice, t}) => {
   const email = createUniqueAddress();
@@ -93,6 +93,6 @@ test('fund list before its first load', async ({openDevice, t}) => {
   await pressButton(page, t('common.confirm'));
   await page.getByLabel(t('invite.code')).waitFor({state: 'detached'});
   await pressButton(page, t('common.back'));
-  await page.getByRole('progressbar').waitFor();
+  await page.getByText(t('fundList.downloadWaiting')).waitFor();
   await captureScreen(page, 'fund-list-downloading');
 });

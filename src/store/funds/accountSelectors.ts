@@ -1,18 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isLastOrganizer} from '@ledger/roles';
-import {selectFundDrafts, selectPendingDrafts} from '../drafts/draftSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
-
-export function selectFailedDraftCount(
-  state: RootState,
-  fundId: string,
-): number {
-  return (
-    selectFundDrafts(state, fundId).length -
-    selectPendingDrafts(state, fundId).length
-  );
-}
 
 /** Active funds whose only organizer is the user. They block account deletion. */
 export const selectLastOrganizerFunds = createSelector(
