@@ -37,6 +37,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. Under the web stack's
+ * `display: none`, FlashList measures rows as 0 high and mounts thousands.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 600px) {
   body {
     width: 390px;
