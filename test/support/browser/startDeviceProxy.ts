@@ -1,5 +1,9 @@
 import {once} from 'node:events';
-import {createServer, request as sendRequest} from 'node:http';
+import {
+  createServer,
+  request as sendRequest,
+  type ClientRequest,
+} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {getLoopbackUrl, LOOPBACK_HOST} from '../../../dev/ports';
 import {ports} from '../ports';
@@ -12,9 +16,11 @@ const BACKEND_ORIGINS = [ports.auth, ports.firestore, ports.functions].map(
 /**
  * Starts the HTTP proxy that carries one device's traffic to the test stack.
  * Chromium's offline mode leaves open streams, such as Firestore's listeners,
- * running; the proxy can close them.
+ * running; the proxy can close them. `onRequest` observes each forwarded request.
  */
-export async function startDeviceProxy() {
+export async function startDeviceProxy(
+  onRequest?: (request: ClientRequest) => void,
+) {
   let isBackendReachable = true;
 
   const server = createServer((request, response) => {
@@ -33,6 +39,7 @@ export async function startDeviceProxy() {
         reply.pipe(response.writeHead(reply.statusCode ?? 502, reply.headers));
       },
     );
+    onRequest?.(upstream);
     upstream.on('error', () => response.destroy());
     response.on('close', () => upstream.destroy());
     request.pipe(upstream);
