@@ -2,7 +2,7 @@ import type {EntryContent} from './entries';
 import type {PersonLinks} from './links';
 import {getSettingsChange} from './payloads';
 import type {Person} from './people';
-import {foldText} from './text';
+import {compareText, foldText} from './text';
 import {ZERO_PERSON_TOTALS, type PersonTotals} from './totals';
 
 export const PERSON_TOTAL_NAMES = [
@@ -102,7 +102,6 @@ export function sortRoster(
   rows: readonly RosterRow[],
   order: RosterOrder,
 ): RosterRow[] {
-  // On Hermes, `localeCompare` calls into the platform for every comparison.
   return rows
     .map(row => ({
       row,
@@ -116,13 +115,6 @@ export function sortRoster(
         compareText(first.row.person.id, second.row.person.id),
     )
     .map(({row}) => row);
-}
-
-function compareText(first: string, second: string): number {
-  if (first === second) {
-    return 0;
-  }
-  return first < second ? -1 : 1;
 }
 
 /** Keeps the rows whose current, former and linked names contain every word of `query`. */

@@ -13,6 +13,9 @@ interface SaveButtonsProps extends EntryFormProps {
   onSaveAndContinue: () => void;
 }
 
+// A longer amount does not fit in the button on a narrow screen.
+const MAX_LABEL_AMOUNT_LENGTH = 14;
+
 export function SaveButtons({
   form,
   isCorrection,
@@ -43,7 +46,9 @@ export function SaveButtons({
       />
       <Button
         label={
-          amount ? t('entryForm.recordAmount', {amount}) : t('entryForm.record')
+          amount && amount.length <= MAX_LABEL_AMOUNT_LENGTH
+            ? t('entryForm.recordAmount', {amount})
+            : t('entryForm.record')
         }
         disabled={disabled}
         onPress={onSave}

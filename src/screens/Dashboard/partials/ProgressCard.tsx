@@ -6,7 +6,8 @@ import {Chip} from '@components/atoms/Chip';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Text} from '@components/atoms/Text';
 import {useFormatters} from '@hooks/useFormatters';
-import {useFund, useFundSelector} from '@hooks/useFund';
+import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
+import {useFund} from '@hooks/useFund';
 import {getProgressShares} from '@ledger/chartData';
 import {selectTotals} from '@store/funds/totalsSelectors';
 import {styles} from '../styles';
@@ -33,7 +34,7 @@ export function ProgressCard({
   const {t} = useTranslation();
   const {currency, targetMinor} = useFund().fund;
   const {formatMoney, formatPercent} = useFormatters();
-  const totals = useFundSelector(selectTotals);
+  const totals = useFocusedFundSelector(selectTotals);
   const ratio = totals.collected / targetMinor;
   const surplus = totals.collected - targetMinor;
   const isTargetReached = surplus >= 0;

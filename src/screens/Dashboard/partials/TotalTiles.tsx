@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
-import {useFund, useFundSelector} from '@hooks/useFund';
+import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
+import {useFund} from '@hooks/useFund';
 import {selectTargetWithPending} from '@store/funds/dashboardSelectors';
 import {
   selectTotals,
@@ -28,12 +29,12 @@ export function TotalTiles({
   const {t} = useTranslation();
   const {fund} = useFund();
   const committed = {
-    ...useFundSelector(selectTotals),
+    ...useFocusedFundSelector(selectTotals),
     target: fund.targetMinor,
   };
   const withPending = {
-    ...useFundSelector(selectTotalsWithPending),
-    target: useFundSelector(selectTargetWithPending),
+    ...useFocusedFundSelector(selectTotalsWithPending),
+    target: useFocusedFundSelector(selectTargetWithPending),
   };
   return (
     <View style={styles.tiles}>
