@@ -47,7 +47,8 @@ function runPlaywright({stack, extraArguments}: TestRun, project: string) {
   return runProgram(
     'playwright',
     ['test', ...extraArguments, `--project=${project}`],
-    getTestEnvironment(stack),
+    // Tests compute dates in the time zone that devices use by default.
+    {...getTestEnvironment(stack), TZ: 'UTC'},
   );
 }
 

@@ -4,10 +4,11 @@ import {COLLECTIONS} from '@ledger/collections';
 import type {Entry} from '@ledger/entries';
 import type {Terms} from '@ledger/funds';
 import {createUuid} from '@ledger/ids';
-import type {Account} from './accounts';
+import {commitDrafts} from '../../dev/client/commitDrafts';
+import {createAccount, type Account} from './accounts';
 import {adminFirestore} from './admin';
 
-export {commitDrafts} from '../../dev/client/commitDrafts';
+export {commitDrafts};
 
 /** Defaults to "Roof repair", 1,500.00 EUR, due in 30 days. `members` join it. */
 export async function createFund(
@@ -27,6 +28,28 @@ export async function createFund(
     await member.call('joinFund', {code: fund.inviteCode, step: 'confirm'});
   }
   return fund;
+}
+
+/** An empty fund that Ana organizes and Ben has joined. */
+export async function createSharedFund(terms: Partial<Terms> = {}) {
+  const organizer = await createAccount('Ana');
+  const member = await createAccount('Ben');
+  const fund = await createFund(organizer, {members: [member], ...terms});
+  return {...fund, organizer, member};
+}
+
+/** A shared fund in which Ben pledged 200 and gave 150, and Ana spent 100. */
+export async function createFundWithEntries() {
+  const fund = await createSharedFund();
+  const {fundId, organizer, member} = fund;
+  const memberEntries = await commitDrafts(member, fundId, [
+    {type: 'pledge', memberId: member.userId, amountMinor: 200_00},
+    {type: 'contribution', memberId: member.userId, amountMinor: 150_00},
+  ]);
+  const organizerEntries = await commitDrafts(organizer, fundId, [
+    {type: 'spending', recipient: 'Hardware shop', amountMinor: 100_00},
+  ]);
+  return {...fund, entries: [...memberEntries, ...organizerEntries]};
 }
 
 export function getFundReference(fundId: string) {

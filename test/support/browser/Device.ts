@@ -1,9 +1,11 @@
 import type {Page} from '@playwright/test';
+import type {CallableName} from '@ledger/api';
 import {getLoopbackUrl} from '../../../dev/ports';
 import {ports} from '../ports';
 import type {DeviceProxy} from './startDeviceProxy';
 
 const APP_FILES = `${getLoopbackUrl(ports.app)}/**`;
+const FIRESTORE_REQUESTS = `${getLoopbackUrl(ports.firestore)}/**`;
 
 /** One person's phone: a page in its own browser context. */
 export class Device {
@@ -37,6 +39,35 @@ export class Device {
   /** Drops backend connections while the device still reports a network. */
   setBackendReachable(isReachable: boolean) {
     this.proxy.setBackendReachable(isReachable);
+  }
+
+  /** The next call of `name` reaches the server, then fails on the device. */
+  async dropNextReply(name: CallableName) {
+    await this.page.route(
+      `**/${name}`,
+      async (route, request) => {
+        await fetch(request.url(), {
+          method: request.method(),
+          headers: request.headers(),
+          body: request.postData(),
+        });
+        await route.abort();
+      },
+      {times: 1},
+    );
+  }
+
+  /** Delays new Firestore requests until `event` resolves. Open streams continue. */
+  async delayFirestoreUntil(event: Promise<unknown>) {
+    await this.page.route(FIRESTORE_REQUESTS, async route => {
+      await event;
+      await route.continue();
+    });
+  }
+
+  /** Stops the app until `restartApp`. */
+  async closeApp() {
+    await this.page.goto('about:blank');
   }
 
   /** A cold start, with the session and the storage kept. */

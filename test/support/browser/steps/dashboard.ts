@@ -19,17 +19,21 @@ export async function openDashboard(page: Page, fundName = 'Roof repair') {
   await expect(page.getByRole('heading', {name: fundName})).toBeVisible();
 }
 
+export async function openOverview(page: Page) {
+  await page.getByRole('tab', {name: 'Overview'}).click();
+}
+
 /** Creates a fund that holds `drafts`, and opens its dashboard as the organizer. */
 export async function openNewFund(
   openDevice: (options: {account: Account}) => Promise<Device>,
   drafts: DraftInput[] = [],
 ) {
   const account = await createAccount();
-  const {fundId} = await createFund(account);
+  const {fundId, inviteCode} = await createFund(account);
   await commitDrafts(account, fundId, drafts);
   const device = await openDevice({account});
   await openDashboard(device.page);
-  return {account, fundId, device, page: device.page};
+  return {account, fundId, inviteCode, device, page: device.page};
 }
 
 /** A tile, or the donut's legend item for the one total that has no tile. */

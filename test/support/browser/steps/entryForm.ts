@@ -24,6 +24,10 @@ export async function openEntryForm(page: Page, type: MoneyType) {
   await page.getByRole('button', {name: `Add ${type}`}).click();
 }
 
+export async function openPersonPicker(page: Page) {
+  await page.getByRole('button', {name: 'On behalf of:'}).click();
+}
+
 /** Selects or adds `name` in the open picker, as after "Save and add another". */
 export async function pickPerson(page: Page, name: string) {
   const picker = getPersonPicker(page);
@@ -42,7 +46,7 @@ export async function pickPerson(page: Page, name: string) {
 /** Expands the optional fields if `input` needs them; they must be collapsed. */
 export async function fillEntryForm(page: Page, input: EntryInput) {
   if (input.person) {
-    await page.getByRole('button', {name: 'On behalf of:'}).click();
+    await openPersonPicker(page);
     await pickPerson(page, input.person);
   }
   if (input.category || input.receiptNote) {

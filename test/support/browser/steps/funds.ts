@@ -3,8 +3,12 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {normalizeCode} from '@ledger/text';
 
+export function getFundCards(page: Page) {
+  return page.getByRole('button').filter({hasText: '%'});
+}
+
 export function getFundCard(page: Page, name = 'Roof repair') {
-  return page.getByRole('button', {name}).filter({hasText: '%'});
+  return getFundCards(page).filter({hasText: name});
 }
 
 /** Selects `date` in an open calendar that shows the month of `visibleDate`. */

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 /** The row's accessible name holds its amount, title, balance and link status. */
 export function getEntryRow(page: Page, seq: number) {
@@ -8,6 +8,20 @@ export function getEntryRow(page: Page, seq: number) {
 /** The list recycles its rows, so their DOM order is not their display order. */
 export function getEntryRows(page: Page) {
   return page.getByRole('button', {name: /, #\d+ · /});
+}
+
+export function getPendingRows(page: Page) {
+  return page.getByRole('group').filter({has: page.getByText('Pending', {exact: true})});
+}
+
+/** Takes the formatted running balance of every row, in seq order. */
+export async function expectBalances(page: Page, balances: string[]) {
+  await expect(getEntryRows(page)).toHaveCount(balances.length);
+  for (const [index, balance] of balances.entries()) {
+    const row = getEntryRow(page, index + 1);
+    await expect(row).toContainText(balance);
+    await expect(row.and(page.getByLabel(`Balance ${balance}, `))).toBeVisible();
+  }
 }
 
 /** A row of Entry Detail or of the Integrity Report. */

@@ -1,0 +1,52 @@
+import {expect, test} from '../support/browser/fixtures';
+import {signIn} from '../support/browser/steps/account';
+import {goBack} from '../support/browser/steps/common';
+import {expectTotals, getIntegrityBadge} from '../support/browser/steps/dashboard';
+import {recordEntry} from '../support/browser/steps/entryForm';
+import {fillNewFund, joinByCode, submitNewFund} from '../support/browser/steps/funds';
+import {expectBalances, openTrail} from '../support/browser/steps/trail';
+import {createUniqueAddress} from '../support/inbox';
+
+test('Two people sign in, share a fund and see one verified trail', async ({openDevice}) => {
+  const {page: organizerPage} = await openDevice();
+  const {page: memberPage} = await openDevice();
+
+  await test.step('both sign in with mailed codes', async () => {
+    await signIn(organizerPage, createUniqueAddress(), 'Ana');
+    await signIn(memberPage, createUniqueAddress(), 'Ben');
+  });
+
+  const inviteCode = await test.step('Ana creates the fund', async () => {
+    await fillNewFund(organizerPage, {name: 'Roof repair', target: '1,500.00', currency: 'EUR'});
+    const code = await submitNewFund(organizerPage);
+    await goBack(organizerPage);
+    return code;
+  });
+
+  await test.step('Ben joins with the code, pasted with spaces', async () => {
+    await joinByCode(memberPage, [...inviteCode].join(' '));
+  });
+
+  await test.step('Ben pledges and contributes, and Ana spends', async () => {
+    await recordEntry(memberPage, 'pledge', {amount: '200'});
+    await recordEntry(memberPage, 'contribution', {amount: '150'});
+    await expectTotals(organizerPage, {Remaining: '€150.00'});
+    await recordEntry(organizerPage, 'spending', {amount: '100', recipient: 'Hardware shop'});
+  });
+
+  await test.step('both see the same record without reloading', async () => {
+    for (const page of [organizerPage, memberPage]) {
+      await expectTotals(page, {
+        Pledged: '€200.00',
+        Collected: '€150.00',
+        Spent: '€100.00',
+        Remaining: '€50.00',
+        'Outstanding pledges': '€50.00',
+        'Still to raise': '€1,350.00',
+      });
+      await expect(getIntegrityBadge(page, 'Verified')).toBeVisible();
+      await openTrail(page);
+      await expectBalances(page, ['€0.00', '€150.00', '€50.00']);
+    }
+  });
+});

@@ -1,0 +1,18 @@
+import type {Locator, Page} from '@playwright/test';
+
+export async function goBack(page: Page) {
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
+}
+
+/** Lists recycle their rows, so DOM order is not display order. */
+export function readLabelsInDisplayOrder(rows: Locator) {
+  return rows.evaluateAll(elements =>
+    elements
+      .sort(
+        (first, second) =>
+          first.getBoundingClientRect().top -
+          second.getBoundingClientRect().top,
+      )
+      .map(element => element.ariaLabel),
+  );
+}
