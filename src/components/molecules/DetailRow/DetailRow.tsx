@@ -15,8 +15,13 @@ export function DetailRow({
   style,
   ...rowProps
 }: DetailRowProps): ReactElement {
+  // A screen reader reads the label together with its value.
+  const groupProps: RowProps =
+    typeof value === 'string' && !rowProps.onPress
+      ? {accessible: true, role: 'group', 'aria-label': `${label}: ${value}`}
+      : {};
   return (
-    <Row {...rowProps} style={[styles.row, style]}>
+    <Row {...groupProps} {...rowProps} style={[styles.row, style]}>
       <Text color="muted" style={styles.text}>
         {label}
       </Text>

@@ -59,6 +59,7 @@ export const DraftRow = memo(function DraftRowView({
     <View>
       <ListRow
         accessible
+        role="group"
         first={first}
         last={last && !isFailed}
         style={isFailed && styles.withoutDivider}
