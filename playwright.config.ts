@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {getLoopbackUrl} from './dev/ports';
+import {CHROMIUM_ARGUMENTS} from './test/runner/chromiumArguments';
 import {findChromium} from './test/runner/findChromium';
 import {ports} from './test/support/ports';
 
@@ -17,7 +18,7 @@ export default defineConfig({
     baseURL: getLoopbackUrl(ports.app),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {executablePath: findChromium(), args: CHROMIUM_ARGUMENTS},
   },
   projects: [
     {name: 'browser', testDir: 'test/browser'},
