@@ -3,10 +3,12 @@ import Papa from 'papaparse';
 import {createAccount} from '../support/accounts';
 import type {Device} from '../support/browser/Device';
 import {expect, test} from '../support/browser/fixtures';
+import {getDetailRow, goBack} from '../support/browser/steps/common';
 import {
   expectTotals,
   getIntegrityBadge,
   openDashboard,
+  openOverview,
 } from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
 import {
@@ -19,7 +21,7 @@ import {
   takeExport,
 } from '../support/browser/steps/exchange';
 import {confirmAction} from '../support/browser/steps/settings';
-import {getBrokenBanner, getDetailRow} from '../support/browser/steps/trail';
+import {getBrokenBanner} from '../support/browser/steps/trail';
 import {extractText} from '../support/extractText';
 import {
   commitDrafts,
@@ -107,7 +109,7 @@ test('The record goes out and comes in', async ({openDevice}) => {
   });
 
   await test.step('read the dashboard', async () => {
-    await page.getByRole('tab', {name: 'Overview'}).click();
+    await openOverview(page);
     await expectTotals(page, {
       Pledged: '€200.00',
       Collected: '€700.50',
@@ -132,7 +134,7 @@ test('The record goes out and comes in', async ({openDevice}) => {
   });
 
   await test.step('archive the fund', async () => {
-    await page.getByRole('button', {name: 'Back'}).click();
+    await goBack(page);
     await confirmAction(page, 'Archive fund');
     await expect(page.getByText('but not changed')).toBeVisible();
     await openExport(page);

@@ -2,6 +2,7 @@ import {createAccount, type Account} from '../support/accounts';
 import type {Device} from '../support/browser/Device';
 import {expect, test} from '../support/browser/fixtures';
 import {confirmDialog} from '../support/browser/steps/account';
+import {goBack} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {
   completeImport,
@@ -93,7 +94,7 @@ test('keeps the pasted text after a cancelled import', async () => {
   await getImportButton(page).click();
 
   await confirmDialog(page, 'Cancel');
-  await page.getByRole('button', {name: 'Back'}).click();
+  await goBack(page);
 
   await expect(getListField(page)).toHaveValue('Ben 20');
 });

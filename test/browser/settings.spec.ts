@@ -1,20 +1,17 @@
-import {createAccount} from '../support/accounts';
 import {expect, test} from '../support/browser/fixtures';
-import {openDashboard} from '../support/browser/steps/dashboard';
+import {openDashboard, openNewFund} from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
 import {
   confirmAction,
   getActionRow,
   openSettings,
 } from '../support/browser/steps/settings';
-import {createFund, readEntries} from '../support/funds';
+import {createSharedFund, readEntries} from '../support/funds';
 
 test('the last organizer can step down only after promoting someone', async ({
   openDevice,
 }) => {
-  const organizer = await createAccount('Ana');
-  const member = await createAccount('Ben');
-  const {fundId} = await createFund(organizer, {members: [member]});
+  const {fundId, organizer, member} = await createSharedFund();
   const {page} = await openDevice({account: organizer});
   await openDashboard(page);
   await openSettings(page);
@@ -33,8 +30,7 @@ test('the last organizer can step down only after promoting someone', async ({
 });
 
 test('leaving returns to the fund list', async ({openDevice}) => {
-  const member = await createAccount('Ben');
-  await createFund(await createAccount('Ana'), {members: [member]});
+  const {member} = await createSharedFund();
   const {page} = await openDevice({account: member});
   await openDashboard(page);
   await openSettings(page);
@@ -45,8 +41,7 @@ test('leaving returns to the fund list', async ({openDevice}) => {
 });
 
 test('says that leaving needs a connection', async ({openDevice}) => {
-  const member = await createAccount('Ben');
-  await createFund(await createAccount('Ana'), {members: [member]});
+  const {member} = await createSharedFund();
   const device = await openDevice({account: member});
   await openDashboard(device.page);
   await openSettings(device.page);
@@ -59,8 +54,7 @@ test('says that leaving needs a connection', async ({openDevice}) => {
 });
 
 test('warns about an unsent draft before leaving', async ({openDevice}) => {
-  const member = await createAccount('Ben');
-  await createFund(await createAccount('Ana'), {members: [member]});
+  const {member} = await createSharedFund();
   const device = await openDevice({account: member});
   const {page} = device;
   await openDashboard(page);
@@ -78,11 +72,7 @@ test('warns about an unsent draft before leaving', async ({openDevice}) => {
 test('archives only after the organizer’s drafts have synced', async ({
   openDevice,
 }) => {
-  const organizer = await createAccount('Ana');
-  const {fundId} = await createFund(organizer);
-  const device = await openDevice({account: organizer});
-  const {page} = device;
-  await openDashboard(page);
+  const {page, device, fundId} = await openNewFund(openDevice);
   await device.goOffline();
   await recordEntry(page, 'contribution', {amount: '40'});
   await openSettings(page);

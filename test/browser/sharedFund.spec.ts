@@ -1,13 +1,22 @@
 import {expect, test} from '../support/browser/fixtures';
 import {signIn} from '../support/browser/steps/account';
 import {goBack} from '../support/browser/steps/common';
-import {expectTotals, getIntegrityBadge} from '../support/browser/steps/dashboard';
+import {
+  expectTotals,
+  getIntegrityBadge,
+} from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
-import {fillNewFund, joinByCode, submitNewFund} from '../support/browser/steps/funds';
+import {
+  fillNewFund,
+  joinByCode,
+  submitNewFund,
+} from '../support/browser/steps/funds';
 import {expectBalances, openTrail} from '../support/browser/steps/trail';
 import {createUniqueAddress} from '../support/inbox';
 
-test('Two people sign in, share a fund and see one verified trail', async ({openDevice}) => {
+test('Two people sign in, share a fund and see one verified trail', async ({
+  openDevice,
+}) => {
   const {page: organizerPage} = await openDevice();
   const {page: memberPage} = await openDevice();
 
@@ -17,7 +26,11 @@ test('Two people sign in, share a fund and see one verified trail', async ({open
   });
 
   const inviteCode = await test.step('Ana creates the fund', async () => {
-    await fillNewFund(organizerPage, {name: 'Roof repair', target: '1,500.00', currency: 'EUR'});
+    await fillNewFund(organizerPage, {
+      name: 'Roof repair',
+      target: '1,500.00',
+      currency: 'EUR',
+    });
     const code = await submitNewFund(organizerPage);
     await goBack(organizerPage);
     return code;
@@ -31,7 +44,10 @@ test('Two people sign in, share a fund and see one verified trail', async ({open
     await recordEntry(memberPage, 'pledge', {amount: '200'});
     await recordEntry(memberPage, 'contribution', {amount: '150'});
     await expectTotals(organizerPage, {Remaining: '€150.00'});
-    await recordEntry(organizerPage, 'spending', {amount: '100', recipient: 'Hardware shop'});
+    await recordEntry(organizerPage, 'spending', {
+      amount: '100',
+      recipient: 'Hardware shop',
+    });
   });
 
   await test.step('both see the same record without reloading', async () => {

@@ -41,16 +41,17 @@ export class Device {
     this.proxy.setBackendReachable(isReachable);
   }
 
-  /** The next call of `name` reaches the server, then fails on the device. */
-  async dropNextReply(name: CallableName) {
+  /** The next call of `name` reaches the server, but `onReply` gets its reply in place of the app. */
+  async dropNextReply(name: CallableName, onReply?: (reply: unknown) => void) {
     await this.page.route(
       `**/${name}`,
       async (route, request) => {
-        await fetch(request.url(), {
+        const response = await fetch(request.url(), {
           method: request.method(),
           headers: request.headers(),
           body: request.postData(),
         });
+        onReply?.(await response.json());
         await route.abort();
       },
       {times: 1},

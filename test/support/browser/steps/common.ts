@@ -16,3 +16,8 @@ export function readLabelsInDisplayOrder(rows: Locator) {
       .map(element => element.ariaLabel),
   );
 }
+
+/** A label and its value, as on Entry Detail and the Integrity Report. */
+export function getDetailRow(page: Page, label: string) {
+  return page.getByRole('group', {name: new RegExp(`^${label}[:,] `)});
+}

@@ -11,7 +11,9 @@ export function getEntryRows(page: Page) {
 }
 
 export function getPendingRows(page: Page) {
-  return page.getByRole('group').filter({has: page.getByText('Pending', {exact: true})});
+  return page
+    .getByRole('group')
+    .filter({has: page.getByText('Pending', {exact: true})});
 }
 
 /** Takes the formatted running balance of every row, in seq order. */
@@ -20,13 +22,10 @@ export async function expectBalances(page: Page, balances: string[]) {
   for (const [index, balance] of balances.entries()) {
     const row = getEntryRow(page, index + 1);
     await expect(row).toContainText(balance);
-    await expect(row.and(page.getByLabel(`Balance ${balance}, `))).toBeVisible();
+    await expect(
+      row.and(page.getByLabel(`Balance ${balance}, `)),
+    ).toBeVisible();
   }
-}
-
-/** A row of Entry Detail or of the Integrity Report. */
-export function getDetailRow(page: Page, label: string) {
-  return page.getByRole('group', {name: new RegExp(`^${label}[:,] `)});
 }
 
 export async function openTrail(page: Page) {
