@@ -27,7 +27,7 @@ export interface TextFieldProps
   characterLimit?: number;
   /** A unit after the value, such as a currency code. */
   suffix?: string;
-  /** A fixed height for a `multiline` field that holds many lines. */
+  /** More height for a `multiline` field that holds many lines. */
   tall?: boolean;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
@@ -98,5 +98,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
-  tall: {minHeight: 176, maxHeight: 176},
+  tall: {minHeight: 132, maxHeight: 176},
 });

@@ -12,7 +12,8 @@ export const sheetImport = {
   source: {
     chooseFile: 'Choose a file',
     chooseFileHint: 'CSV or TSV, from a spreadsheet or a bank',
-    pasteHeading: 'Or paste from a chat or a spreadsheet',
+    pasteHeading: 'Paste from a chat or a spreadsheet',
+    fileHeading: 'Or use a file',
     list: 'Names and amounts',
     listPlaceholder:
       'For example:\n1. Ana - 50\n2. Ben 20 ✅\n3. Chidi pledged 30',

@@ -15,7 +15,8 @@ export const sheetImport: Translation<typeof english> = {
   source: {
     chooseFile: 'Elegir un archivo',
     chooseFileHint: 'CSV o TSV, de una hoja de cálculo o un banco',
-    pasteHeading: 'O pega desde un chat o una hoja de cálculo',
+    pasteHeading: 'Pega desde un chat o una hoja de cálculo',
+    fileHeading: 'O usa un archivo',
     list: 'Nombres e importes',
     listPlaceholder:
       'Por ejemplo:\n1. Ana - 50\n2. Beto 20 ✅\n3. Carmen promesa 30',

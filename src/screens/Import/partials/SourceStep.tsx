@@ -51,6 +51,20 @@ export function SourceStep({
           />
         </>
       }>
+      <SectionHeading title={t('sheetImport.source.pasteHeading')} />
+      <TextField
+        multiline
+        tall
+        label={t('sheetImport.source.list')}
+        placeholder={t('sheetImport.source.listPlaceholder')}
+        hint={t('sheetImport.source.listHint')}
+        error={pasteAction.errorMessage}
+        value={text}
+        onChangeText={changeText}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <SectionHeading title={t('sheetImport.source.fileHeading')} />
       <Card padded={false}>
         <ListRow
           last
@@ -67,19 +81,6 @@ export function SourceStep({
         />
         <RowError message={fileAction.errorMessage} />
       </Card>
-      <SectionHeading title={t('sheetImport.source.pasteHeading')} />
-      <TextField
-        multiline
-        tall
-        label={t('sheetImport.source.list')}
-        placeholder={t('sheetImport.source.listPlaceholder')}
-        hint={t('sheetImport.source.listHint')}
-        error={pasteAction.errorMessage}
-        value={text}
-        onChangeText={changeText}
-        autoComplete="off"
-        autoCorrect={false}
-      />
     </FundScreen>
   );
 }
