@@ -6,6 +6,7 @@ import {getChangedGuest, toEntryContents} from './draftEffects';
 import {draftSchema, getReversedSeq, listPersonIds, type Draft} from './drafts';
 import {isMoneyType, type Entry} from './entries';
 import type {Fund} from './funds';
+import {hashEntry} from './hash';
 import type {Guest, Membership} from './people';
 import {canCommitDraft} from './roles';
 import {areTermsAcceptable} from './terms';
@@ -117,6 +118,10 @@ function checkReversal(draft: Draft, state: CommitState): DraftRefusal | null {
   }
   const original = state.entries.find(({seq}) => seq === reversedSeq);
   if (!original || !isMoneyType(original.type)) {
+    return 'invalid';
+  }
+  // The reversal would copy an altered amount into the chain, where no repair can reach it.
+  if (hashEntry(original, state.fund.currency) !== original.hash) {
     return 'invalid';
   }
   return state.entries.some(({reversesSeq}) => reversesSeq === reversedSeq)

@@ -1,7 +1,8 @@
 import {listDifferences, type Difference} from './differences';
 import {findEntry} from './entries';
-import {HEAD_FAULT, isSameFault, type Fault} from './faults';
-import {GENESIS_HASH} from './hash';
+import {HEAD_FAULT, isSameFault, TERMS_FAULT, type Fault} from './faults';
+import {findForbiddenEntry} from './forbiddenEntries';
+import {computeFundId, GENESIS_HASH} from './hash';
 import {getFault, type Replica} from './replica';
 
 /** Finer than the kind of a fault, so that the report can say what happened. */
@@ -13,6 +14,7 @@ type FaultCause =
   | 'pastHead'
   | 'rewritten'
   | 'terms'
+  | 'forbidden'
   | 'unsealed'
   | 'vanished';
 
@@ -73,16 +75,30 @@ function isChainForked({entries, verified}: Replica): boolean {
   });
 }
 
+function findForbiddenSeq(
+  {fund, entries}: Replica,
+  fault: Fault,
+): number | undefined {
+  // With an altered founder, every entry of the real one would look forbidden.
+  const isChainIntact =
+    isSameFault(fault, TERMS_FAULT) && computeFundId(fund.founding) === fund.id;
+  return isChainIntact
+    ? findForbiddenEntry(fund.founding, entries)?.seq
+    : undefined;
+}
+
 /** Null unless the fund is Broken. */
 export function getFindings(replica: Replica): Findings | null {
   const fault = getFault(replica.verdict);
-  return (
-    fault && {
-      kind: fault.kind,
-      firstBadSeq: fault.firstBadSeq,
-      cause: diagnoseFault(replica, fault),
-      differences: listDifferences(replica),
-      isForked: isChainForked(replica),
-    }
-  );
+  if (!fault) {
+    return null;
+  }
+  const forbiddenSeq = findForbiddenSeq(replica, fault);
+  return {
+    kind: fault.kind,
+    firstBadSeq: forbiddenSeq ?? fault.firstBadSeq,
+    cause: forbiddenSeq ? 'forbidden' : diagnoseFault(replica, fault),
+    differences: listDifferences(replica),
+    isForked: isChainForked(replica),
+  };
 }

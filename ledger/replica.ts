@@ -7,6 +7,7 @@ import {
   type Checkpoint,
   type Fault,
 } from './faults';
+import {findForbiddenEntry} from './forbiddenEntries';
 import {getHeadCheckpoint, type Fund} from './funds';
 import type {FundPeople} from './people';
 import {listOrganizerIds} from './roles';
@@ -125,7 +126,7 @@ export async function verifySnapshot(
 ): Promise<Replica> {
   const {fund, people} = snapshot;
   const entries = mergeEntries(previous?.entries ?? [], snapshot);
-  const fault = await verifyFundInSlices(
+  const chainFault = await verifyFundInSlices(
     {
       fund,
       entries,
@@ -143,6 +144,9 @@ export async function verifySnapshot(
     },
     pause,
   );
+  const fault =
+    chainFault ??
+    (findForbiddenEntry(fund.founding, entries) ? TERMS_FAULT : null);
   // A snapshot whose organizers were not compared cannot clear a fault in them.
   const isTermsFaultUnresolved =
     !snapshot.arePeopleAtHead &&

@@ -1,24 +1,51 @@
+import {toOwnContent} from './draftEffects';
 import type {Draft} from './drafts';
-import {MONEY_TYPES, type MoneyType} from './entries';
+import {MONEY_TYPES, type EntryContent, type MoneyType} from './entries';
+import {
+  getMoneyDetails,
+  getSettingsChange,
+  type SettingsChange,
+} from './payloads';
 import type {Membership, Role} from './people';
 
 export function listRecordableTypes(role: Role): readonly MoneyType[] {
   return role === 'organizer' ? MONEY_TYPES : ['pledge', 'contribution'];
 }
 
-/** Members record only their own pledges and contributions. */
+/** Members record only their own pledges and contributions, and their leaving. */
+export function requiresOrganizer(entry: EntryContent): boolean {
+  if (entry.type === 'pledge' || entry.type === 'contribution') {
+    return (
+      entry.memberId !== entry.actorId ||
+      getMoneyDetails(entry).correctsSeq !== undefined
+    );
+  }
+  return getSettingsChange(entry)?.kind !== 'leave';
+}
+
 export function canCommitDraft(
-  actor: Pick<Membership, 'userId' | 'role'>,
+  {userId, role}: Pick<Membership, 'userId' | 'role'>,
   draft: Draft,
 ): boolean {
-  if (actor.role === 'organizer') {
-    return true;
-  }
   return (
-    'memberId' in draft &&
-    draft.memberId === actor.userId &&
-    draft.correctsSeq === null
+    role === 'organizer' || !requiresOrganizer(toOwnContent(draft, userId))
   );
+}
+
+export function updateOrganizerIds(
+  organizerIds: Set<string>,
+  change: SettingsChange,
+): void {
+  if (change.kind === 'promote') {
+    organizerIds.add(change.personId);
+  }
+  if (
+    change.kind === 'stepDown' ||
+    change.kind === 'remove' ||
+    change.kind === 'leave'
+  ) {
+    organizerIds.delete(change.personId);
+  }
 }
 
 export function listOrganizerIds(memberships: readonly Membership[]): string[] {

@@ -3,6 +3,7 @@ import type {EntryContent} from './entries';
 import type {Founding, FundHeader, Terms} from './funds';
 import {getDecimalCount} from './money/currencies';
 import {listSettingsChanges, type SettingsChange} from './payloads';
+import {updateOrganizerIds} from './roles';
 
 export const MAX_TARGET_DECIMAL_COUNT = 2;
 
@@ -59,16 +60,7 @@ export function replaySettings(
   const organizerIds = new Set([founding.createdBy]);
   for (const change of listSettingsChanges(entries)) {
     settings = applySettingsChange(settings, change);
-    if (change.kind === 'promote') {
-      organizerIds.add(change.personId);
-    }
-    if (
-      change.kind === 'stepDown' ||
-      change.kind === 'remove' ||
-      change.kind === 'leave'
-    ) {
-      organizerIds.delete(change.personId);
-    }
+    updateOrganizerIds(organizerIds, change);
   }
   return {settings, organizerIds};
 }

@@ -8,6 +8,7 @@ import {
   type Checkpoint,
   type Fault,
 } from '@ledger/faults';
+import {findForbiddenEntry} from '@ledger/forbiddenEntries';
 import type {Fund} from '@ledger/funds';
 import {listOrganizerIds} from '@ledger/roles';
 import {verifyFund} from '@ledger/verify';
@@ -76,10 +77,11 @@ function findFault(
   if (!isHeadSealed(sealKeys, fund)) {
     return HEAD_FAULT;
   }
-  const hasValidPeople =
+  const isConsistent =
     doMembershipsMatchChain(fund, entries, memberships) &&
-    !isAnyPersonMissing(fund, entries, memberships, guestCount);
-  return hasValidPeople ? null : TERMS_FAULT;
+    !isAnyPersonMissing(fund, entries, memberships, guestCount) &&
+    !findForbiddenEntry(fund.founding, entries);
+  return isConsistent ? null : TERMS_FAULT;
 }
 
 /** Deterministic for an unchanged fund, so the audit that an alarm write triggers writes nothing. */

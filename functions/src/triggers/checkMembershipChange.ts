@@ -8,7 +8,7 @@ import type {DocumentChange} from './DocumentChange';
 
 const VERIFIED_FIELDS = ['fundId', 'userId', 'role', 'status', 'joinedAtSeq'];
 
-/** Audits the fund if the chain does not account for the membership, or if an alarm may now clear. */
+/** Audits the fund if the role changed, the chain does not account for the membership, or an alarm may now clear. */
 export async function checkMembershipChange(
   dependencies: Dependencies,
   {fundId, userId}: {fundId: string; userId: string},
@@ -17,11 +17,15 @@ export async function checkMembershipChange(
   if (VERIFIED_FIELDS.every(field => before.get(field) === after.get(field))) {
     return;
   }
+  // A role can be granted, used and restored before the first event arrives.
+  // The current membership then matches, and only the whole chain shows the use.
+  const hasRoleChanged =
+    before.exists && before.get('role') !== after.get('role');
   const needsAudit = await readFundConsistently(
     dependencies.firestore,
     fundId,
     async ({transaction, fundRef, fund}) => {
-      if (fund.alarm) {
+      if (hasRoleChanged || fund.alarm) {
         return true;
       }
       const [membership, entries] = await Promise.all([

@@ -92,7 +92,7 @@ function describeOmissions(
     return t('integrity.unknownEntry');
   }
   const hasNoOriginal = differences.every(({kind}) => kind === 'noOriginal');
-  return hasNoOriginal && cause !== 'vanished'
+  return hasNoOriginal && cause !== 'vanished' && cause !== 'forbidden'
     ? t('integrity.noOriginal')
     : null;
 }
@@ -106,6 +106,9 @@ function listAdvice(
   }
   if (findings.cause === 'vanished') {
     return [t('integrity.advice.vanished'), t('integrity.advice.restore')];
+  }
+  if (findings.cause === 'forbidden') {
+    return [t('integrity.advice.review'), t('integrity.advice.forbidden')];
   }
   return [
     t('integrity.advice.review'),
@@ -128,6 +131,7 @@ export function buildReport(
     differencesNote: findings && describeOmissions(findings, context),
     advice: listAdvice(findings, context),
     shouldOfferNewFund:
-      findings !== null && (findings.isForked || findings.cause === 'vanished'),
+      findings !== null &&
+      (findings.isForked || ['vanished', 'forbidden'].includes(findings.cause)),
   };
 }

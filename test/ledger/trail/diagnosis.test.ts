@@ -1,7 +1,8 @@
 import {getFindings} from '@ledger/diagnosis';
 import {HEAD_FAULT} from '@ledger/faults';
 import {updateVerdict} from '@ledger/replica';
-import {createReplica} from './replicas';
+import {buildChain} from '../buildChain';
+import {alterFund, createReplica} from './replicas';
 import {original, tampered} from './tamperedCopies';
 
 test.each([
@@ -39,6 +40,26 @@ test.each([
   expect(
     getFindings(await createReplica(original, tampered[name]))?.isForked,
   ).toBe(expected);
+});
+
+test('names spending that a member recorded', async () => {
+  const copy = buildChain([{}, {type: 'spending', actorId: 'ben'}]);
+
+  expect(getFindings(await createReplica(null, copy))).toMatchObject({
+    cause: 'forbidden',
+    firstBadSeq: 2,
+  });
+});
+
+test('names no entry when the founder was altered', async () => {
+  const copy = alterFund(original, {
+    founding: {...original.fund.founding, createdBy: 'ben'},
+  });
+
+  expect(getFindings(await createReplica(original, copy))).toMatchObject({
+    cause: 'terms',
+    firstBadSeq: null,
+  });
 });
 
 test('has no findings for a fund that verifies', async () => {

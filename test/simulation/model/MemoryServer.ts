@@ -188,14 +188,15 @@ export class MemoryServer {
     payload: SettingsChange,
     people: Partial<FundPeople>,
   ) {
-    const previous = this.getDocuments(fundId).fund;
+    const {fund: previous, memberships} = this.getDocuments(fundId);
+    const [organizerId = ''] = listOrganizerIds(memberships);
     const {fund, entry} = appendEntry(
       previous,
       {
         ...EMPTY_CONTENT,
         clientId: deriveUuid(previous.headHash),
         type: 'settings',
-        actorId: previous.createdBy,
+        actorId: payload.kind === 'leave' ? payload.personId : organizerId,
         payload,
         createdAt: START_TIME,
       },

@@ -101,6 +101,9 @@ async function runTamperingPhase(simulation: Simulation) {
   const {server} = simulation;
   const [fundId = ''] = server.listFundIds();
   const backup = server.getDocuments(fundId);
+  if (backup.fund.status === 'archived') {
+    return;
+  }
   const organizer = backup.memberships.find(({role}) => role === 'organizer');
   // This entry changes no role; it gives a rollback something to remove.
   server.changeMembership(fundId, organizer?.userId ?? '', 'promote');

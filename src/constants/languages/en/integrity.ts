@@ -18,6 +18,8 @@ export const integrity = {
     rewritten: 'The record was rewritten at or before entry #{{seq}}.',
     terms:
       'The fund’s terms, status or people were changed without an entry in the trail.',
+    forbidden:
+      'Entry #{{seq}} wasn’t allowed. The fund was changed outside Tallypot to let it in.',
     unsealed: 'The record was added to or rewritten outside Tallypot.',
     vanished: 'This fund has disappeared from the server.',
   },
@@ -72,6 +74,8 @@ export const integrity = {
       'Everyone in the fund sees this warning. Go over what changed together before trusting the totals.',
     restore:
       'Ask whoever runs your Tallypot server to restore the record exactly, and the warning will clear. If they can’t, export the record and start a new fund.',
+    forbidden:
+      'An entry can’t be taken out of the record, so this warning won’t clear. Export the record and start a new fund.',
     forked:
       'New entries were recorded in place of deleted ones, so a restore can’t clear this warning. Export the record and start a new fund.',
     vanished:

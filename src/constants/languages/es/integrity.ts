@@ -21,6 +21,8 @@ export const integrity: Translation<typeof english> = {
     rewritten: 'El registro se reescribió en el movimiento #{{seq}} o antes.',
     terms:
       'Las condiciones, el estado o las personas del fondo se cambiaron sin un movimiento en el registro.',
+    forbidden:
+      'El movimiento #{{seq}} no estaba permitido. El fondo se cambió fuera de Tallypot para poder anotarlo.',
     unsealed: 'El registro se amplió o se reescribió fuera de Tallypot.',
     vanished: 'Este fondo ha desaparecido del servidor.',
   },
@@ -75,6 +77,8 @@ export const integrity: Translation<typeof english> = {
       'Todos en el fondo ven este aviso. Revisa con el grupo lo que cambió antes de confiar en los totales.',
     restore:
       'Pide a quien administra tu servidor de Tallypot que restaure el registro tal como estaba y el aviso desaparecerá. Si no puede, exporta el registro y crea un fondo nuevo.',
+    forbidden:
+      'Un movimiento no se puede sacar del registro, así que este aviso no desaparecerá. Exporta el registro y crea un fondo nuevo.',
     forked:
       'Se anotaron movimientos nuevos en lugar de los borrados, así que restaurar no quitará este aviso. Exporta el registro y crea un fondo nuevo.',
     vanished:
