@@ -32,22 +32,28 @@ export const selectOwnRole = createSelector(
     memberships.find(({userId}) => userId === ownId)?.role ?? 'member',
 );
 
-/** Members and guests by id, including guests that pending drafts add or rename. */
-export const selectPeople = createSelector(
-  [selectMemberships, selectGuests, selectPendingDrafts],
-  (memberships, committedGuests, drafts): ReadonlyMap<string, Person> => {
+// Most drafts change no guest, and a new array would draw every row again.
+const selectGuestsWithPending = createSelector(
+  [selectGuests, selectPendingDrafts],
+  (committedGuests, drafts): readonly Guest[] => {
     const guests = new Map(committedGuests.map(guest => [guest.id, guest]));
+    let hasChanged = false;
     for (const {draft} of drafts) {
       const guest = getChangedGuest(draft, guests);
       if (guest) {
         guests.set(guest.id, guest);
+        hasChanged = true;
       }
     }
-    return new Map(
-      listPeople({memberships, guests: [...guests.values()]}).map(person => [
-        person.id,
-        person,
-      ]),
-    );
+    return hasChanged ? [...guests.values()] : committedGuests;
   },
+);
+
+/** Members and guests by id, including guests that pending drafts add or rename. */
+export const selectPeople = createSelector(
+  [selectMemberships, selectGuestsWithPending],
+  (memberships, guests): ReadonlyMap<string, Person> =>
+    new Map(
+      listPeople({memberships, guests}).map(person => [person.id, person]),
+    ),
 );
