@@ -99,6 +99,13 @@ function mergeEntries(
   return isUnchanged ? known : known.slice(0, startIndex).concat(windowEntries);
 }
 
+/** Keeps the identity of unchanged documents, so that they are neither drawn nor stored again. */
+function reuseIfEqual<Value>(known: Value | undefined, latest: Value): Value {
+  const isEqual =
+    known === latest || JSON.stringify(known) === JSON.stringify(latest);
+  return known && isEqual ? known : latest;
+}
+
 function addWitnessedHead(
   heads: readonly Checkpoint[],
   fund: Fund,
@@ -152,9 +159,15 @@ export async function verifySnapshot(
     !snapshot.arePeopleAtHead &&
     isSameFault(previous?.verdict.fault ?? null, TERMS_FAULT);
   return {
-    fund,
+    fund: reuseIfEqual(previous?.fund, fund),
     entries,
-    people,
+    people: {
+      memberships: reuseIfEqual(
+        previous?.people.memberships,
+        people.memberships,
+      ),
+      guests: reuseIfEqual(previous?.people.guests, people.guests),
+    },
     verified: previous?.verified ?? null,
     verdict: {
       fault: fault ?? (isTermsFaultUnresolved ? TERMS_FAULT : null),
