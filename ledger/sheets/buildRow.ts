@@ -3,7 +3,12 @@ import {MAX_LENGTH} from '../limits';
 import {countCharacters} from '../text';
 import type {CellAmount} from './readAmounts';
 import type {ColumnMeaning, SheetRow, SkipReason} from './types';
-import {matchMoneyType, matchStatus, matchType} from './vocabulary';
+import {
+  matchMoneyType,
+  matchQualifier,
+  matchStatus,
+  matchType,
+} from './vocabulary';
 
 /** A record's text by column meaning; empty cells are absent. */
 export type Fields = Partial<Record<ColumnMeaning, string>>;
@@ -26,6 +31,22 @@ function resolveType(
     return 'unknownType';
   }
   return {type: statedType ?? defaultType};
+}
+
+function checkPayment(
+  {status, type, memo = ''}: Fields,
+  {columnType}: CellAmount,
+): SkipReason | null {
+  if (!status) {
+    const isTypeStated = Boolean(columnType ?? type);
+    return !isTypeStated && matchQualifier(memo)?.status === 'unpaid'
+      ? 'notPaid'
+      : null;
+  }
+  if (matchStatus(status) === 'unpaid') {
+    return 'notPaid';
+  }
+  return matchStatus(status) || matchType(status) ? null : 'unknownStatus';
 }
 
 function checkText(row: RowContent): SkipReason | null {
@@ -58,8 +79,10 @@ export function buildRow(
     return resolved;
   }
   const {type} = resolved;
-  if (type !== 'pledge' && matchStatus(fields.status ?? '') === 'unpaid') {
-    return 'notPaid';
+  const paymentProblem =
+    type === 'pledge' ? null : checkPayment(fields, amount);
+  if (paymentProblem) {
+    return paymentProblem;
   }
 
   const row: RowContent = {

@@ -14,7 +14,9 @@ import type {
   SheetRecord,
 } from './types';
 import {
+  isPaidAmountHeader,
   isPayerHeader,
+  isShareHeader,
   isSurnameHeader,
   matchHeader,
   matchMonth,
@@ -93,7 +95,11 @@ function createCandidate(
 ): Candidate {
   const match = matchHeader(header);
   const isPaidFlag =
-    matchStatus(header) === 'paid' && /^[01](?:,[01])*$/.test(values.join());
+    matchStatus(header) === 'paid' &&
+    values.some(matchStatus) &&
+    values.every(
+      value => /^[01]$/.test(value) || !isAmountLike(value, context),
+    );
   const isForeign = hasOtherCurrency(header, context);
   return {
     header,
@@ -124,6 +130,20 @@ function ignoreDuplicates(candidates: Candidate[]): void {
     } else if (meaning) {
       bestByMeaning.set(meaning, candidate);
     }
+  }
+}
+
+/** In "Name, Cost, Paid", only the last column holds money that changed hands. */
+function ignoreAmountsDue(candidates: Candidate[]): void {
+  const amounts = candidates.filter(({meaning}) => isAmountColumn(meaning));
+  const paid = amounts.find(({header}) => isPaidAmountHeader(header));
+  const due = amounts.find(({header}) => isShareHeader(header));
+  if (paid && due) {
+    const hasNames = candidates.some(
+      ({header, meaning}) => meaning === 'name' && !isPayerHeader(header),
+    );
+    paid.meaning = hasNames ? 'amount' : due.meaning;
+    due.meaning = 'ignored';
   }
 }
 
@@ -179,6 +199,31 @@ function inferMeaning(
     : 'ignored';
 }
 
+/** Returns none when several columns fit equally, so that the user chooses. */
+function selectAmountColumns(
+  numericColumns: Candidate[],
+  columnsAfterName: Candidate[],
+  {currency, locale}: SheetContext,
+): Candidate[] {
+  const monthly = numericColumns.filter(({header}) =>
+    matchMonth(header.replace(/\d/g, '')),
+  );
+  if (monthly.length > 0) {
+    return monthly;
+  }
+  const inCurrency = numericColumns.filter(
+    ({header}) => matchCurrencySign(header, currency, locale) === 'same',
+  );
+  // A number left of the name is more often a flat or a serial than the amount.
+  const afterName = numericColumns.filter(column =>
+    columnsAfterName.includes(column),
+  );
+  return (
+    [inCurrency, afterName, numericColumns].find(({length}) => length === 1) ??
+    []
+  );
+}
+
 /** Gives columns with no known header the meanings that are still missing. */
 function inferMissingMeanings(
   candidates: Candidate[],
@@ -186,9 +231,6 @@ function inferMissingMeanings(
 ): void {
   const usedMeanings = new Set(candidates.map(({meaning}) => meaning));
   const hasAmountHeader = [...usedMeanings].some(isAmountColumn);
-  if (hasAmountHeader) {
-    usedMeanings.add('amount');
-  }
   if (usedMeanings.has('recipient')) {
     usedMeanings.add('name');
   }
@@ -198,11 +240,19 @@ function inferMissingMeanings(
       candidate,
       inferred: inferMeaning(candidate, context),
     }));
-  // A number left of the name is more often a flat or a serial than the amount.
   const nameIndex = Math.max(
     0,
     unknown.findIndex(({inferred}) => inferred === 'name'),
   );
+  const amountColumns = hasAmountHeader
+    ? []
+    : selectAmountColumns(
+        unknown.flatMap(({candidate, inferred}) =>
+          inferred === 'amount' ? candidate : [],
+        ),
+        unknown.slice(nameIndex).map(({candidate}) => candidate),
+        context,
+      );
   for (const {candidate, inferred} of [
     ...unknown.slice(nameIndex),
     ...unknown.slice(0, nameIndex),
@@ -212,16 +262,13 @@ function inferMissingMeanings(
       usedMeanings.has('name') &&
       candidate.header === '';
     const meaning = isSecondText ? 'memo' : inferred;
-    const isMonthlyAmount =
-      meaning === 'amount' &&
-      !hasAmountHeader &&
-      matchMonth(candidate.header.replace(/\d/g, '')) !== undefined;
+    const isAvailable =
+      meaning === 'amount'
+        ? amountColumns.includes(candidate)
+        : !usedMeanings.has(meaning);
     // Under an unknown header, such as "Attending", yes and no are not about payment.
     const isUnrelatedStatus = meaning === 'status' && candidate.header !== '';
-    candidate.meaning =
-      isUnrelatedStatus || (usedMeanings.has(meaning) && !isMonthlyAmount)
-        ? 'ignored'
-        : meaning;
+    candidate.meaning = isAvailable && !isUnrelatedStatus ? meaning : 'ignored';
     usedMeanings.add(meaning);
   }
 }
@@ -241,6 +288,7 @@ export function detectColumns(
       context,
     ),
   );
+  ignoreAmountsDue(candidates);
   ignoreSuperseded(candidates);
   ignoreDuplicates(candidates);
   inferMissingMeanings(candidates, context);

@@ -2,7 +2,12 @@ import type {MoneyType} from '../entries';
 import {isAmountLike} from './cells';
 import {detectColumns, isAmountColumn} from './detectColumns';
 import type {Sheet, SheetContext, SheetRecord, SkippedRow} from './types';
-import {isExactHeader, matchHeader, matchSectionHeading} from './vocabulary';
+import {
+  isExactHeader,
+  matchHeader,
+  matchInnerHeading,
+  matchSectionHeading,
+} from './vocabulary';
 
 interface HeaderMatch {
   /** -1 when the table has no header row. */
@@ -77,8 +82,10 @@ export function extractTable(
       continue;
     }
     const labels = /\d/.test(text) ? [] : cells.filter(Boolean);
+    const matchHeading =
+      records.length > 0 ? matchInnerHeading : matchSectionHeading;
     const headingType =
-      labels.length === 1 ? matchSectionHeading(text)?.type : undefined;
+      labels.length === 1 ? matchHeading(text)?.type : undefined;
     sectionType = headingType ?? sectionType;
     if (index < headerIndex || headingType) {
       skipped.push({line, text, reason: 'heading'});

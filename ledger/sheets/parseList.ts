@@ -1,22 +1,9 @@
 import {toAsciiDigits} from '../text';
 import {cleanCell, isTrueForMost} from './cells';
 import {LIST_COLUMNS, parseListItem, type ListItem} from './parseListItem';
+import {splitSections, type ListLine} from './splitSections';
 import type {Sheet, SheetContext, SkipReason} from './types';
-import {matchSectionHeading} from './vocabulary';
-
-interface ListLine {
-  line: number;
-  text: string;
-  /** `text` without chat formatting, numbering or bullet. */
-  body: string;
-  hasMarker: boolean;
-}
-
-interface Section {
-  /** What the section's heading states for each of its lines. */
-  defaults: ListItem;
-  lines: ListLine[];
-}
+import {isCheckMarkLegend} from './vocabulary';
 
 const MAX_LINE_LENGTH = 500;
 /** "[13/12/2026, 10:15] Ana: ", which a chat app puts before a copied message. */
@@ -27,7 +14,6 @@ const STRIKETHROUGH = /~\S[^~]*\d[^~]*~/;
 const BULLET = /^(?:[•·▪◦>]|[-–*](?= |\p{L}[^*]*$))/u;
 const NUMBERING = /^[#(]?(\d{1,4})(?: ?[.)]+-?(?!\d)|\)|\uFE0F?\u20E3)/;
 const BARE_NUMBERING = /^#?(\d{1,4})(?: ?[-–:,] ?| |$)/;
-const ENDS_WITH_YEAR = /\p{L} 20[2-4]\d\W*$/u;
 const DASH_SEPARATOR = /[-–] .*\d|\p{L}[-–]\d/u;
 const MINUS_AFTER_NAME = /[\p{L}\d] [-–]\d/u;
 
@@ -56,35 +42,13 @@ function splitLines(source: string, maxLineCount: number): ListLine[] {
       text,
       body: body.slice(numbering?.[0].length).trim(),
       hasMarker: numbering !== null || BULLET.test(message),
+      startsNumbering: Number(numbering?.[1]) === 1,
     });
     if (lines.length >= maxLineCount) {
       break;
     }
   }
   return lines;
-}
-
-function splitSections(lines: ListLine[]): {
-  headings: ListLine[];
-  sections: Section[];
-} {
-  const headings: ListLine[] = [];
-  let section: Section = {defaults: {}, lines: []};
-  const sections = [section];
-  for (const [index, line] of lines.entries()) {
-    const hasDigit = /\d/.test(line.body);
-    const defaults = hasDigit ? undefined : matchSectionHeading(line.body);
-    const isTitle =
-      index === 0 &&
-      !line.hasMarker &&
-      (ENDS_WITH_YEAR.test(line.body) || !hasDigit);
-    if (defaults) {
-      section = {defaults, lines: []};
-      sections.push(section);
-    }
-    (defaults || isTitle ? headings : section.lines).push(line);
-  }
-  return {headings, sections};
 }
 
 function parseLine(
@@ -111,10 +75,16 @@ export function parseList(
   context: SheetContext,
 ): Sheet {
   const lines = splitLines(source, maxLineCount);
-  const {headings, sections} = splitSections(lines);
   const hasDashSeparators = lines.some(({body}) =>
     DASH_SEPARATOR.test(body.slice(0, MAX_LINE_LENGTH)),
   );
+  const {headings, sections} = splitSections(
+    lines.map(line => ({
+      ...line,
+      item: parseLine(line, hasDashSeparators, context),
+    })),
+  );
+  const hasLegend = lines.some(({body}) => isCheckMarkLegend(body));
   const sheet: Sheet = {
     delimiter: null,
     columns: LIST_COLUMNS.map(meaning => ({header: '', sample: '', meaning})),
@@ -123,16 +93,27 @@ export function parseList(
   };
   for (const section of sections) {
     const isNumbered = isTrueForMost(section.lines, ({hasMarker}) => hasMarker);
-    for (const listLine of section.lines) {
-      const {line, text, hasMarker} = listLine;
-      const item = parseLine(listLine, hasDashSeparators, context);
+    const defaults: ListItem =
+      section.defaults === 'ambiguous' ? {} : {...section.defaults};
+    if (hasLegend && defaults.type !== 'spending') {
+      defaults.status ??= 'unpaid';
+    }
+    for (const {line, text, hasMarker, item} of section.lines) {
+      const isOutsideList = isNumbered && !hasMarker;
       if (typeof item === 'string') {
-        sheet.skipped.push({line, text, reason: item});
-      } else if (isNumbered && !hasMarker && !item.type) {
+        const isProse = isOutsideList && item === 'ambiguousUnit';
+        sheet.skipped.push({
+          line,
+          text,
+          reason: isProse ? 'outsideList' : item,
+        });
+      } else if (isOutsideList && !item.type) {
         sheet.skipped.push({line, text, reason: 'outsideList'});
+      } else if (section.defaults === 'ambiguous' && !item.type) {
+        sheet.skipped.push({line, text, reason: 'ambiguousHeading'});
       } else {
         const cells = LIST_COLUMNS.map(
-          column => item[column] ?? section.defaults[column] ?? '',
+          column => item[column] ?? defaults[column] ?? '',
         );
         sheet.records.push({line, text, cells});
       }

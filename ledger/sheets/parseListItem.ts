@@ -5,6 +5,8 @@ import {
   isSummaryLabel,
   matchQualifier,
   matchStatus,
+  MAX_QUALIFIER_WORD_COUNT,
+  mentionsUnsettledPayment,
   toKeyword,
   type Qualifier,
 } from './vocabulary';
@@ -30,12 +32,14 @@ const TIME_OF_DAY =
   /\b\d{1,2}:\d{2} ?(?:[ap]m|h)\b|\b\d{1,2} ?[ap]m\b|\b(?:at|las) \d{1,2}:\d{2}\b/gi;
 const IBAN = /\b[A-Z]{2}\d{2}(?: ?[A-Z\d]{4}){3,7}(?: ?\d{1,3}\b)?/g;
 const PAYMENT_LABEL =
-  /^(?:m ?pesa )?(?:pay ?bill|till|account|acc|a c|cuenta|phone|tel|telefono|bizum)(?: no| number| al?)?$|\bsend to\b/;
+  /(?:\b(?:pay ?bill|account|acct?|cuenta)|^(?:m ?pesa )?(?:till|a c|phone|tel|telefono|bizum))(?: no| number| al?)?$|\bsend to\b/;
 /** A number after one of these words is a time or a day, as in "We meet at 5". */
 const TRAILING_PREPOSITION = / (?:at|by|on|before|until|las|el|hasta)$/;
 const EDGE_PUNCTUATION = /^[\s,.!–-]+|[\s,!–-]+$/g;
 const LEADING_PREPOSITION = /^(?:from|on|for|to|de|en|para) /;
-const MAX_QUALIFIER_WORD_COUNT = 3;
+/** A second figure that changes what the first means, as in "2000 (paid 500)". */
+const SECOND_FIGURE =
+  /\b(?:paid|gave|sent|bal|balance|remaining|pagado|pago|faltan?|quedan?) (?:\w{3} )?\d|\d (?:paid|bal|balance|remaining|pagados?)\b|^\d[\d ]+$|^x ?\d$/;
 
 /** Splits "Ana pledged" into the text "Ana" and the type pledge. */
 function extractQualifier(phrase: string): Qualifier & {text: string} {
@@ -94,11 +98,21 @@ export function parseListItem(
   if (name === undefined) {
     return 'missingName';
   }
+  if (remarks.some(remark => SECOND_FIGURE.test(toKeyword(remark)))) {
+    return 'ambiguousAmount';
+  }
+  const status = parts.find(part => part.status)?.status ?? matchStatus(text);
+  const type = parts.find(part => part.type)?.type;
+  if (type === 'pledge' && parts.some(part => part.status === 'paid')) {
+    return 'unknownStatus';
+  }
   return {
     name: name.replace(LEADING_PREPOSITION, ''),
     amount: split.amount,
-    type: parts.find(part => part.type)?.type,
-    status: parts.find(part => part.status)?.status ?? matchStatus(text),
+    type,
+    status: [name, ...remarks].some(mentionsUnsettledPayment)
+      ? 'unknown'
+      : status,
     date,
     memo: remarks.join(', '),
   };

@@ -1,4 +1,4 @@
-import {isTrueForMost} from './cells';
+import {isAmountLike, isTrueForMost} from './cells';
 import {isAmountColumn} from './detectColumns';
 import {extractTable, findHeader} from './extractTable';
 import {splitRecords} from './splitRecords';
@@ -17,15 +17,20 @@ const NUMBERED_LIST_ITEM = /^\d+[.)] ?\p{L}.*[-:] ?\d/u;
 function isTabular(
   {delimiter, columns, records}: Sheet,
   hasKnownHeaders: boolean,
+  context: SheetContext,
 ): boolean {
   if (hasKnownHeaders && columns.some(({header}) => isExactHeader(header))) {
     return true;
   }
   const isDelimited = ({text, cells}: SheetRecord): boolean =>
     delimiter === ',' ? DELIMITING_COMMA.test(text) : cells.length > 1;
+  const numericColumns = columns.filter(({sample}) =>
+    isAmountLike(sample, context),
+  );
   return (
     isTrueForMost(records, isDelimited) &&
-    columns.some(({meaning}) => isAmountColumn(meaning))
+    (numericColumns.length > 1 ||
+      columns.some(({meaning}) => isAmountColumn(meaning)))
   );
 }
 
@@ -55,6 +60,7 @@ export function parseTable(
       isTabular(
         extractTable(records, delimiter, header.index, context),
         header.knownCount > 0,
+        context,
       ),
     );
   if (!layout) {

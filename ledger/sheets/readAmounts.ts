@@ -2,7 +2,7 @@ import {MONEY_TYPES, type MoneyType} from '../entries';
 import {getDecimalCount} from '../money/currencies';
 import type {DecimalMark} from '../money/formatMoney';
 import type {AmountError} from '../money/parseAmount';
-import {parseAmountCell} from './cells';
+import {isTrueForMost, parseAmountCell} from './cells';
 import {hasOtherCurrency, isAmountColumn} from './detectColumns';
 import type {
   ColumnMeaning,
@@ -31,9 +31,10 @@ const SKIP_REASONS: Record<AmountError, SkipReason> = {
 
 /** Accounting formats show zero as a dash. */
 const BLANK_AMOUNT = /^[\s\p{Sc}–—-]*$/u;
+const NEGATIVE_SIGN = /[-−–(]/;
 const DECIMAL_MARK_EVIDENCE: Record<DecimalMark, RegExp> = {
-  '.': /\d\.\d{1,2}(?![\d.,])|,\d{3}[.,]\d/,
-  ',': /\d,\d{1,2}(?![\d.,])|\.\d{3}[.,]\d/,
+  '.': /\d\.\d{1,2}(?![\d.,])|,\d{3}[.,]\d|^\D*0\.\d/,
+  ',': /\d,\d{1,2}(?![\d.,])|\.\d{3}[.,]\d|^\D*0,\d/,
 };
 
 /** The decimal mark that `values` agree on. A file may come from another locale. */
@@ -51,6 +52,14 @@ function detectDecimalMark(
   return marks.length === 1 ? marks[0] : undefined;
 }
 
+/** Some banks write every debit with a minus sign. Elsewhere the sign marks a refund. */
+function isNegativeColumn({records}: Sheet, columnIndex: number): boolean {
+  const values = records
+    .map(({cells}) => cells[columnIndex] ?? '')
+    .filter(value => /[1-9]/.test(value));
+  return isTrueForMost(values, value => NEGATIVE_SIGN.test(value));
+}
+
 /** Returns a function that reads each non-zero amount cell of a record. */
 export function createAmountReader(
   sheet: Sheet,
@@ -62,6 +71,8 @@ export function createAmountReader(
       index,
       columnType: MONEY_TYPES.find(type => type === meanings[index]),
       isForeign: hasOtherCurrency(header, context),
+      isUnsignedDebit:
+        meanings[index] === 'spending' && !isNegativeColumn(sheet, index),
     }))
     .filter(({index}) => isAmountColumn(meanings[index]));
   const decimalMark = detectDecimalMark(
@@ -79,7 +90,7 @@ export function createAmountReader(
 
   return ({cells}) =>
     columns.flatMap<CellAmount | SkipReason>(
-      ({index, columnType, isForeign}) => {
+      ({index, columnType, isForeign, isUnsignedDebit}) => {
         const text = cells[index] ?? '';
         if (BLANK_AMOUNT.test(text)) {
           return [];
@@ -90,6 +101,9 @@ export function createAmountReader(
         }
         if (isForeign) {
           return 'otherCurrency';
+        }
+        if (isUnsignedDebit && result.amountMinor < 0) {
+          return 'ambiguousSign';
         }
         return result.amountMinor === 0
           ? []

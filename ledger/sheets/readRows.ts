@@ -19,6 +19,7 @@ import {
 } from './types';
 import {
   isExactTotalLabel,
+  isPaidAmountHeader,
   isSummaryLabel,
   matchStatus,
   matchType,
@@ -144,15 +145,24 @@ function checkRecord(
   return null;
 }
 
-/** In a column that only ticks off who has paid, a blank means unpaid. */
+/** In a column that marks who has paid, a blank means unpaid. */
 function markBlankStatusesUnpaid(records: MappedRecord[]): void {
-  const statuses = records.flatMap(({fields}) => fields.status || []);
   if (
-    statuses.length > 0 &&
-    statuses.every(status => matchStatus(status) === 'paid')
+    records.some(
+      ({fields}) => fields.status && matchStatus(fields.status) === 'paid',
+    )
   ) {
     for (const {fields} of records) {
       fields.status ||= 'unpaid';
+    }
+  }
+}
+
+/** Beside the amounts paid, "Partial" or "Pending" describes the rest of what is due. */
+function clearBalanceStatuses(records: MappedRecord[]): void {
+  for (const {fields} of records) {
+    if (fields.status && matchStatus(fields.status) !== 'reversed') {
+      delete fields.status;
     }
   }
 }
@@ -212,7 +222,13 @@ export function readRows(sheet: Sheet, options: ReadOptions): SheetReading {
   if (dateQuestion && !options.dateOrder) {
     return {rows: [], skipped: [], dateQuestion, problem: 'ambiguousDates'};
   }
-  if (sheet.delimiter !== null) {
+  const hasAmountsPaid = sheet.columns.some(
+    ({header}, index) =>
+      isAmountColumn(meanings[index]) && isPaidAmountHeader(header),
+  );
+  if (hasAmountsPaid) {
+    clearBalanceStatuses(records);
+  } else if (sheet.delimiter !== null) {
     markBlankStatusesUnpaid(records);
   }
 

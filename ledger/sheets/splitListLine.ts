@@ -9,9 +9,9 @@ export interface SplitLine {
   phrases: string[];
 }
 
-type SplitResult = SplitLine | 'noAmount' | 'ambiguousAmount';
+type SplitResult = SplitLine | 'noAmount' | 'ambiguousAmount' | 'ambiguousUnit';
 
-const SEPARATOR = / [-–—]+>? |[:=|;→—]|, |\.{2,}|…/;
+const SEPARATOR = / [-–—]+>? |[:：=|;→—]|, |\.{2,}|…/;
 const ATTACHED_SEPARATOR =
   /(\p{L}\.?)[-–,]+(?=[ \d\p{Sc}])|(\d)[-–]+(?=[ \p{L}])/gu;
 const PARENTHESES = /\(([^()]*)\)/g;
@@ -22,6 +22,16 @@ const WORD_LIKE_SIGN =
 const PREPOSITION = /^(?:for|from|on|to|de|en|para|por)$/i;
 /** A flat or room, such as "2R" or "N4". */
 const UNIT_LABEL = /^(?:[a-z]\d{1,2}|\d{1,2}[a-jl-z])$/i;
+/** A word that forms a name with the number after it, as in "Flat 12". */
+const NUMBERED_NOUN =
+  /^(?:flat|apt|apartment|unit|room|house|shop|class(?: of)?|piso|puerta|portal|casa|local)\.?$/i;
+const UNIT_WORD =
+  /^(?:k|m|hundred|thousand|million|lakh|mil|mill[oó]n|kgs?|kilos?|fils|cents)\.?$/i;
+const PLURAL_NOUN = /^(?!thanks|gracias|this)\p{Ll}{3,}s$/u;
+/** "Ana 1, 500" is 500 or 1,500. */
+const SPACED_GROUPING = /(\p{L}+)[ :-]+\d{1,2}, \d{3}\b/u;
+/** "Brian1000". A year or a shorter number is more often part of the name. */
+const ATTACHED_AMOUNT = /^(\D*\p{L}{2})(?!20[2-4]\d\b)([1-9][\d.,]{2,}\D*)$/u;
 
 function isCurrencyWord(
   word: string | undefined,
@@ -34,6 +44,16 @@ function isCurrencyWord(
   return match === 'same' || (match === 'other' && !WORD_LIKE_SIGN.test(word));
 }
 
+function isKnownWord(word: string, context: SheetContext): boolean {
+  return Boolean(
+    isCurrencyWord(word, context) ||
+    PREPOSITION.test(word) ||
+    matchType(word) ||
+    matchStatus(word) ||
+    isSummaryLabel(word),
+  );
+}
+
 /** A digit that counts or labels the next word, as in "2 bags" or "Flat 2 A". */
 function isQuantity(
   word: string,
@@ -41,11 +61,7 @@ function isQuantity(
   context: SheetContext,
 ): boolean {
   return (
-    /^\d$/.test(word) &&
-    hasLetter(nextWord) &&
-    !isCurrencyWord(nextWord, context) &&
-    !PREPOSITION.test(nextWord) &&
-    !(matchType(nextWord) || matchStatus(nextWord) || isSummaryLabel(nextWord))
+    /^\d$/.test(word) && hasLetter(nextWord) && !isKnownWord(nextWord, context)
   );
 }
 
@@ -67,6 +83,27 @@ function extractAmount(
   };
 }
 
+/** Takes `words[index]` as the amount, except in "Flat 12", "50 chairs" or "20 kg". */
+function splitAtNumber(
+  words: string[],
+  index: number,
+  context: SheetContext,
+): SplitResult {
+  const split = extractAmount(words, index, index, context);
+  if (
+    /^\d+$/.test(split.amount) &&
+    NUMBERED_NOUN.test(words.slice(0, index).join(' '))
+  ) {
+    return 'noAmount';
+  }
+  const nextWord = words[index + 1] ?? '';
+  const isCount =
+    PLAIN_NUMBER.test(split.amount) &&
+    PLURAL_NOUN.test(nextWord) &&
+    !isKnownWord(nextWord, context);
+  return isCount || UNIT_WORD.test(nextWord) ? 'ambiguousUnit' : split;
+}
+
 function splitSegment(segment: string, context: SheetContext): SplitResult {
   const words = segment.split(' ');
   const numberIndexes = words.flatMap((word, index) =>
@@ -83,10 +120,10 @@ function splitSegment(segment: string, context: SheetContext): SplitResult {
     return 'noAmount';
   }
 
-  const joined = extractAmount(words, first, last, context);
   if (first === last) {
-    return joined;
+    return splitAtNumber(words, first, context);
   }
+  const joined = extractAmount(words, first, last, context);
   if (isAmountLike(joined.amount, context)) {
     // "Shop 14 500" is 500 or 14,500, whereas "Ana 2 000" has one reading.
     const isGrouped =
@@ -105,7 +142,7 @@ function splitSegment(segment: string, context: SheetContext): SplitResult {
     /^\d{1,3}$/.test(words[first] ?? '') &&
     words.slice(first + 1, last).every(word => isCurrencyWord(word, context));
   return isAfterNumberedName
-    ? extractAmount(words, last, last, context)
+    ? splitAtNumber(words, last, context)
     : 'ambiguousAmount';
 }
 
@@ -142,9 +179,16 @@ export function splitListLine(
   context: SheetContext,
 ): SplitResult {
   const line = text.replace(/(\d) ?\/[=-]/g, '$1');
+  const wordBeforeGrouping = SPACED_GROUPING.exec(line)?.[1];
+  if (wordBeforeGrouping && !NUMBERED_NOUN.test(wordBeforeGrouping)) {
+    return 'ambiguousAmount';
+  }
   const result = splitSegments(line.replace(PARENTHESES, ':'), context);
   if (result === 'noAmount') {
-    return splitSegments(line.replace(PARENTHESES, ':$1:'), context);
+    return splitSegments(
+      line.replace(PARENTHESES, ':$1:').replace(ATTACHED_AMOUNT, '$1 $2'),
+      context,
+    );
   }
   const remarks = (line.match(PARENTHESES) ?? []).map(remark =>
     remark.slice(1, -1),

@@ -60,11 +60,13 @@ const TYPE_PHRASES: Record<EntryType | 'unstated', string> = {
 
 const STATUS_PHRASES = {
   paid: `paid, yes, y, true, 1, x, ok, done, complete, completed, cleared, sent, si,
-    pagado, pagada, pago, completado`,
+    has paid, fully paid, confirmed, settled, posted, booked, reconciled, success,
+    successful, pagado, pagada, pago, ha pagado, han pagado, completado, confirmado, cobrado`,
   unpaid: `unpaid, not paid, not yet, not yet paid, not paid yet, no, n, false, 0, pending,
-    owes, due, to pay, will pay, pendiente, pendientes, no pagado, sin pagar, por pagar, debe`,
+    owes, due, overdue, to pay, yet to pay, will pay, pendiente, pendientes, no pagado,
+    no pago, no ha pagado, no han pagado, sin pagar, por pagar, debe, deben`,
   reversed: `reversed, reverted, cancelled, canceled, void, failed, declined, refunded,
-    anulado, anulada, rechazado, devuelto`,
+    bounced, anulado, anulada, rechazado, devuelto`,
 };
 
 const MONTH_NAMES = [
@@ -85,22 +87,38 @@ const MONTH_NAMES = [
 const MIN_PARTIAL_MATCH_LENGTH = 3;
 const SURNAME_HEADER = /\b(?:surname|last name|family name|apellidos?)$/;
 const PAYER_HEADER = /^(?:paid by|payer|pagado por)$/;
-const HEADING_FILLER = /\b(?:list|lista|of|de|the|our|so far)\b/g;
+const PAID_AMOUNT_HEADER = /^(?:amount |total |importe )?(?:paid|pagado)$/;
+const SHARE_HEADER =
+  /^(?:contribution|cost[eo]?|aportacion|aporte|contribucion)$/;
+const HEADING_FILLER =
+  /\b(?:list|lista|of|de|the|our|so far|money|dinero|outstanding|other|otr[oa]s)\b/g;
+const HEADING_TOPIC = / (?:for|from|para|del?) .+/;
+/** What follows "paid" in "paid by cheque" or "paid in full". */
+const PAYMENT_DETAIL =
+  /^(paid|pagad[oa]) (?:in full|in cash|cash|by|via|on|en efectivo|por|el)\b.*/;
+const UNSETTLED_PAYMENT = new RegExp(
+  '\\b(?:not|yet|unpaid|pending|owes?|owing|partial|pledge[ds]?|promised|tomorrow|later|' +
+    '(?:will|to) (?:pay|send|give|bring|follow|be paid)|no han?|aun no|todavia|' +
+    'pendientes?|debe|pagaran?|promete|prometido|manana)\\b',
+);
 /** Shorter keywords, such as "Dr" and "No", also occur in names. */
 const MIN_QUALIFIER_LENGTH = 4;
-const TOTAL_WORD = '(?:(?:sub ?)?total(?:s|es)?|balance|saldo)';
+export const MAX_QUALIFIER_WORD_COUNT = 3;
+const TOTAL_WORD = '(?:(?:sub ?)?total(?:s|es)?|ttl|balance|saldo)';
 const EXACT_TOTAL_LABEL = new RegExp(
   `^(?:grand |opening |closing )?${TOTAL_WORD}$`,
 );
 const SUMMARY_LABEL = new RegExp(
   `^${TOTAL_WORD}\\b|\\b${TOTAL_WORD}$|^(?:our |amount |we have |nos )?` +
     '(?:sum|suma|bal|target|goal|budget|remaining|deficit|raised|collected|cash [io]n hand|' +
+    'so far|average|count|promedio|suma y sigue|totale|summe|jumla|合計|合计|المجموع|' +
     'meta|objetivo|presupuesto|faltan?|quedan?|restante|recaudado|llevamos)(?: so far| is)?$',
 );
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const ASCII_WORD = /[a-z\d]+/g;
 const UNPAID_SYMBOLS = /[❌✗✘⏳⌛☐]/;
 const PAID_SYMBOLS = /[✅✓✔☑]/;
+const LEGEND_LINK = /[=]|\b(?:means|significa)\b/i;
 
 /** What a word such as "pledged" or "pending" states about a row. */
 export interface Qualifier {
@@ -140,11 +158,15 @@ export function toKeyword(text: string): string {
     .trim();
 }
 
+function toHeaderKeyword(header: string): string {
+  return toKeyword(header.replace(/\(.*\)/, ''));
+}
+
 /** Matches the whole header or, with a worse rank, one of its words. */
 export function matchHeader(
   header: string,
 ): PhraseMatch<ColumnMeaning> | undefined {
-  const keyword = toKeyword(header.replace(/\(.*\)/, ''));
+  const keyword = toHeaderKeyword(header);
   const [wordMatch] = keyword
     .split(' ')
     .filter(word => word.length >= MIN_PARTIAL_MATCH_LENGTH || word === 'id')
@@ -164,6 +186,15 @@ export function isPayerHeader(header: string): boolean {
   return PAYER_HEADER.test(toKeyword(header));
 }
 
+export function isPaidAmountHeader(header: string): boolean {
+  return PAID_AMOUNT_HEADER.test(toHeaderKeyword(header));
+}
+
+/** "Contribution" or "Cost": beside a column of amounts paid, it holds what is due. */
+export function isShareHeader(header: string): boolean {
+  return SHARE_HEADER.test(toHeaderKeyword(header));
+}
+
 export function isSurnameHeader(header: string): boolean {
   return SURNAME_HEADER.test(toKeyword(header));
 }
@@ -180,7 +211,22 @@ export function matchStatus(
   }
   return PAID_SYMBOLS.test(text)
     ? 'paid'
-    : STATUS_INDEX.get(toKeyword(text))?.meaning;
+    : STATUS_INDEX.get(toKeyword(text).replace(PAYMENT_DETAIL, '$1'))?.meaning;
+}
+
+/** True for "✅ = paid", which implies that a line without the mark is unpaid. */
+export function isCheckMarkLegend(text: string): boolean {
+  return (
+    PAID_SYMBOLS.test(text) &&
+    LEGEND_LINK.test(text) &&
+    /\b(?:paid|received|pagado)\b/i.test(text) &&
+    !/\d/.test(text)
+  );
+}
+
+/** True for free text such as "will send tomorrow". */
+export function mentionsUnsettledPayment(text: string): boolean {
+  return UNSETTLED_PAYMENT.test(toKeyword(text));
 }
 
 export function matchMoneyType(text: string): MoneyType | undefined {
@@ -200,6 +246,24 @@ export function matchQualifier(text: string): Qualifier | undefined {
 /** Only a bare heading counts: "Funeral expenses" may title a list of givers. */
 export function matchSectionHeading(text: string): Qualifier | undefined {
   return matchQualifier(toKeyword(text).replace(HEADING_FILLER, ''));
+}
+
+/** Also matches "Expenses for December", which above the first row would be a title. */
+export function matchInnerHeading(text: string): Qualifier | undefined {
+  return (
+    matchSectionHeading(text) ??
+    matchSectionHeading(toKeyword(text).replace(HEADING_TOPIC, ''))
+  );
+}
+
+/** Every qualifier among the words of `text`, as in "Paid via bank". */
+export function listQualifiers(text: string): Qualifier[] {
+  const words = toKeyword(text).split(' ');
+  return words.flatMap((_word, start) =>
+    Array.from({length: MAX_QUALIFIER_WORD_COUNT}, (_, offset) =>
+      words.slice(start, start + offset + 1).join(' '),
+    ).flatMap(phrase => matchQualifier(phrase) ?? []),
+  );
 }
 
 /** Returns 1 to 12 for a month's name or abbreviation. */

@@ -40,6 +40,11 @@ describe('chat lists', () => {
     ['Till El 50', {name: 'Till El'}],
     ['Ana - 50 - ES00 0000 1111 2222 3333 4444', {name: 'Ana'}],
     ['Ana paid 50', {name: 'Ana'}],
+    ['Ana ha pagado 50', {name: 'Ana'}],
+    ['Will Promise-Okoro 50', {name: 'Will Promise-Okoro'}],
+    ['伊藤：50', {name: '伊藤'}],
+    ['Ana 50 for flowers', {name: 'Ana', memo: 'for flowers'}],
+    ['Ana pledged 50 (will pay soon)', {type: 'pledge', memo: 'will pay soon'}],
     ['Ana 50 (2 tickets)', {name: 'Ana', memo: '2 tickets'}],
     ['Ana - 50 - 13/12', {name: 'Ana', date: '2026-12-13'}],
     ['Ana pledged 50', {name: 'Ana', type: 'pledge'}],
@@ -89,6 +94,63 @@ describe('chat lists', () => {
     ]);
   });
 
+  it('reads an amount that is attached to the name', () => {
+    expect(readText('Brian1000').rows).toMatchObject([
+      {name: 'Brian', amountMinor: 1000_00},
+    ]);
+  });
+
+  it.each(['Ana KD 5', 'Ana 5kd', 'Ana ٥ د.ك', 'Ana 5 dinars'])(
+    'reads %s as five dinars',
+    text => {
+      expect(readText(text, {currency: 'KWD'}).rows).toMatchObject([
+        {name: 'Ana', amountMinor: 5_000, memo: null},
+      ]);
+    },
+  );
+
+  it.each([
+    ['Expenses', 'Contributions from friends', 'contribution'],
+    ['Pledges', 'Paid via bank', 'contribution'],
+    ['Contributions', 'Neighbours', 'contribution'],
+    ['Contributions', 'Unpaid pledges', 'pledge'],
+    ['Contributions', 'Expenses (week 1)', 'spending'],
+  ])('below %j, reads a list headed %j as %s', (first, second, type) => {
+    expect(
+      readText(`${first}\n1. Ana 5\n${second}\n1. Ben 3`).rows[1],
+    ).toMatchObject({name: 'Ben', type});
+  });
+
+  it.each([
+    ['Expenses', 'Family', 'ambiguousHeading'],
+    ['Expenses', 'Paid', 'ambiguousHeading'],
+    ['Contributions', 'Pledges received', 'ambiguousHeading'],
+    ['Contributions', 'Yet to pay', 'notPaid'],
+  ])('below %j, skips a list headed %j as %s', (first, second, reason) => {
+    expect(
+      readText(`${first}\n1. Ana 5\n${second}\n1. Ben 3`).skipped.at(-1),
+    ).toMatchObject({line: 4, reason});
+  });
+
+  it('takes the type from a styled heading in an unnumbered list', () => {
+    expect(readText('Ana 5\nOther expenses:\nTiles 3').rows).toMatchObject([
+      {type: 'contribution'},
+      {type: 'spending'},
+    ]);
+  });
+
+  it('takes no type from prose inside a list', () => {
+    expect(
+      readText('1. Ana 5\nThanks to all who pledged\n2. Ben 3').rows,
+    ).toMatchObject([{type: 'contribution'}, {type: 'contribution'}]);
+  });
+
+  it('omits a line without a check mark when a legend defines the mark', () => {
+    expect(readText('1. Ana 5 ✅\n2. Ben 3\n✅ = paid').rows).toMatchObject([
+      {name: 'Ana'},
+    ]);
+  });
+
   it.each(['Funeral expenses', 'Class trip 2027'])(
     'takes neither type nor amount from the title %s',
     title => {
@@ -111,6 +173,28 @@ describe('chat lists', () => {
     ['We meet at 5', 'noAmount'],
     ['Ana 2 bags of rice', 'noAmount'],
     ['500', 'missingName'],
+    ['Ana 2000 (paid 1000)', 'ambiguousAmount'],
+    ['Ana 300 (falta 100)', 'ambiguousAmount'],
+    ['Ana 1000 (500 ✅)', 'ambiguousAmount'],
+    ['Ana 500 x2', 'ambiguousAmount'],
+    ['Ana pledged 500 - paid', 'unknownStatus'],
+    ['Ana 500 pledge paid', 'unknownStatus'],
+    ['Ana 1, 500', 'ambiguousAmount'],
+    ['Ana - 20 kg rice', 'ambiguousUnit'],
+    ['Ana 50 chairs', 'ambiguousUnit'],
+    ['Ana 20 mil', 'ambiguousUnit'],
+    ['Ana €10 k', 'ambiguousUnit'],
+    ['Ana 500 will send tomorrow', 'unknownStatus'],
+    ['Ana 500 pledged by Friday', 'unknownStatus'],
+    ['Ana pagará 300', 'unknownStatus'],
+    ['Ana 300 no ha pagado', 'notPaid'],
+    ['Ana 500 not yet received', 'unknownStatus'],
+    ['Flat 12 -', 'noAmount'],
+    ['Flat 12 - 5oo', 'noAmount'],
+    ['Class of 2009', 'noAmount'],
+    ['Trip2027', 'noAmount'],
+    ['Equity acc 1234567890', 'paymentDetails'],
+    ['So far 1500', 'total'],
   ])('skips %s as %s', (text, reason) => {
     expect(readText(`Ben - 5\n${text}`).skipped).toMatchObject([
       {line: 2, reason},

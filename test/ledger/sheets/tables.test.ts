@@ -88,6 +88,14 @@ describe('table layouts', () => {
       'amounts due beside amounts paid',
       'Name,Amount due,Amount paid\nAna,2000,1250.50',
     ],
+    ['shares beside amounts paid', 'Name,Contribution,Paid\nAna,2000,1250.50'],
+    ['a partial payment', 'Name,Due,Paid,Status\nAna,2000,1250.50,Pending'],
+    ['costs beside amounts paid', 'Name,Cost,Paid\nAna,2000,1250.50'],
+    ['the currency as a header', 'Student,Seat,Euros\nAna,12,1250.50'],
+    [
+      'a payment method in the status',
+      'Name,Amount,Status\nAna,1250.50,Paid by cheque',
+    ],
     [
       'a column for each currency',
       'Name,Amount USD,Amount EUR\nAna,1400,1250.50',
@@ -168,6 +176,12 @@ describe('table layouts', () => {
     ).not.toContain('IE00');
   });
 
+  it('takes the decimal mark from an amount below one dinar', () => {
+    expect(
+      readText('Name;Amount\nAna;12,500\nBen;0,750', {currency: 'KWD'}).rows,
+    ).toMatchObject([{amountMinor: 12_500}, {amountMinor: 750}]);
+  });
+
   it("prefers the sheet's decimal mark to the locale's", () => {
     expect(readText('Name;Amount\nAna;1.500\nBen;12,50').rows).toMatchObject([
       {amountMinor: 150000},
@@ -177,6 +191,13 @@ describe('table layouts', () => {
 });
 
 describe('types and overrides', () => {
+  it.each(['氏名,出席番号,金額\n田中,12,300', 'Ana\t12\t300'])(
+    'does not guess between two numeric columns in %j',
+    text => {
+      expect(readText(text).problem).toBe('noAmountColumn');
+    },
+  );
+
   it('reads a negative amount as spending', () => {
     expect(readText('Name,Amount\nShop,-5').rows).toMatchObject([
       {type: 'spending', amountMinor: 500},
@@ -187,6 +208,18 @@ describe('types and overrides', () => {
     expect(
       readText('Name,Amount\nAna,5\nExpenses,\nTiles,3').rows,
     ).toMatchObject([{type: 'contribution'}, {type: 'spending'}]);
+  });
+
+  it('takes the type from a longer heading between rows', () => {
+    expect(
+      readText(
+        'Name,Amount\nAna,5\nExpenses for May,\nTiles,3\nOther income,\nRaffle,4',
+      ).rows,
+    ).toMatchObject([
+      {type: 'contribution'},
+      {type: 'spending'},
+      {type: 'contribution'},
+    ]);
   });
 
   it('applies defaultType only to rows that state no type', () => {
@@ -231,6 +264,10 @@ describe('skipped rows', () => {
     ['notPaid', 'Name,Amount,Paid?\nAna,5,No\nBen,5,Yes'],
     ['notPaid', 'Name,Amount,Paid\nAna,5,\nBen,5,x'],
     ['notPaid', 'Name,Amount,Paid\nAna,5,0\nBen,5,1'],
+    ['notPaid', 'Name,Amount,Notes\nAna,5,Not paid yet'],
+    ['unknownStatus', 'Name,Amount,Status\nAna,5,Partial\nBen,5,Paid'],
+    ['ambiguousSign', 'Item,Spent\nRefund,-5\nTiles,30'],
+    ['total', 'Concepto;Ingresos\nSuma y sigue;800'],
     ['reversed', 'Name,Amount,Status\nAna,5,Cancelled'],
     ['invalidDate', 'Name,Amount,Date\nAna,5,31/02/2026'],
     ['missingName', 'Name,Type,Amount\n,Pledge,5'],
@@ -242,6 +279,13 @@ describe('skipped rows', () => {
     ['receiptNoteTooLong', `Name,Amount,Receipt\nShop,-5,${'a'.repeat(281)}`],
   ])('reports %s (case %#)', (reason, text) => {
     expect(readText(text).skipped).toMatchObject([{line: 2, reason}]);
+  });
+
+  it.each([
+    'Name,Amount,Paid\nAna,5,Yes\nBen,5,\nEva,5,No',
+    'Name,Amount,Paid\nAna,5,Yes\nBen,5,Half\nEva,5,Soon',
+  ])('keeps only the row marked as paid in %j', text => {
+    expect(readText(text).rows).toMatchObject([{name: 'Ana'}]);
   });
 
   it.each([

@@ -121,7 +121,7 @@ export const sheetImport = {
     malformedQuotes:
       'Line {{line}} has a stray or unclosed quotation mark. Remove it and try again.',
     noAmountColumn:
-      'No column of amounts was found. Choose which column holds them, or head it “Amount”.',
+      'It isn’t clear which column holds the amounts. Choose it, or head it “Amount”.',
     ambiguousDates:
       'The date {{text}} on line {{line}} can be read two ways. Does the day or the month come first?',
     noRows:
@@ -146,11 +146,17 @@ export const sheetImport = {
       'More than one number could be the amount. Write it like “Shop 14 - 500”.',
     ambiguousSign:
       'A minus sign on what may not be spending. Remove it, or mark the row as spending.',
+    ambiguousUnit:
+      'The word after the number may change the amount. Write the amount in full, with any note in brackets.',
+    ambiguousHeading:
+      'The heading above leaves the type unclear. Change it to “Contributions”, “Pledges” or “Expenses”.',
     tooManyDecimals:
       'Too many decimals for this currency. If it means thousands, remove the separator.',
     amountTooLarge: 'The amount is too large',
     otherCurrency: 'Not in this fund’s currency',
     unknownType: 'The type is not pledge, contribution or spending',
+    unknownStatus:
+      'It isn’t clear whether this was paid. Mark it “paid” or “pledged”.',
     notPaid: 'Not marked as paid',
     reversed: 'Reversed or cancelled, so it adds nothing to the totals',
     invalidDate: 'The date can’t be read',

@@ -124,7 +124,7 @@ export const sheetImport: Translation<typeof english> = {
     malformedQuotes:
       'La línea {{line}} tiene comillas sueltas o sin cerrar. Quítalas y vuelve a intentarlo.',
     noAmountColumn:
-      'No se encontró una columna de importes. Elige cuál los contiene o titúlala «Importe».',
+      'No está claro qué columna tiene los importes. Elígela o titúlala «Importe».',
     ambiguousDates:
       'La fecha {{text}} de la línea {{line}} se puede leer de dos formas. ¿Va primero el día o el mes?',
     noRows:
@@ -149,11 +149,17 @@ export const sheetImport: Translation<typeof english> = {
       'Más de un número podría ser el importe. Escríbelo como «Local 14 - 500».',
     ambiguousSign:
       'Lleva un signo menos, pero quizá no sea un gasto. Quítalo o marca la fila como gasto.',
+    ambiguousUnit:
+      'La palabra que sigue al número puede cambiar el importe. Escribe el importe completo y pon las notas entre paréntesis.',
+    ambiguousHeading:
+      'El encabezado de arriba no aclara el tipo. Cámbialo por «Aportaciones», «Promesas» o «Gastos».',
     tooManyDecimals:
       'Demasiados decimales para esta moneda. Si son miles, quita el separador.',
     amountTooLarge: 'El importe es demasiado grande',
     otherCurrency: 'No está en la moneda de este fondo',
     unknownType: 'El tipo no es promesa, aportación ni gasto',
+    unknownStatus:
+      'No queda claro si se pagó. Márcalo como «pagado» o «prometido».',
     notPaid: 'No figura como pagado',
     reversed: 'Anulado, así que no suma en los totales',
     invalidDate: 'No se puede leer la fecha',
