@@ -1,4 +1,6 @@
 // Metro does not tree-shake, so the package root would bundle every icon.
+import {faAnglesLeft} from '@fortawesome/free-solid-svg-icons/faAnglesLeft';
+import {faAnglesRight} from '@fortawesome/free-solid-svg-icons/faAnglesRight';
 import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import {faArrowDownWideShort} from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
 import {faArrowRight} from '@fortawesome/free-solid-svg-icons/faArrowRight';
@@ -20,7 +22,6 @@ import {faChevronDown} from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import {faChevronLeft} from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import {faChevronRight} from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import {faChevronUp} from '@fortawesome/free-solid-svg-icons/faChevronUp';
-import {faCircle} from '@fortawesome/free-solid-svg-icons/faCircle';
 import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
@@ -76,6 +77,8 @@ import {faWifi} from '@fortawesome/free-solid-svg-icons/faWifi';
 import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
 
 export const ICONS = {
+  anglesLeft: faAnglesLeft,
+  anglesRight: faAnglesRight,
   arrowDown: faArrowDown,
   arrowDownWideShort: faArrowDownWideShort,
   arrowRight: faArrowRight,
@@ -97,7 +100,6 @@ export const ICONS = {
   chevronLeft: faChevronLeft,
   chevronRight: faChevronRight,
   chevronUp: faChevronUp,
-  circle: faCircle,
   circleCheck: faCircleCheck,
   circleExclamation: faCircleExclamation,
   circleInfo: faCircleInfo,

@@ -6,8 +6,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// Sign-in shows no date picker, and Jest does not transform its ESM dependencies.
-jest.mock('react-native-paper-dates', () => ({registerTranslation: jest.fn()}));
 
 const {RNCConfigModule} = startNativeRuntime('ios');
 RNCConfigModule.getConfig.mockReturnValue({config: RELEASE_VARIABLES});

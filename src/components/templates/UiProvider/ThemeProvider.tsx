@@ -4,9 +4,6 @@ import {PaperProvider} from 'react-native-paper';
 import {THEMES} from '@constants/theme';
 import {createPaperTheme} from '@constants/theme/paperTheme';
 import {ThemeContext} from '@context/ThemeContext';
-import {renderPaperIcon} from '@icons/renderPaperIcon';
-
-const PAPER_SETTINGS = {icon: renderPaperIcon};
 
 export function ThemeProvider({children}: PropsWithChildren): ReactElement {
   const isDark = useColorScheme() === 'dark';
@@ -15,7 +12,7 @@ export function ThemeProvider({children}: PropsWithChildren): ReactElement {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={paperTheme}>
         <View style={[styles.page, {backgroundColor: theme.colors.page}]}>
           {children}
         </View>

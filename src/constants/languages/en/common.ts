@@ -26,6 +26,12 @@ export const common = {
   share: 'Share',
   today: 'Today',
   yesterday: 'Yesterday',
+  calendar: {
+    previousYear: 'Previous year',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    nextYear: 'Next year',
+  },
   integrityStatus: {
     verified: 'Verified',
     pending: 'Pending sync',

@@ -30,6 +30,12 @@ export const common: Translation<typeof english> = {
   share: 'Compartir',
   today: 'Hoy',
   yesterday: 'Ayer',
+  calendar: {
+    previousYear: 'Año anterior',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    nextYear: 'Año siguiente',
+  },
   integrityStatus: {
     verified: 'Verificado',
     pending: 'Por sincronizar',

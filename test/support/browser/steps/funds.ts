@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
+import {toCalendarDate} from '@ledger/calendar';
 import {normalizeCode} from '@ledger/text';
 
 export function getFundCards(page: Page) {
@@ -18,12 +19,11 @@ export async function selectCalendarDate(
   visibleDate = new Date(),
 ) {
   const monthOffset = differenceInCalendarMonths(date, visibleDate);
-  const name = monthOffset > 0 ? 'Next' : 'Previous';
+  const name = monthOffset > 0 ? 'Next month' : 'Previous month';
   for (let step = 0; step < Math.abs(monthOffset); step++) {
     await page.getByRole('button', {name, exact: true}).click();
   }
-  const dayId = [date.getFullYear(), date.getMonth(), date.getDate()].join('-');
-  await page.getByTestId(`react-native-paper-dates-day-${dayId}`).click();
+  await page.getByTestId(`calendar-day-${toCalendarDate(date)}`).click();
 }
 
 export async function selectCurrency(page: Page, query: string) {
