@@ -4,15 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useAction, type Action} from '@hooks/useAction';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
 import {useFormatters} from '@hooks/useFormatters';
-import {useFund, useFundSelector} from '@hooks/useFund';
+import {useFund} from '@hooks/useFund';
 import {useToast} from '@hooks/useToast';
 import {createUuid} from '@ledger/ids';
-import {listSettingsChanges} from '@ledger/payloads';
-import {applySettingsChange} from '@ledger/terms';
 import {diffTerms, toTermsInput} from '@ledger/termsForm';
-import {selectPendingContents} from '@store/drafts/draftSelectors';
 import {saveDrafts} from '@store/drafts/draftThunks';
-import {useAppDispatch} from '@store/hooks';
+import {selectFundWithPending} from '@store/funds/termsSelectors';
+import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {useTermsForm, type TermsControl} from '../shared/TermsFields';
 
 interface EditTermsState {
@@ -29,12 +27,12 @@ export function useEditTerms(): EditTermsState {
   const showToast = useToast();
   const saveAction = useAction();
   const {fund} = useFund();
-  const pendingContents = useFundSelector(selectPendingContents);
+  const fundWithPending = useAppSelector(state =>
+    selectFundWithPending(state, fund),
+  );
   const [clientId] = useState(createUuid);
   // Fixed on mount, so that saving never reverts another organizer's concurrent change.
-  const [initialTerms] = useState(() =>
-    listSettingsChanges(pendingContents).reduce(applySettingsChange, fund),
-  );
+  const [initialTerms] = useState(fundWithPending);
   const {control, formState, handleSubmit} = useTermsForm(
     toTermsInput(initialTerms, locale),
   );

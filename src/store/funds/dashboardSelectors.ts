@@ -1,13 +1,5 @@
-import {createSelector} from '@reduxjs/toolkit';
-import {listSettingsChanges} from '@ledger/payloads';
-import {applySettingsChange} from '@ledger/terms';
-import {
-  selectFundDrafts,
-  selectPendingContents,
-  selectPendingDrafts,
-} from '../drafts/draftSelectors';
+import {selectFundDrafts, selectPendingDrafts} from '../drafts/draftSelectors';
 import type {RootState} from '../types';
-import {selectFund} from './fundSelectors';
 
 export function selectFailedDraftCount(
   state: RootState,
@@ -18,12 +10,3 @@ export function selectFailedDraftCount(
     selectPendingDrafts(state, fundId).length
   );
 }
-
-export const selectTargetWithPending = createSelector(
-  [selectFund, selectPendingContents],
-  (fund, contents): number =>
-    fund
-      ? listSettingsChanges(contents).reduce(applySettingsChange, fund)
-          .targetMinor
-      : 0,
-);

@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {useFund} from '@hooks/useFund';
-import {selectTargetWithPending} from '@store/funds/dashboardSelectors';
+import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {
   selectTotals,
   selectTotalsWithPending,
 } from '@store/funds/totalsSelectors';
+import {useAppSelector} from '@store/hooks';
 import {styles} from '../styles';
 import {TotalTile} from './TotalTile';
 
@@ -34,7 +35,9 @@ export function TotalTiles({
   };
   const withPending = {
     ...useFocusedFundSelector(selectTotalsWithPending),
-    target: useFocusedFundSelector(selectTargetWithPending),
+    target: useAppSelector(
+      state => selectFundWithPending(state, fund).targetMinor,
+    ),
   };
   return (
     <View style={styles.tiles}>

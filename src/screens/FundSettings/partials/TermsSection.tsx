@@ -5,12 +5,11 @@ import {Card} from '@components/atoms/Card';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {ListRow} from '@components/molecules/ListRow';
 import {useFormatters} from '@hooks/useFormatters';
-import {useFund, useFundSelector} from '@hooks/useFund';
+import {useFund} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
 import type {Terms} from '@ledger/funds';
-import {listSettingsChanges} from '@ledger/payloads';
-import {applySettingsChange} from '@ledger/terms';
-import {selectPendingContents} from '@store/drafts/draftSelectors';
+import {selectFundWithPending} from '@store/funds/termsSelectors';
+import {useAppSelector} from '@store/hooks';
 import {describeDeadline} from '@utils/describeDeadline';
 import {joinParts} from '@utils/describeEntry';
 import {TermRow} from './TermRow';
@@ -23,8 +22,8 @@ export function TermsSection(): ReactElement {
   const {formatMoney, formatCalendarDate} = useFormatters();
   const {fund, canManage} = useFund();
   const today = useToday();
-  const pendingChanges = listSettingsChanges(
-    useFundSelector(selectPendingContents),
+  const fundWithPending = useAppSelector(state =>
+    selectFundWithPending(state, fund),
   );
 
   function describeTerms(
@@ -42,9 +41,7 @@ export function TermsSection(): ReactElement {
   }
 
   const texts = describeTerms(fund);
-  const textsWithPending = describeTerms(
-    pendingChanges.reduce(applySettingsChange, fund),
-  );
+  const textsWithPending = describeTerms(fundWithPending);
 
   return (
     <>

@@ -1,0 +1,16 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {Fund} from '@ledger/funds';
+import {listSettingsChanges} from '@ledger/payloads';
+import {applySettingsChange} from '@ledger/terms';
+import {selectPendingContents} from '../drafts/draftSelectors';
+import type {RootState} from '../types';
+
+/** Returns `fund` as it will be once this device's pending settings drafts have synced. */
+export const selectFundWithPending = createSelector(
+  [
+    (_state: RootState, fund: Fund) => fund,
+    (state: RootState, fund: Fund) => selectPendingContents(state, fund.id),
+  ],
+  (fund, contents): Fund =>
+    listSettingsChanges(contents).reduce(applySettingsChange, fund),
+);
