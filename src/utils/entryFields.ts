@@ -43,7 +43,7 @@ export function formatEntryField(
       return getPersonName(entry.actorId);
     case 'memberId':
       if (entry.memberId === null) {
-        return entry.type === 'contribution' ? t('entryDetail.nobody') : '';
+        return entry.type === 'contribution' ? t('members.nobody') : '';
       }
       return getPersonName(entry.memberId);
     case 'createdAt':

@@ -8,6 +8,9 @@ export const RADIUS = {
   pill: 999,
 } as const;
 
+/** The offsets and blur radius of a `boxShadow`, without its colour. */
+export const CARD_SHADOW = '0 3px 10px';
+
 export const MIN_TOUCH_SIZE = 44;
 
 /** Height by which the raised add button overlaps the screen above the tab bar. */

@@ -1,12 +1,13 @@
 import {useMemo} from 'react';
-import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
-import type {PickerOption} from '@components/organisms/PickerSheet';
+import {
+  sortByLabel,
+  type PickerOption,
+} from '@components/organisms/PickerSheet';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
 import {NOBODY_ID} from '@ledger/entryForm';
-import {compareText, foldText} from '@ledger/text';
 import {selectPeople} from '@store/funds/peopleSelectors';
 import {
   selectLinksWithPending,
@@ -18,16 +19,6 @@ interface PersonOptions {
   /** The user, then "nobody", then everyone else by name. */
   options: PickerOption[];
   describeOption(personId: string): string;
-}
-
-// The list is rebuilt whenever a draft changes state, and names rarely change.
-const getSortKey = weakMapMemoize(foldText);
-
-function sortByLabel(options: PickerOption[]): PickerOption[] {
-  return options
-    .map(option => ({option, sortKey: getSortKey(option.label)}))
-    .sort((first, second) => compareText(first.sortKey, second.sortKey))
-    .map(({option}) => option);
 }
 
 export function usePersonOptions(allowsNobody: boolean): PersonOptions {
@@ -47,7 +38,7 @@ export function usePersonOptions(allowsNobody: boolean): PersonOptions {
     if (role !== 'organizer') {
       return [toOption(userId)];
     }
-    const nobody = {value: NOBODY_ID, label: t('entryForm.person.nobody')};
+    const nobody = {value: NOBODY_ID, label: t('members.nobody')};
     const otherIds = [...people.keys()].filter(id => id !== userId);
     return [
       toOption(userId),
@@ -62,7 +53,7 @@ export function usePersonOptions(allowsNobody: boolean): PersonOptions {
     }
     const kind = people.get(personId)?.kind;
     return kind === 'guest' || kind === 'removed'
-      ? t(`entryForm.person.${kind}`)
+      ? t(`members.kinds.${kind}`)
       : null;
   }
 
@@ -77,7 +68,7 @@ export function usePersonOptions(allowsNobody: boolean): PersonOptions {
 
   function describeOption(personId: string): string {
     if (personId === NOBODY_ID) {
-      return t('entryForm.person.nobodyExamples');
+      return t('members.nobodyHint');
     }
     const targetId = links.get(personId);
     if (targetId !== undefined) {

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
+import {CardSegment} from '@components/atoms/CardSegment';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
@@ -27,11 +28,13 @@ function renderItem({item}: {item: FundListItem}): ReactElement {
       return <DownloadCard fundId={item.fundId} />;
     case 'draft':
       return (
-        <OrphanedDraftRow
-          queued={item.queued}
-          first={item.isFirst}
-          last={item.isLast}
-        />
+        <CardSegment first={item.isFirst} last={item.isLast}>
+          <OrphanedDraftRow
+            queued={item.queued}
+            first={item.isFirst}
+            last={item.isLast}
+          />
+        </CardSegment>
       );
   }
 }

@@ -12,9 +12,7 @@ export const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   name: {flexGrow: 1, flexBasis: 120},
-  figures: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
-  amounts: {
-    flex: 1,
+  figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
@@ -22,7 +20,7 @@ export const styles = StyleSheet.create({
   },
   // A long amount keeps its size, since the target can wrap below it.
   collected: TYPOGRAPHY.figure,
+  targetAndPercent: {flexGrow: 1, maxWidth: '100%'},
   target: {flexShrink: 1},
-  percent: {maxWidth: '50%'},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
 });

@@ -33,14 +33,16 @@ export function getRowKey({line, columnIndex}: SheetRow): string {
   return `${line}:${columnIndex}`;
 }
 
+export function isFirstInCard({kind}: PreviewItem): boolean {
+  return kind === 'section' || kind === 'selectAll';
+}
+
 export function isLastInCard(
   items: readonly PreviewItem[],
   index: number,
 ): boolean {
-  const nextKind = items[index + 1]?.kind;
-  return (
-    nextKind === undefined || nextKind === 'section' || nextKind === 'selectAll'
-  );
+  const nextItem = items[index + 1];
+  return nextItem === undefined || isFirstInCard(nextItem);
 }
 
 function groupBySection({

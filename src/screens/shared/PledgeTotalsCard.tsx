@@ -57,7 +57,7 @@ export function PledgeTotalsCard({
         <Chip
           icon="triangleExclamation"
           tone="alarm"
-          label={t('members.unverified')}
+          label={t('dashboard.unverified')}
         />
       )}
     </Card>

@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {defineStyles, RADIUS, SPACING} from '@constants/theme';
+import {CARD_SHADOW, defineStyles, RADIUS, SPACING} from '@constants/theme';
 import {useStyles} from '@hooks/useStyles';
 import {Touchable} from '../Touchable';
 
@@ -41,7 +41,7 @@ const themedStyles = defineStyles(({colors}) => ({
   card: {
     borderRadius: RADIUS.card,
     backgroundColor: colors.card,
-    boxShadow: `0 3px 10px ${colors.shadow}`,
+    boxShadow: `${CARD_SHADOW} ${colors.shadow}`,
   },
   padded: {padding: SPACING.lg, gap: SPACING.sm},
   clipped: {overflow: 'hidden'},

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '@constants/theme';
 import {useAnnouncement} from '@hooks/useAnnouncement';
 import {Icon} from '../Icon';
-import {Text} from '../Text';
+import {Text, type TextProps} from '../Text';
 
 export interface FieldMessageProps {
   error?: string;
@@ -14,7 +14,8 @@ export interface FieldMessageProps {
 export function FieldMessage({
   error,
   hint,
-}: FieldMessageProps): ReactElement | null {
+  align,
+}: FieldMessageProps & Pick<TextProps, 'align'>): ReactElement | null {
   useAnnouncement(error);
   if (error) {
     return (
@@ -27,7 +28,7 @@ export function FieldMessage({
     );
   }
   return hint ? (
-    <Text variant="caption" color="muted" style={styles.message}>
+    <Text variant="caption" color="muted" align={align} style={styles.message}>
       {hint}
     </Text>
   ) : null;

@@ -13,11 +13,13 @@ interface MoneyProps extends Omit<TextProps, 'children' | 'numberOfLines'> {
 
 const MAX_FULL_SIZE_LENGTH = 10;
 const MIN_FONT_SIZE = 11;
+// Keeps a headline amount larger than the text around it.
+const MIN_SCALE = 0.7;
 
 function getFittedSize(variant: TextVariant, textLength: number): TextStyle {
   const {fontSize, lineHeight} = TYPOGRAPHY[variant];
   const lengthScale = Math.min(1, MAX_FULL_SIZE_LENGTH / textLength);
-  const scale = Math.max(lengthScale, MIN_FONT_SIZE / fontSize);
+  const scale = Math.max(lengthScale, MIN_SCALE, MIN_FONT_SIZE / fontSize);
   return {fontSize: fontSize * scale, lineHeight: lineHeight * scale};
 }
 

@@ -62,7 +62,8 @@ const themedStyles = defineStyles(({colors}) => ({
   },
   first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
   last: {
-    borderBottomWidth: 0,
+    // The height stays the same when a row is appended below this one.
+    borderColor: colors.card,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

@@ -15,6 +15,7 @@ import {
 import type {FieldMessageProps} from '@components/atoms/FieldMessage';
 import {Input} from '@components/atoms/Input';
 import {Text} from '@components/atoms/Text';
+import {SPACING} from '@constants/theme';
 import {useStyles} from '@hooks/useStyles';
 import {countCharacters} from '@ledger/text';
 import {FieldFrame, fieldStyles} from '../FieldFrame';
@@ -60,9 +61,22 @@ export function TextField({
         onPress={focusInput}
         style={frameStyles.content}>
         <View style={frameStyles.labelAndValue}>
-          <Text aria-hidden variant="caption" color="muted">
-            {label}
-          </Text>
+          <View style={styles.labelRow}>
+            <Text
+              aria-hidden
+              variant="caption"
+              color="muted"
+              style={styles.label}>
+              {label}
+            </Text>
+            {characterLimit !== undefined && (
+              <Text
+                variant="caption"
+                color={characterCount > characterLimit ? 'alarm' : 'muted'}>
+                {characterCount}/{characterLimit}
+              </Text>
+            )}
+          </View>
           <Input
             ref={inputRef}
             aria-label={label}
@@ -84,19 +98,14 @@ export function TextField({
           />
         </View>
         {suffix ? <Text color="muted">{suffix}</Text> : null}
-        {characterLimit !== undefined && (
-          <Text
-            variant="caption"
-            color={characterCount > characterLimit ? 'alarm' : 'muted'}>
-            {characterCount}/{characterLimit}
-          </Text>
-        )}
       </Pressable>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  labelRow: {flexDirection: 'row', gap: SPACING.sm},
+  label: {flex: 1},
   multiline: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
   tall: {minHeight: 132, maxHeight: 176},
 });

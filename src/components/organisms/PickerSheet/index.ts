@@ -1,2 +1,3 @@
 export * from './PickerSheet';
 export type {PickerOption} from './searchOptions';
+export * from './sortByLabel';

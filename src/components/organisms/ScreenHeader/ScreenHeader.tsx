@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
-import {SPACING} from '@constants/theme';
+import {SPACING, TYPOGRAPHY} from '@constants/theme';
 
 export interface ScreenHeaderProps {
   /** The bold first line. */
@@ -31,22 +31,25 @@ export function ScreenHeader({
   const {t} = useTranslation();
   return (
     <View style={[styles.header, (onBack ?? onMenu) && styles.withButton]}>
-      {onBack && (
-        <IconButton
-          icon="chevronLeft"
-          size={26}
-          label={t('common.back')}
-          onPress={onBack}
-        />
-      )}
-      {onMenu && (
-        <IconButton
-          icon="barsStaggered"
-          size={26}
-          label={t('common.openMenu')}
-          onPress={onMenu}
-        />
-      )}
+      <View style={styles.leading}>
+        {' '}
+        {onBack && (
+          <IconButton
+            icon="chevronLeft"
+            size={26}
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        {onMenu && (
+          <IconButton
+            icon="barsStaggered"
+            size={26}
+            label={t('common.openMenu')}
+            onPress={onMenu}
+          />
+        )}
+      </View>
       <View style={styles.content}>
         <View accessible role="heading" style={styles.heading}>
           <Text
@@ -73,12 +76,15 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
     padding: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  withButton: {paddingLeft: SPACING.md},
+  withButton: {gap: SPACING.xs, paddingLeft: SPACING.md},
+  // The button keeps its position when the heading or `trailing` wraps.
+  leading: {
+    maxHeight: TYPOGRAPHY.heading.lineHeight + TYPOGRAPHY.subheading.lineHeight,
+    justifyContent: 'center',
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

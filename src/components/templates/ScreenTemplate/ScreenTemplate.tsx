@@ -48,7 +48,16 @@ export function ScreenTemplate({
       style={styles.screen}>
       <View style={[styles.fill, safeAreaPadding]}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
-        {banners ? <View style={styles.banners}>{banners}</View> : null}
+        {banners ? (
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.bannerArea}
+            contentContainerStyle={styles.banners}>
+            {banners}
+          </ScrollView>
+        ) : null}
         {scrollable ? (
           <ScrollView
             tabIndex={0}

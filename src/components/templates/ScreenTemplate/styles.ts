@@ -10,6 +10,8 @@ export const LIST_CONTENT_STYLE = {
 export const themedStyles = defineStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.page},
   fill: {flex: 1},
+  // With large text, several banners would leave no height for the body.
+  bannerArea: {flexGrow: 0, flexShrink: 0, maxHeight: '35%'},
   banners: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -49,5 +49,11 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: {marginHorizontal: SPACING.lg, borderRadius: RADIUS.button},
+  toast: {
+    // Covers both lines of the screen's heading.
+    minHeight: 68,
+    alignItems: 'center',
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+  },
 });

@@ -7,7 +7,7 @@ export const createFund = {
     description: 'Description (optional)',
     descriptionPlaceholder: 'What is the money for?',
     currency: 'Currency',
-    currencyHint: 'A fund keeps the currency it was created with.',
+    currencyHint: 'It can’t be changed once the fund is created.',
     currencySearch: 'Search by name or code',
     target: 'Target amount',
     parsedTarget: 'The target will be {{amount}}',

@@ -49,8 +49,4 @@ export const dashboard = {
   },
   about: 'About this fund',
   deadline: 'Deadline',
-  invite: 'Invite people',
-  inviteHint: 'Share the code to join',
-  export: 'Share or export',
-  exportHint: 'An update, a statement or a spreadsheet',
 } as const;

@@ -23,7 +23,6 @@ export const entryDetail = {
   category: 'Category',
   paidOn: 'Date of payment',
   newDescription: 'New description',
-  nobody: 'Nobody in particular',
   hashes: 'Hashes',
   recomputedHash: 'Recomputed hash',
   match: 'Match',

@@ -27,12 +27,8 @@ export const entryForm = {
     required: 'Choose who this is from.',
     search: 'Search or add a name',
     you: 'You',
-    guest: 'Without the app',
-    removed: 'No longer in the fund',
     linked: 'Recorded as {{name}}',
     openPledge: 'Open pledge: {{amount}}',
-    nobody: 'Nobody in particular',
-    nobodyExamples: 'A sale, an anonymous gift, an opening balance',
     nobodyHint: 'Counts as collected, and settles no one’s pledge.',
     newGuestHint: 'Will be added as a person without the app.',
     limitReached:

@@ -15,7 +15,6 @@ export const fundList = {
   readOnly: 'Read-only',
   collected: 'Collected',
   ofTarget: 'of {{amount}}',
-  withPending: '{{amount}} incl. pending',
   unverified: 'Unverified total',
   newEntries_one: '{{count}} new entry',
   newEntries_other: '{{count}} new entries',

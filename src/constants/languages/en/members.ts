@@ -37,5 +37,4 @@ export const members = {
   },
   amountWithPending: '{{amount}}\nincl. pending',
   amountsWithPending: 'Incl. pending: {{amounts}}',
-  unverified: 'These totals are unverified',
 } as const;

@@ -13,19 +13,18 @@ export const profile = {
     title: 'Sign out?',
     message: 'To sign in again you’ll need a connection and a new code.',
     unsent_one:
-      '{{count}} entry hasn’t been sent. It stays on this phone until you sign in again with the same account.',
+      '{{count}} entry hasn’t synced. It stays on this phone until you sign in again with the same account.',
     unsent_other:
-      '{{count}} entries haven’t been sent. They stay on this phone until you sign in again with the same account.',
+      '{{count}} entries haven’t synced. They stay on this phone until you sign in again with the same account.',
   },
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
       'This erases your sign-in, e-mail address and name, and can’t be undone. Your entries stay in each fund under “Former member”. Their memos stay too, with any names written in them.',
-    unsent_one:
-      '{{count}} entry on this phone hasn’t been sent and will be lost.',
+    unsent_one: '{{count}} entry on this phone hasn’t synced and will be lost.',
     unsent_other:
-      '{{count}} entries on this phone haven’t been sent and will be lost.',
+      '{{count}} entries on this phone haven’t synced and will be lost.',
     inProgress: 'Deleting your account…',
     done: 'Your account was deleted',
     blockedTitle: 'Hand over your funds first',

@@ -10,7 +10,7 @@ export const createFund: Translation<typeof english> = {
     description: 'Descripción (opcional)',
     descriptionPlaceholder: '¿Para qué es el dinero?',
     currency: 'Moneda',
-    currencyHint: 'Un fondo conserva la moneda con la que se crea.',
+    currencyHint: 'No se puede cambiar tras crear el fondo.',
     currencySearch: 'Buscar por nombre o código',
     target: 'Importe objetivo',
     parsedTarget: 'El objetivo será {{amount}}',

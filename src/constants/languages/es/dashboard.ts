@@ -28,7 +28,7 @@ export const dashboard: Translation<typeof english> = {
     target: 'Objetivo',
     spent: 'Gastado',
     pledged: 'Prometido',
-    outstanding: 'Promesas pendientes',
+    outstanding: 'Promesas por aportar',
     stillToRaise: 'Por recaudar',
   },
   includingPending: '{{amount}} con pendientes',
@@ -53,8 +53,4 @@ export const dashboard: Translation<typeof english> = {
   },
   about: 'Sobre este fondo',
   deadline: 'Fecha límite',
-  invite: 'Invitar a más gente',
-  inviteHint: 'Comparte el código para unirse',
-  export: 'Compartir o exportar',
-  exportHint: 'Un resumen, un extracto o una hoja de cálculo',
 };

@@ -20,7 +20,6 @@ export const fundList: Translation<typeof english> = {
   readOnly: 'Solo lectura',
   collected: 'Recaudado',
   ofTarget: 'de {{amount}}',
-  withPending: '{{amount}} con pendientes',
   unverified: 'Total sin verificar',
   newEntries_one: '{{count}} movimiento nuevo',
   newEntries_other: '{{count}} movimientos nuevos',

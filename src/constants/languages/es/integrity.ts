@@ -4,7 +4,7 @@ import type {Translation} from '../Translation';
 export const integrity: Translation<typeof english> = {
   title: 'Informe',
   subtitle: 'de integridad',
-  verified: 'Nada se cambió ni se borró desde que se anotó.',
+  verified: 'Nada se cambió ni se borró desde que se registró.',
   awaitingCheck:
     'Este teléfono no encontró ningún fallo y espera a que el servidor termine la comprobación.',
   pendingDrafts_one:
@@ -12,7 +12,7 @@ export const integrity: Translation<typeof english> = {
   pendingDrafts_other:
     'Este teléfono tiene {{count}} movimientos por sincronizar. El resto del registro está verificado.',
   causes: {
-    changed: 'El movimiento #{{seq}} se cambió después de anotarse.',
+    changed: 'El movimiento #{{seq}} se cambió después de registrarse.',
     unlinked: 'El movimiento #{{seq}} ya no enlaza con el anterior.',
     deleted: 'Falta el movimiento #{{seq}} en el registro.',
     repeated: 'Hay más de un movimiento con el número #{{seq}}.',
@@ -22,7 +22,7 @@ export const integrity: Translation<typeof english> = {
     terms:
       'Las condiciones, el estado o las personas del fondo se cambiaron sin un movimiento en el registro.',
     forbidden:
-      'El movimiento #{{seq}} no estaba permitido. El fondo se cambió fuera de Tallypot para poder anotarlo.',
+      'El movimiento #{{seq}} no estaba permitido. El fondo se cambió fuera de Tallypot para poder registrarlo.',
     unsealed: 'El registro se amplió o se reescribió fuera de Tallypot.',
     vanished: 'Este fondo ha desaparecido del servidor.',
   },
@@ -32,7 +32,7 @@ export const integrity: Translation<typeof english> = {
     gap: 'Hueco',
     link: 'Enlace roto',
     content: 'Contenido distinto',
-    headMismatch: 'Faltante',
+    headMismatch: 'Faltan datos',
   },
   latestEntry: 'Último movimiento',
   fingerprint: 'Huella',
@@ -63,14 +63,14 @@ export const integrity: Translation<typeof english> = {
   truncated:
     'Estas son las primeras {{shownCount}} de {{totalCount}} diferencias.',
   unknownEntry:
-    'Tallypot no puede saber qué movimientos son auténticos. Empieza por el más reciente y comprueba cada uno con quien lo anotó.',
+    'Tallypot no puede saber qué movimientos son auténticos. Empieza por el más reciente y comprueba cada uno con quien lo registró.',
   noOriginal:
-    'Este teléfono no tiene una copia anterior de lo que cambió. Pide a alguien que ya tuviera el fondo en su teléfono que comparta sus pruebas.',
+    'Este teléfono no tiene una copia anterior de lo que cambió. Pide a alguien que ya tuviera el fondo en su teléfono que envíe sus pruebas.',
   aboutVerified: 'Qué significa Verificado',
   nextSteps: 'Qué puede hacer el grupo',
   advice: {
     meaning:
-      'Verificado significa que el registro no se ha alterado. No demuestra que el dinero llegara ni que se gastara como se anotó.',
+      'Verificado significa que el registro no se ha alterado. No demuestra que el dinero llegara ni que se gastara como se registró.',
     fingerprint:
       'Dos teléfonos que muestran la misma huella tienen los mismos movimientos. La huella cambia con cada movimiento nuevo.',
     review:
@@ -80,7 +80,7 @@ export const integrity: Translation<typeof english> = {
     forbidden:
       'Un movimiento no se puede sacar del registro, así que este aviso no desaparecerá. Exporta el registro y crea un fondo nuevo.',
     forked:
-      'Se anotaron movimientos nuevos en lugar de los borrados, así que restaurar no quitará este aviso. Exporta el registro y crea un fondo nuevo.',
+      'Se registraron movimientos nuevos en lugar de los borrados, así que restaurar no quitará este aviso. Exporta el registro y crea un fondo nuevo.',
     vanished:
       'Este teléfono conserva su propia copia. Expórtala ahora para que el grupo tenga el registro.',
   },
@@ -93,7 +93,7 @@ export const integrity: Translation<typeof english> = {
       'Puede que sea la última copia del registro y no se podrá recuperar. Expórtala antes.',
     confirm: 'Quitar',
   },
-  shareEvidence: 'Compartir pruebas',
+  shareEvidence: 'Enviar pruebas',
   evidence: {
     title: 'Informe de integridad de Tallypot: {{name}}',
     device: 'Este teléfono vio {{expected}}; ahora dice {{current}}',

@@ -22,7 +22,7 @@ export const join: Translation<typeof english> = {
     },
     archived: {
       title: 'Fondo archivado',
-      message: 'Ya no admite miembros. Pide un informe a su organizador.',
+      message: 'Ya no admite miembros. Pide un extracto a su organizador.',
     },
   },
 };

@@ -6,15 +6,15 @@ export const members: Translation<typeof english> = {
   subtitle: 'y sus totales',
   invite: 'Invitar a más personas',
   aloneMessage:
-    'Por ahora solo estás tú. Invita a los demás o anota por personas sin la app.',
+    'Por ahora solo estás tú. Invita a los demás o registra en nombre de personas sin la app.',
   search: 'Buscar personas',
   noMatchesTitle: 'No aparece nadie',
-  order: {label: 'Ordenar', name: 'Por nombre', outstanding: 'Quién debe aún'},
+  order: {label: 'Ordenar', name: 'Por nombre', outstanding: 'Quién debe'},
   groups: {
     everyone_one: '{{number}} persona',
     everyone_other: '{{number}} personas',
-    owing_one: '{{number}} persona debe aún',
-    owing_other: '{{number}} personas deben aún',
+    owing_one: '{{number}} persona aún debe',
+    owing_other: '{{number}} personas aún deben',
     settled_one: '{{number}} persona no debe nada',
     settled_other: '{{number}} personas no deben nada',
   },
@@ -40,5 +40,4 @@ export const members: Translation<typeof english> = {
   },
   amountWithPending: '{{amount}}\ncon pendientes',
   amountsWithPending: 'Con pendientes: {{amounts}}',
-  unverified: 'Estos totales no están verificados',
 };

@@ -17,9 +17,9 @@ export const navigation: Translation<typeof english> = {
   },
   backToFunds: 'Volver a tus fondos',
   formerMember: 'Antiguo miembro',
-  offline: 'Sin conexión. Los movimientos se enviarán después.',
+  offline: 'Sin conexión. Lo que registres se sincronizará después.',
   connectionRequired: 'Sin conexión. La necesitas para este paso.',
-  broken: 'Alterado: el registro de este fondo ha cambiado. Mira en qué.',
+  broken: 'Alterado: se modificó el registro. Mira qué cambió.',
   statusChanged: '{{name}}: {{status}}',
   discard: {
     title: '¿Descartar lo que has escrito?',

@@ -2,8 +2,8 @@ import type {person as english} from '../en/person';
 import type {Translation} from '../Translation';
 
 export const person: Translation<typeof english> = {
-  record: 'Anotar por esta persona',
-  recordOwn: 'Anotar a tu nombre',
+  record: 'Registrar en su nombre',
+  recordOwn: 'Registrar en tu nombre',
   formerNames_one: 'Nombre anterior',
   formerNames_other: 'Nombres anteriores',
   linkedName: 'Nombre vinculado, incluido en estos totales',
@@ -22,10 +22,10 @@ export const person: Translation<typeof english> = {
   },
   promote: {
     title: 'Nombrar organizador',
-    hint: 'Podrá anotar gastos y gestionar el fondo',
+    hint: 'Podrá gestionar el fondo',
     question: '¿Nombrar organizador a {{name}}?',
     message:
-      'Podrá anotar por cualquiera, anular movimientos, cambiar las condiciones, archivar el fondo y quitar miembros, también a ti.',
+      'Podrá registrar en nombre de cualquiera, anular movimientos, cambiar las condiciones, archivar el fondo y quitar miembros, también a ti.',
     confirm: 'Nombrar',
     success: '{{name}} ya es organizador',
   },

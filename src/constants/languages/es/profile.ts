@@ -17,9 +17,9 @@ export const profile: Translation<typeof english> = {
     title: '¿Cerrar sesión?',
     message: 'Para volver a entrar necesitarás conexión y un código nuevo.',
     unsent_one:
-      'Hay {{count}} movimiento sin enviar. Se queda en este teléfono hasta que vuelvas a entrar con la misma cuenta.',
+      'Hay {{count}} movimiento sin sincronizar. Se queda en este teléfono hasta que vuelvas a entrar con la misma cuenta.',
     unsent_other:
-      'Hay {{count}} movimientos sin enviar. Se quedan en este teléfono hasta que vuelvas a entrar con la misma cuenta.',
+      'Hay {{count}} movimientos sin sincronizar. Se quedan en este teléfono hasta que vuelvas a entrar con la misma cuenta.',
   },
   deletion: {
     action: 'Eliminar cuenta',
@@ -27,9 +27,9 @@ export const profile: Translation<typeof english> = {
     message:
       'Se borrarán tu acceso, tu correo y tu nombre, y no se puede deshacer. Tus movimientos seguirán en cada fondo como «Antiguo miembro». Sus notas también, con los nombres que contengan.',
     unsent_one:
-      'En este teléfono hay {{count}} movimiento sin enviar que se perderá.',
+      'En este teléfono hay {{count}} movimiento sin sincronizar que se perderá.',
     unsent_other:
-      'En este teléfono hay {{count}} movimientos sin enviar que se perderán.',
+      'En este teléfono hay {{count}} movimientos sin sincronizar que se perderán.',
     inProgress: 'Eliminando tu cuenta…',
     done: 'Tu cuenta se ha eliminado',
     blockedTitle: 'Antes, traspasa tus fondos',

@@ -68,7 +68,7 @@ export const reports: Translation<typeof english> = {
     entry: 'Movimiento',
     balance: 'Saldo',
     recordedBy: 'registrado por {{name}}',
-    reversedBy: 'anulado por #{{seq}}',
+    reversedBy: 'anulado por el #{{seq}}',
     integrity: 'Integridad',
     status: 'Estado',
     headHash: 'Último hash',

@@ -41,7 +41,7 @@ export const settings: Translation<typeof english> = {
     hint: 'Sigues en el fondo como miembro',
     question: '¿Dejar de ser organizador?',
     message:
-      'Solo podrás anotar tus propias promesas y aportaciones. Solo otro organizador podrá devolverte el cargo.',
+      'Solo podrás registrar tus propias promesas y aportaciones. Solo otro organizador podrá devolverte el cargo.',
     confirm: 'Dejar el cargo',
     success: 'Ahora eres miembro de {{name}}',
   },

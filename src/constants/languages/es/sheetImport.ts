@@ -79,7 +79,7 @@ export const sheetImport: Translation<typeof english> = {
     amount: 'Importe',
     date: 'Fecha',
     type: 'Tipo',
-    memo: 'Concepto',
+    memo: 'Nota',
     pledge: 'Importe prometido',
     contribution: 'Importe recaudado',
     spending: 'Importe gastado',
@@ -136,7 +136,7 @@ export const sheetImport: Translation<typeof english> = {
   },
   skipReasons: {
     heading: 'Un título o encabezado',
-    total: 'Un total, un saldo o una meta',
+    total: 'Un total, un saldo o un objetivo',
     paymentDetails: 'Datos de pago, que nunca se guardan',
     outsideList:
       'No es parte de la lista. Ponle un número o una viñeta para incluirla.',
@@ -168,7 +168,7 @@ export const sheetImport: Translation<typeof english> = {
       'Varias personas se llaman así. Cambia el nombre de una o añade este movimiento a mano.',
     nameTooLong: 'El nombre tiene más de 40 caracteres',
     recipientTooLong: 'El destinatario tiene más de 80 caracteres',
-    memoTooLong: 'El concepto tiene más de 140 caracteres',
+    memoTooLong: 'La nota tiene más de 140 caracteres',
     categoryTooLong: 'La categoría tiene más de 40 caracteres',
     receiptNoteTooLong: 'La nota del recibo tiene más de 280 caracteres',
   },

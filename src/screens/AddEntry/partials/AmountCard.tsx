@@ -73,7 +73,7 @@ export function AmountCard({
           {color: colors.primary, fontSize: getFontSize(field.value.length)},
         ]}
       />
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} hint={hint} align="center" />
       {offersOpenPledge && (
         <OpenPledgeChip form={form} onFill={field.onChange} />
       )}

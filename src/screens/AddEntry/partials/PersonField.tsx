@@ -41,7 +41,7 @@ export function PersonField({
   function describeSelection(): {value: string; hint?: string} {
     if (personId === NOBODY_ID) {
       return {
-        value: t('entryForm.person.nobody'),
+        value: t('members.nobody'),
         hint: t('entryForm.person.nobodyHint'),
       };
     }

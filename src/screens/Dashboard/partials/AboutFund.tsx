@@ -35,8 +35,8 @@ export function AboutFund(): ReactElement {
           <ListRow
             chevron
             icon="userPlus"
-            title={t('dashboard.invite')}
-            subtitle={t('dashboard.inviteHint')}
+            title={t('settings.record.invite')}
+            subtitle={t('settings.record.inviteHint')}
             onPress={() => navigation.navigate('Invite', {fundId: fund.id})}
           />
         )}
@@ -44,8 +44,8 @@ export function AboutFund(): ReactElement {
           last
           chevron
           icon="shareNodes"
-          title={t('dashboard.export')}
-          subtitle={t('dashboard.exportHint')}
+          title={t('settings.record.export')}
+          subtitle={t('settings.record.exportHint')}
           onPress={() => navigation.navigate('Export', {fundId: fund.id})}
         />
       </Card>

@@ -33,26 +33,24 @@ export function FundProgress({
     <>
       <View>
         <View style={styles.figures}>
-          <View style={styles.amounts}>
-            <Money
-              variant="figure"
-              amountMinor={collected}
-              currency={currency}
-              style={styles.collected}
-            />
+          <Money
+            variant="figure"
+            amountMinor={collected}
+            currency={currency}
+            style={styles.collected}
+          />
+          <View style={[styles.row, styles.targetAndPercent]}>
             <Text color="muted" style={styles.target}>
               {t('fundList.ofTarget', {
                 amount: formatMoney(targetMinor, currency),
               })}
             </Text>
+            <Text variant="bodyStrong">{formatPercent(progress)}</Text>
           </View>
-          <Text variant="bodyStrong" style={styles.percent}>
-            {formatPercent(progress)}
-          </Text>
         </View>
         {collectedWithPending !== collected && (
           <Text variant="caption" color="muted">
-            {t('fundList.withPending', {
+            {t('dashboard.includingPending', {
               amount: formatMoney(collectedWithPending, currency),
             })}
           </Text>

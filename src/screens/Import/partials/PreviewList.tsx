@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {Avatar} from '@components/atoms/Avatar';
+import {CardSegment} from '@components/atoms/CardSegment';
 import {ListRow} from '@components/molecules/ListRow';
 import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
+import {useStyles} from '@hooks/useStyles';
 import type {ColumnMeaning, Sheet} from '@ledger/sheets/types';
-import {isLastInCard, type PreviewItem} from '../previewItems';
+import {isFirstInCard, isLastInCard, type PreviewItem} from '../previewItems';
+import {themedStyles} from '../styles';
 import type {ImportPlanState} from '../useImportPlan';
 import {usePreviewItems} from '../usePreviewItems';
 import type {RowSelection} from '../useRowSelection';
@@ -30,6 +33,7 @@ export function PreviewList({
   selection,
   header,
 }: PreviewListProps): ReactElement {
+  const styles = useStyles(themedStyles);
   const textContext = useEntryTextContext();
   const {choices, changeChoices, plan} = planState;
   const {summary, isSelected, toggleRow, toggleAll} = selection;
@@ -49,11 +53,7 @@ export function PreviewList({
     });
   }
 
-  function renderItem({
-    item,
-    index,
-  }: ListRenderItemInfo<PreviewItem>): ReactElement {
-    const last = isLastInCard(items, index);
+  function renderRow(item: PreviewItem, last: boolean): ReactElement {
     switch (item.kind) {
       case 'section':
         return (
@@ -104,6 +104,19 @@ export function PreviewList({
           />
         );
     }
+  }
+
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<PreviewItem>): ReactElement {
+    const first = isFirstInCard(item);
+    const last = isLastInCard(items, index);
+    return (
+      <CardSegment first={first} last={last} style={first && styles.cardStart}>
+        {renderRow(item, last)}
+      </CardSegment>
+    );
   }
 
   return (

@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@hooks/useFormatters';
-import {useStyles} from '@hooks/useStyles';
-import {themedStyles} from '../styles';
 import {ChoiceRow} from './ChoiceRow';
 
 interface SelectAllRowProps {
@@ -18,12 +16,10 @@ export function SelectAllRow({
 }: SelectAllRowProps): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
-  const styles = useStyles(themedStyles);
   return (
     <ChoiceRow
       role="checkbox"
       first
-      style={styles.cardStart}
       checked={selectedCount === rowCount}
       title={t('sheetImport.preview.allRows')}
       subtitle={t('sheetImport.preview.selectedCount', {

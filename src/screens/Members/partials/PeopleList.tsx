@@ -1,6 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
+import {CardSegment} from '@components/atoms/CardSegment';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
 import type {RosterOrder, RosterRow} from '@ledger/roster';
@@ -23,7 +24,9 @@ function renderItem({item}: {item: GroupedRow}): ReactElement {
   return (
     <>
       {first && <GroupHeading groupName={groupName} groupSize={groupSize} />}
-      <PersonRow row={row} first={first} last={last} />
+      <CardSegment first={first} last={last}>
+        <PersonRow row={row} first={first} last={last} />
+      </CardSegment>
     </>
   );
 }

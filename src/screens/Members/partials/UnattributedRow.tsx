@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
 import {useFundSelector} from '@hooks/useFund';
 import {selectUnattributedTotals} from '@store/funds/rosterSelectors';
@@ -13,15 +14,16 @@ export function UnattributedRow(): ReactElement | null {
     return null;
   }
   return (
-    <TotalsRow
-      role="group"
-      leading={<IconTile icon="coins" tone="muted" round />}
-      title={t('members.nobody')}
-      description={t('members.nobodyHint')}
-      totals={totals}
-      totalsWithPending={totalsWithPending}
-      first
-      last
-    />
+    <Card padded={false}>
+      <TotalsRow
+        role="group"
+        leading={<IconTile icon="coins" tone="muted" round />}
+        title={t('members.nobody')}
+        description={t('members.nobodyHint')}
+        totals={totals}
+        totalsWithPending={totalsWithPending}
+        last
+      />
+    </Card>
   );
 }

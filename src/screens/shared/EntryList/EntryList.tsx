@@ -2,6 +2,7 @@ import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {Button} from '@components/atoms/Button';
+import {CardSegment} from '@components/atoms/CardSegment';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {Banner} from '@components/molecules/Banner';
 import {DraftRow} from '@components/organisms/DraftRow';
@@ -81,22 +82,24 @@ export function EntryList({
             title={formatters.formatDayHeading(getItemTime(item), startOfToday)}
           />
         )}
-        {'draft' in item ? (
-          <DraftRow
-            {...rowProps}
-            draft={item.draft}
-            refusal={item.refusal}
-            actorId={userId}
-            entries={fundEntries}
-            onDelete={deleteDrafts}
-          />
-        ) : (
-          <ConnectedEntryRow
-            {...rowProps}
-            entry={item}
-            lastSeenSeq={lastSeenSeq}
-          />
-        )}
+        <CardSegment first={first} last={last}>
+          {'draft' in item ? (
+            <DraftRow
+              {...rowProps}
+              draft={item.draft}
+              refusal={item.refusal}
+              actorId={userId}
+              entries={fundEntries}
+              onDelete={deleteDrafts}
+            />
+          ) : (
+            <ConnectedEntryRow
+              {...rowProps}
+              entry={item}
+              lastSeenSeq={lastSeenSeq}
+            />
+          )}
+        </CardSegment>
       </>
     );
   }

@@ -2,7 +2,11 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '@components/molecules/SelectField';
-import {PickerSheet} from '@components/organisms/PickerSheet';
+import {
+  PickerSheet,
+  sortByLabel,
+  type PickerOption,
+} from '@components/organisms/PickerSheet';
 import {useFieldError} from '@hooks/useFieldError';
 import {useFormatters} from '@hooks/useFormatters';
 import {usePreferredCurrencies} from '@hooks/usePreferredCurrencies';
@@ -30,15 +34,17 @@ export function CurrencyField({
   });
   const errorCode = fieldState.error?.message;
 
-  const options = useMemo(
-    () =>
-      [...new Set([...preferredCurrencies, ...CURRENCY_CODES])].map(code => ({
-        value: code,
-        label: getCurrencyName(code),
-        description: code,
-      })),
-    [getCurrencyName, preferredCurrencies],
-  );
+  const options = useMemo(() => {
+    function toOption(code: string): PickerOption {
+      return {value: code, label: getCurrencyName(code), description: code};
+    }
+    const preferredCodes = new Set(preferredCurrencies);
+    const otherCodes = CURRENCY_CODES.filter(code => !preferredCodes.has(code));
+    return [
+      ...Array.from(preferredCodes, toOption),
+      ...sortByLabel(otherCodes.map(toOption)),
+    ];
+  }, [getCurrencyName, preferredCurrencies]);
 
   return (
     <>
