@@ -4,7 +4,7 @@ import {createFund} from '../support/funds';
 import {createUniqueAddress, readSignInCode} from '../support/inbox';
 import {captureScreen} from './captureScreen';
 import {test} from './fixtures';
-import {pressButton} from './pressButton';
+import {pressButton} from './steps';
 
 const FIRESTORE_REQUESTS = /google\.firestore|\/databases\//;
 

@@ -3,6 +3,7 @@ import {
   findAxeViolations,
   findSmallTargets,
 } from '../support/browser/accessibility';
+import {enlargeText} from './enlargeText';
 
 const OUTPUT_DIRECTORY = '.cache/screenshots';
 const SMALL_VIEWPORT = {width: 320, height: 640};
@@ -10,32 +11,6 @@ const DEFAULT_VIEWPORT = {width: 390, height: 844};
 
 // Lists and charts measure themselves over several frames after a resize.
 const LAYOUT_SETTLE_MS = 250;
-
-/** Doubles text as a phone's setting would, except where the app caps the scale. */
-function doubleTextSize(page: Page) {
-  return page.evaluateHandle(() => {
-    const elements = [
-      ...document.querySelectorAll<HTMLElement>('[dir=auto]'),
-    ].filter(
-      element => !element.closest('[role=heading], [role=tab], [role=img]'),
-    );
-    const originalStyles = elements.map(element => element.style.cssText);
-    const sizes = elements.map(element => {
-      const {fontSize, lineHeight} = getComputedStyle(element);
-      return {
-        fontSize: `calc(2 * ${fontSize})`,
-        lineHeight: `calc(2 * ${lineHeight})`,
-      };
-    });
-    elements.forEach((element, index) =>
-      Object.assign(element.style, sizes[index]),
-    );
-    return () =>
-      elements.forEach((element, index) => {
-        element.style.cssText = originalStyles[index];
-      });
-  });
-}
 
 /**
  * Saves `<name>-<theme>-<width>.png` for both themes and widths, and
@@ -51,21 +26,41 @@ export async function captureScreen(page: Page, name: string) {
     });
   }
 
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({colorScheme});
-    for (const viewport of [SMALL_VIEWPORT, DEFAULT_VIEWPORT]) {
-      await page.setViewportSize(viewport);
-      await saveImage(`${colorScheme}-${viewport.width}`);
-    }
-    expect
-      .soft(await findAxeViolations(page), `${name}, ${colorScheme}`)
-      .toEqual([]);
+  function expectNoFindings(findings: string[], variant: string) {
+    expect.soft(findings, `${name}-${variant}`).toEqual([]);
   }
-  expect
-    .soft(await findSmallTargets(page), `${name}, touch targets`)
-    .toEqual([]);
 
-  const restoreTextSize = await doubleTextSize(page);
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await saveImage('light-320');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await saveImage('dark-320');
+  expectNoFindings(await findSmallTargets(page), 'dark-320');
+
+  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await saveImage('dark-390');
+  // Contrast is the only rule that depends on the theme.
+  expectNoFindings(
+    await findAxeViolations(page, ['color-contrast']),
+    'dark-390',
+  );
+  await page.emulateMedia({colorScheme: 'light'});
+  await saveImage('light-390');
+  expectNoFindings(await findAxeViolations(page), 'light-390');
+  expectNoFindings(await findSmallTargets(page), 'light-390');
+
+  const restoreTextSize = await enlargeText(page);
   await saveImage('large-text');
   await restoreTextSize.evaluate(restore => restore());
+}
+
+export async function captureWhenVisible(
+  page: Page,
+  text: string,
+  name: string,
+) {
+  await page.getByText(text).filter({visible: true}).first().waitFor();
+  await captureScreen(page, name);
 }

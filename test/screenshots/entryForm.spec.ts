@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {createUuid, toGuestId} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
 import {createAccount} from '../support/accounts';
@@ -8,10 +7,7 @@ import {getEntryRow} from '../support/browser/steps/trail';
 import {commitDrafts, createFund} from '../support/funds';
 import {captureScreen} from './captureScreen';
 import {expect, test} from './fixtures';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name}).click();
-}
+import {openTab, pressMatchingButton} from './steps';
 
 test('entry form for a contribution', async ({openDevice, t}) => {
   const account = await createAccount();
@@ -33,22 +29,22 @@ test('entry form for a contribution', async ({openDevice, t}) => {
     t('entryForm.fields.amount', {currency: 'EUR'}),
   );
   await openDashboard(page);
-  await pressButton(page, t('dashboard.add.contribution'));
+  await pressMatchingButton(page, t('dashboard.add.contribution'));
   await captureScreen(page, 'entry-form-empty');
 
-  await pressButton(page, t('entryForm.fields.person'));
+  await pressMatchingButton(page, t('entryForm.fields.person'));
   await page.getByRole('radio', {name: /^Ben/}).click();
   await expect(amountField).toBeFocused();
   await amountField.fill('250');
   await getEntryField(page, t('entryForm.fields.memo')).fill('Second part');
   await captureScreen(page, 'entry-form-filled');
 
-  await pressButton(page, t('entryForm.saveAndAddAnother'));
+  await pressMatchingButton(page, t('entryForm.saveAndAddAnother'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'entry-form-next-person');
 
   await page.getByRole('radio', {name: guestName}).click();
-  await pressButton(page, '999');
+  await pressMatchingButton(page, '999');
   await captureScreen(page, 'entry-form-extremes');
 });
 
@@ -67,8 +63,8 @@ test('entry form for spending', async ({openDevice, t}) => {
       amountMinor: 30_00,
     },
   ]);
-  await pressButton(page, t('dashboard.add.spending'));
-  await pressButton(page, t('entryForm.record'));
+  await pressMatchingButton(page, t('dashboard.add.spending'));
+  await pressMatchingButton(page, t('entryForm.record'));
   await captureScreen(page, 'entry-form-errors');
 
   await getEntryField(
@@ -76,15 +72,15 @@ test('entry form for spending', async ({openDevice, t}) => {
     t('entryForm.fields.amount', {currency: 'EUR'}),
   ).fill('80');
   await getEntryField(page, t('entryForm.fields.recipient')).fill('Roofer');
-  await pressButton(page, t('entryForm.showOptionalFields.spending'));
+  await pressMatchingButton(page, t('entryForm.showOptionalFields.spending'));
   await captureScreen(page, 'entry-form-optional-fields');
 
-  await pressButton(page, t('entryForm.record'));
+  await pressMatchingButton(page, t('entryForm.record'));
   await captureScreen(page, 'entry-form-duplicate');
-  await pressButton(page, t('entryForm.duplicate.confirm'));
+  await pressMatchingButton(page, t('entryForm.duplicate.confirm'));
   await captureScreen(page, 'entry-form-overspend');
 
-  await pressButton(page, t('common.cancel'));
+  await pressMatchingButton(page, t('common.cancel'));
   await account.call('archiveFund', {fundId});
   await expect(page.getByText(t('entryForm.refusal.archived'))).toBeVisible();
   await captureScreen(page, 'entry-form-archived');
@@ -100,8 +96,8 @@ test('entry form for a correction, offline', async ({openDevice, t}) => {
     },
   ]);
   await device.goOffline();
-  await page.getByRole('tab', {name: t('navigation.tabs.Trail')}).click();
+  await openTab(page, t('navigation.tabs.Trail'));
   await getEntryRow(page, 1).click();
-  await pressButton(page, t('entryDetail.correct'));
+  await pressMatchingButton(page, t('entryDetail.correct'));
   await captureScreen(page, 'entry-form-correction');
 });

@@ -7,6 +7,7 @@ import {pickSheet} from '../support/browser/steps/exchange';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';
 import {captureScreen} from './captureScreen';
 import {expect, test} from './fixtures';
+import {openTab, pressMatchingButton} from './steps';
 
 const CHAT_LIST =
   '1. Ana - 150 ✅\n2. Shop 14 - 500\n3. Chidi pledged 30\nTotal 680';
@@ -16,29 +17,23 @@ const EXTREME_SHEET = `Date,Name,Amount,Memo,Account number
 04/02/2026,Hardware shop,-999999999999.99,Tiles,
 05/02/2026,Ben,20 USD,,`;
 
-async function clickButton(page: Page, name: string) {
-  await page.getByRole('button', {name}).click();
-}
-
 async function openFromSettings(
   page: Page,
   t: TFunction,
   screen: 'import' | 'export',
 ) {
-  await page
-    .getByRole('tab', {name: t('navigation.tabs.FundSettings')})
-    .click();
-  await clickButton(page, t(`settings.record.${screen}Hint`));
+  await openTab(page, t('navigation.tabs.FundSettings'));
+  await pressMatchingButton(page, t(`settings.record.${screen}Hint`));
 }
 
 async function previewChatList(page: Page, t: TFunction) {
   await page.getByRole('textbox').fill(CHAT_LIST);
-  await clickButton(page, t('sheetImport.source.preview'));
+  await pressMatchingButton(page, t('sheetImport.source.preview'));
   await page.getByText(t('sheetImport.source.pastedList')).waitFor();
 }
 
 async function confirmChatList(page: Page, t: TFunction) {
-  await clickButton(page, t('sheetImport.preview.import', {count: 3}));
+  await pressMatchingButton(page, t('sheetImport.preview.import', {count: 3}));
   await confirmDialog(page, t('common.confirm'));
 }
 
@@ -69,11 +64,11 @@ test('export, with drafts left out and when Broken', async ({
   await captureScreen(page, 'export-broken');
 
   await device.goOffline();
-  await clickButton(page, t('common.back'));
+  await pressMatchingButton(page, t('common.back'));
   await openFromSettings(page, t, 'import');
   await previewChatList(page, t);
   await confirmChatList(page, t);
-  await clickButton(page, t('sheetImport.progress.openTrail'));
+  await pressMatchingButton(page, t('sheetImport.progress.openTrail'));
   await openFromSettings(page, t, 'export');
   await captureScreen(page, 'export-offline');
 });
@@ -88,7 +83,7 @@ test('import of a chat list, twice', async ({openDevice, t}) => {
 
   await previewChatList(page, t);
   await captureScreen(page, 'import-preview');
-  await clickButton(page, t('sheetImport.preview.sectionHints.people'));
+  await pressMatchingButton(page, t('sheetImport.preview.sectionHints.people'));
   await scrollToText(page, t('sheetImport.preview.allRows'));
   await captureScreen(page, 'import-rows');
 
@@ -96,10 +91,13 @@ test('import of a chat list, twice', async ({openDevice, t}) => {
   await page.getByText(t('sheetImport.progress.complete.message')).waitFor();
   await captureScreen(page, 'import-complete');
 
-  await clickButton(page, t('common.back'));
+  await pressMatchingButton(page, t('common.back'));
   await openFromSettings(page, t, 'import');
   await previewChatList(page, t);
-  await clickButton(page, t('sheetImport.preview.sectionHints.imported'));
+  await pressMatchingButton(
+    page,
+    t('sheetImport.preview.sectionHints.imported'),
+  );
   await captureScreen(page, 'import-repeated');
 });
 
@@ -118,7 +116,10 @@ test('import of a sheet with problems and the longest values', async ({
   await captureScreen(page, 'import-error');
 
   await pickSheet(page, EXTREME_SHEET, buttonName);
-  await clickButton(page, t('sheetImport.preview.sectionHints.columns'));
+  await pressMatchingButton(
+    page,
+    t('sheetImport.preview.sectionHints.columns'),
+  );
   await captureScreen(page, 'import-dates');
 
   await page.getByRole('radio').first().click();
@@ -127,11 +128,14 @@ test('import of a sheet with problems and the longest values', async ({
     .waitFor();
   await captureScreen(page, 'import-overspend');
 
-  await clickButton(page, t('sheetImport.preview.sectionHints.columns'));
+  await pressMatchingButton(
+    page,
+    t('sheetImport.preview.sectionHints.columns'),
+  );
   await scrollToText(page, t('sheetImport.preview.allRows'));
   await captureScreen(page, 'import-longest');
 
-  await clickButton(page, t('sheetImport.preview.import', {count: 2}));
+  await pressMatchingButton(page, t('sheetImport.preview.import', {count: 2}));
   await captureScreen(page, 'import-confirm');
 });
 

@@ -1,13 +1,12 @@
-import {addDays} from 'date-fns/addDays';
 import type {Terms} from '@ledger/funds';
 import {LIMITS} from '@ledger/limits';
 import {createAccount, type Account} from '../support/accounts';
 import {openDashboard} from '../support/browser/steps/dashboard';
-import {getFundCard, selectCalendarDate} from '../support/browser/steps/funds';
+import {getFundCard} from '../support/browser/steps/funds';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';
 import {captureScreen} from './captureScreen';
 import {expect, test} from './fixtures';
-import {pressButton} from './pressButton';
+import {openTab, pressButton, pressMatchingButton} from './steps';
 
 const LONGEST_TERMS = {
   name: 'Restoration of the parish hall roof, gutters and bell towers',
@@ -32,21 +31,29 @@ test('fund list and drawer', async ({openDevice, t}) => {
   await page.getByText(t('fundList.emptyTitle')).waitFor();
   await captureScreen(page, 'fund-list-empty');
 
-  const {fundId} = await createFundWithContribution(
-    account,
-    LONGEST_TERMS,
-    LIMITS.amountMinor - 1,
-  );
-  await account.call('archiveFund', {fundId});
   const entry = await createFundWithContribution(
     account,
     {name: 'Clinic bill', currency: 'USD', targetMinor: 3000_00},
     2000_00,
   );
   await getEntryReference(entry).update({amountMinor: 2700_00});
+  await createFundWithContribution(
+    account,
+    {name: 'Class 4B trip', currency: 'JPY', targetMinor: 240_000},
+    84_000,
+  );
   await createFundWithContribution(account, {}, 960_00);
   await expect(getFundCard(page)).toContainText('64');
   await captureScreen(page, 'fund-list-cards');
+
+  const {fundId} = await createFundWithContribution(
+    account,
+    LONGEST_TERMS,
+    LIMITS.amountMinor - 1,
+  );
+  await account.call('archiveFund', {fundId});
+  await page.getByText(t('fundList.readOnly')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'fund-list-longest');
 
   await pressButton(page, t('common.openMenu'));
   await captureScreen(page, 'drawer-open');
@@ -75,7 +82,8 @@ test('create fund and invite', async ({openDevice, t}) => {
     .click();
   await captureScreen(page, 'create-fund-deadline');
 
-  await selectCalendarDate(page, addDays(Date.now(), 1));
+  await pressButton(page, t('common.calendar.nextYear'));
+  await pressMatchingButton(page, /\b15\b/);
   await device.goOffline();
   await captureScreen(page, 'create-fund-offline');
 
@@ -176,9 +184,7 @@ test('edit terms', async ({openDevice, t}) => {
   const {fundId} = await createFund(account, LONGEST_TERMS);
   const {page} = await openDevice({account});
   await openDashboard(page, LONGEST_TERMS.name);
-  await page
-    .getByRole('tab', {name: t('navigation.tabs.FundSettings')})
-    .click();
+  await openTab(page, t('navigation.tabs.FundSettings'));
   await page.getByRole('button', {name: t('settings.terms.edit')}).click();
   await captureScreen(page, 'edit-terms-default');
 

@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {addDays} from 'date-fns/addDays';
 import {toCalendarDate} from '@ledger/calendar';
 import {createUuid, toGuestId} from '@ledger/ids';
@@ -8,6 +7,7 @@ import {openDashboard} from '../support/browser/steps/dashboard';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';
 import {captureScreen} from './captureScreen';
 import {test} from './fixtures';
+import {openTab, pressMatchingButton} from './steps';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Etxeberri';
 const LONG_FUND_NAME =
@@ -15,14 +15,6 @@ const LONG_FUND_NAME =
 
 function createGuest(guestName: string) {
   return {memberId: toGuestId(createUuid()), guestName};
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name}).last().click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', {name}).click();
 }
 
 async function createFundWithPeople() {
@@ -69,36 +61,36 @@ test('members and their pages', async ({openDevice, t}) => {
   await captureScreen(page, 'members-who-owes');
   await page.getByRole('searchbox').fill('xyz');
   await captureScreen(page, 'members-no-matches');
-  await pressButton(page, t('common.clearSearch'));
+  await pressMatchingButton(page, t('common.clearSearch'));
 
-  await pressButton(page, /^Ben Okafor,/);
+  await pressMatchingButton(page, /^Ben Okafor,/);
   await captureScreen(page, 'person-member');
-  await pressButton(page, t('person.remove.title'));
+  await pressMatchingButton(page, t('person.remove.title'));
   await captureScreen(page, 'person-remove');
   device.setBackendReachable(false);
-  await pressButton(page, t('person.remove.confirm'));
+  await pressMatchingButton(page, t('person.remove.confirm'));
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'person-error');
-  await pressButton(page, t('common.back'));
+  await pressMatchingButton(page, t('common.back'));
 
   await device.goOffline();
-  await pressButton(page, /^Carmen,/);
-  await pressButton(page, t('person.rename.title'));
+  await pressMatchingButton(page, /^Carmen,/);
+  await pressMatchingButton(page, t('person.rename.title'));
   await page.getByRole('textbox').fill('Carmen Ruiz');
   await captureScreen(page, 'person-rename');
-  await pressButton(page, t('common.save'));
-  await pressButton(page, t('person.record'));
+  await pressMatchingButton(page, t('common.save'));
+  await pressMatchingButton(page, t('person.record'));
   await page.getByRole('textbox').first().fill('30');
-  await pressButton(page, /30[.,]00/);
+  await pressMatchingButton(page, /30[.,]00/);
   await captureScreen(page, 'person-guest-offline');
-  await pressButton(page, t('person.link.title'));
+  await pressMatchingButton(page, t('person.link.title'));
   await captureScreen(page, 'person-link');
   await page.getByRole('radio', {name: 'Ben Okafor'}).click();
   await page
     .getByRole('button', {name: t('person.link.confirm'), exact: true})
     .click();
   await captureScreen(page, 'person-linked');
-  await pressButton(page, t('common.back'));
+  await pressMatchingButton(page, t('common.back'));
   await captureScreen(page, 'members-pending');
 });
 
@@ -109,7 +101,7 @@ test('a new fund', async ({openDevice, t}) => {
   await openDashboard(page);
   await openTab(page, t('navigation.tabs.Members'));
   await captureScreen(page, 'members-empty');
-  await pressButton(page, t('members.ownName', {name: 'Ana'}));
+  await pressMatchingButton(page, t('members.ownName', {name: 'Ana'}));
   await captureScreen(page, 'person-empty');
 });
 
@@ -134,7 +126,7 @@ test('the longest names and amounts in a Broken fund', async ({
   await captureScreen(page, 'settings-longest');
   await openTab(page, t('navigation.tabs.Members'));
   await captureScreen(page, 'members-longest');
-  await pressButton(page, LONG_NAME);
+  await pressMatchingButton(page, LONG_NAME);
   await captureScreen(page, 'person-longest');
 });
 
@@ -147,9 +139,9 @@ test('fund settings', async ({openDevice, t}) => {
   await captureScreen(page, 'settings-organizer');
 
   await device.goOffline();
-  await pressButton(page, t('settings.terms.edit'));
+  await pressMatchingButton(page, t('settings.terms.edit'));
   await page.getByLabel(t('createFund.fields.target')).fill('1800');
-  await pressButton(page, t('createFund.edit.submit'));
+  await pressMatchingButton(page, t('createFund.edit.submit'));
   await captureScreen(page, 'settings-pending-terms');
   await page.evaluate(() =>
     window.tallypotDev.notifications.setPermission('denied'),
@@ -161,9 +153,9 @@ test('fund settings', async ({openDevice, t}) => {
   await captureScreen(page, 'settings-unavailable-actions');
 
   await device.goOnline();
-  await pressButton(page, t('settings.archive.title'));
+  await pressMatchingButton(page, t('settings.archive.title'));
   await captureScreen(page, 'settings-archive');
-  await pressButton(page, t('settings.archive.confirm'));
+  await pressMatchingButton(page, t('settings.archive.confirm'));
   await page.getByText(t('settings.archived')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-archived');
 });

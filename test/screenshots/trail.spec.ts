@@ -12,8 +12,9 @@ import {
   getFundReference,
   readEntries,
 } from '../support/funds';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {test} from './fixtures';
+import {openTab, pressMatchingButton} from './steps';
 
 async function seedFund() {
   const ana = await createAccount('Ana');
@@ -58,18 +59,9 @@ async function seedFund() {
   return {ana, ben, fundId, entries: await readEntries(fundId)};
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name}).first().click();
-}
-
 async function openFundTrail(page: Page, t: TFunction) {
-  await pressButton(page, 'Roof repair');
-  await page.getByRole('tab', {name: t('navigation.tabs.Trail')}).click();
-}
-
-async function captureWhenVisible(page: Page, text: string, name: string) {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-  await captureScreen(page, name);
+  await pressMatchingButton(page, 'Roof repair');
+  await openTab(page, t('navigation.tabs.Trail'));
 }
 
 test('trail', async ({openDevice, t}) => {
@@ -86,10 +78,10 @@ test('trail', async ({openDevice, t}) => {
   ]);
   await captureWhenVisible(page, 'Bake sale', 'trail-entries');
 
-  await pressButton(page, t('trail.filters.person'));
+  await pressMatchingButton(page, t('trail.filters.person'));
   await captureScreen(page, 'trail-person-filter');
   await page.getByRole('radio', {name: 'Chidi'}).click();
-  await pressButton(page, t('trail.search'));
+  await pressMatchingButton(page, t('trail.search'));
   await page.getByRole('searchbox').fill('cash');
   await captureScreen(page, 'trail-search');
   await page.getByRole('searchbox').fill('tiles');
@@ -134,10 +126,10 @@ test('drafts', async ({openDevice, t}) => {
   await device.goOffline();
   for (const seq of [4, 5]) {
     await getEntryRow(page, seq).click();
-    await pressButton(page, t('entryDetail.reverse'));
+    await pressMatchingButton(page, t('entryDetail.reverse'));
     await page.getByRole('textbox').fill('Recorded twice');
-    await pressButton(page, t('entryDetail.reverseConfirm'));
-    await pressButton(page, t('common.back'));
+    await pressMatchingButton(page, t('entryDetail.reverseConfirm'));
+    await pressMatchingButton(page, t('common.back'));
     await commitDrafts(ana, fundId, [{type: 'reversal', reversesSeq: seq}]);
   }
   await page
@@ -145,7 +137,7 @@ test('drafts', async ({openDevice, t}) => {
     .waitFor({state: 'hidden'});
   await captureScreen(page, 'trail-pending');
 
-  await page.getByRole('tab', {name: t('navigation.tabs.Dashboard')}).click();
+  await openTab(page, t('navigation.tabs.Dashboard'));
   await page
     .getByRole('button', {
       name: t('common.integrityStatus.pending'),
@@ -153,9 +145,9 @@ test('drafts', async ({openDevice, t}) => {
     })
     .click();
   await captureScreen(page, 'integrity-pending');
-  await pressButton(page, t('common.back'));
+  await pressMatchingButton(page, t('common.back'));
 
-  await page.getByRole('tab', {name: t('navigation.tabs.Trail')}).click();
+  await openTab(page, t('navigation.tabs.Trail'));
   await device.goOnline();
   await captureWhenVisible(page, t('trail.drafts.delete'), 'trail-failed');
 });
@@ -166,12 +158,12 @@ test('entry detail', async ({openDevice, t}) => {
   await openFundTrail(page, t);
   await getEntryRow(page, 6).click();
   await captureScreen(page, 'entry-detail-corrected');
-  await pressButton(page, t('common.back'));
+  await pressMatchingButton(page, t('common.back'));
   await getEntryRow(page, 5).click();
   await captureScreen(page, 'entry-detail-spending');
-  await pressButton(page, t('entryDetail.reverse'));
+  await pressMatchingButton(page, t('entryDetail.reverse'));
   await captureScreen(page, 'entry-detail-reverse');
-  await pressButton(page, t('common.close'));
+  await pressMatchingButton(page, t('common.close'));
 
   await getEntryReference(entries[4]).update({amountMinor: 520_00});
   await page.getByText(t('entryDetail.mismatch')).scrollIntoViewIfNeeded();
@@ -188,7 +180,7 @@ test('report of an intact fund', async ({openDevice, t}) => {
   const {ana} = await seedFund();
   const device = await openDevice({account: ana});
   const {page} = device;
-  await pressButton(page, 'Roof repair');
+  await pressMatchingButton(page, 'Roof repair');
   await page
     .getByRole('button', {
       name: t('common.integrityStatus.verified'),
@@ -198,7 +190,7 @@ test('report of an intact fund', async ({openDevice, t}) => {
   await captureWhenVisible(page, t('integrity.verified'), 'integrity-verified');
 
   await device.setBackendReachable(false);
-  await pressButton(page, t('integrity.recheck'));
+  await pressMatchingButton(page, t('integrity.recheck'));
   await captureWhenVisible(
     page,
     t('integrity.recheckState.failed'),
@@ -222,12 +214,12 @@ test('report of a Broken fund', async ({openDevice, t}) => {
 
   await getEntryReference(entries[4]).update({amountMinor: 520_00});
   await captureWhenVisible(page, t('navigation.broken'), 'trail-broken');
-  await pressButton(page, t('navigation.broken'));
+  await pressMatchingButton(page, t('navigation.broken'));
   await captureWhenVisible(page, t('integrity.current'), 'integrity-changed');
 
   const {page: newPage} = await openDevice({account: ben});
-  await pressButton(newPage, 'Roof repair');
-  await pressButton(newPage, t('navigation.broken'));
+  await pressMatchingButton(newPage, 'Roof repair');
+  await pressMatchingButton(newPage, t('navigation.broken'));
   await captureWhenVisible(
     newPage,
     t('integrity.noOriginal'),

@@ -5,10 +5,16 @@ const MIN_TARGET_SIZE = 44;
 const TARGET_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=checkbox], [role=link]';
 
-export async function findAxeViolations(page: Page) {
-  const {violations} = await new AxeBuilder({page})
+/** Runs the rules in `ruleIds`, or every rule by default. */
+export async function findAxeViolations(page: Page, ruleIds?: string[]) {
+  // By default AxeBuilder injects and compiles axe-core on every call.
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  const {violations} = await new AxeBuilder({
+    page,
+    axeSource: isInjected ? ';' : undefined,
+  })
     .setLegacyMode()
-    .options({resultTypes: ['violations']})
+    .options({resultTypes: ['violations'], runOnly: ruleIds})
     .analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')

@@ -1,0 +1,39 @@
+import type {Page} from '@playwright/test';
+
+// react-native-web drops `maxFontSizeMultiplier` and `allowFontScaling`, so the
+// app's caps are repeated here. The first matching selector applies.
+const FONT_SCALES = [
+  {selector: '[role=heading] *', scale: 1.3},
+  {selector: '[role=tab] *', scale: 1.15},
+  // Avatar initials and the digits of a code field.
+  {selector: '[aria-hidden=true] *', scale: 1},
+  // The donut's centre, the invite code and the entry form's amount.
+  {selector: '[role=img] *', scale: 1},
+  {selector: '[role=group]:has(+ [role=img]) > :last-child', scale: 1},
+  {selector: 'input[placeholder="0"]', scale: 1},
+  {selector: '*', scale: 2},
+];
+
+/** Applies a phone's 200% text setting. Returns a handle to a function that reverts it. */
+export function enlargeText(page: Page) {
+  return page.evaluateHandle(fontScales => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto]')].map(
+      element => {
+        const {fontSize, lineHeight} = getComputedStyle(element);
+        return {element, fontSize, lineHeight, cssText: element.style.cssText};
+      },
+    );
+    for (const {element, fontSize, lineHeight} of texts) {
+      const {scale} = fontScales.find(({selector}) =>
+        element.matches(selector),
+      )!;
+      element.style.fontSize = `calc(${scale} * ${fontSize})`;
+      element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
+    }
+    return () => {
+      for (const {element, cssText} of texts) {
+        element.style.cssText = cssText;
+      }
+    };
+  }, FONT_SCALES);
+}

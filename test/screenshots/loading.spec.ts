@@ -1,0 +1,40 @@
+import type {Page} from '@playwright/test';
+import {openDashboard, openNewFund} from '../support/browser/steps/dashboard';
+import {captureScreen, captureWhenVisible} from './captureScreen';
+import {expect, test} from './fixtures';
+import {openTab, pressMatchingButton} from './steps';
+
+/** From the next start, reads of cached entries never complete. */
+function blockCachedEntryReads(page: Page) {
+  return page.addInitScript(() => {
+    const {get} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      return String(key).includes('/verified/')
+        ? ({} as IDBRequest)
+        : get.call(this, key);
+    };
+  });
+}
+
+test('screens of a fund whose entries are still being read', async ({
+  openDevice,
+  t,
+}) => {
+  const {page, device} = await openNewFund(openDevice, [
+    {type: 'contribution', memberId: null, amountMinor: 960_00},
+  ]);
+  await expect.poll(() => device.readStorageAsText()).toContain('verifiedFund');
+  await blockCachedEntryReads(page);
+  await device.restartApp();
+  await openDashboard(page);
+  await page.getByText(t('dashboard.loadingCharts')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'dashboard-loading');
+
+  await openTab(page, t('navigation.tabs.Trail'));
+  await captureWhenVisible(page, t('common.loading'), 'trail-loading');
+  await openTab(page, t('navigation.tabs.Members'));
+  await captureWhenVisible(page, t('common.loading'), 'members-loading');
+  await openTab(page, t('navigation.tabs.FundSettings'));
+  await pressMatchingButton(page, t('settings.record.integrity'));
+  await captureWhenVisible(page, t('common.loading'), 'integrity-loading');
+});
