@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+import type {CalendarDate} from './calendar';
 import type {MoneyDraft} from './drafts';
 import {isMoneyType, type Entry, type MoneyType} from './entries';
+import {getEntryDate} from './entryDates';
 import {
   calendarDateSchema,
   categorySchema,
@@ -113,7 +115,11 @@ export function toMoneyDraft(
   if (form.personId === NOBODY_ID) {
     return {...common, type: 'contribution', memberId: null, guestName: null};
   }
-  const memberId = resolvePersonId(links, form.personId);
+  // A correction stays with a linked guest, so that unlinking restores their totals.
+  const memberId =
+    identity.correctsSeq === null
+      ? resolvePersonId(links, form.personId)
+      : form.personId;
   const name = people.get(memberId)?.displayName ?? form.newGuestName;
   const guestName = isGuestId(memberId) && name !== '' ? name : null;
   return {...common, type: form.type, memberId, guestName};
@@ -123,8 +129,12 @@ export function toMoneyDraft(
 export function toCorrectionValues(
   entry: Entry,
   {currency, locale}: AmountOptions,
+  today: CalendarDate,
 ): EntryFormValues {
-  const {paidOn = '', category = ''} = getMoneyDetails(entry);
+  // Without a date of payment, the replacement would be dated `today`.
+  const entryDate = getEntryDate(entry);
+  const defaultPaidOn = entryDate < today ? entryDate : '';
+  const {paidOn = defaultPaidOn, category = ''} = getMoneyDetails(entry);
   const type = isMoneyType(entry.type) ? entry.type : EMPTY_ENTRY_FORM.type;
   return {
     type,

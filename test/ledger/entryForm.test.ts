@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {toCalendarDate} from '@ledger/calendar';
 import {toEntryContents} from '@ledger/draftEffects';
 import type {EntryContent} from '@ledger/entries';
 import {
@@ -15,6 +16,7 @@ import type {Person} from '@ledger/people';
 import {buildChain, START_TIME} from './buildChain';
 
 const AMOUNT_OPTIONS = {currency: 'EUR', locale: 'de-DE'};
+const START_DATE = toCalendarDate(START_TIME);
 const VALID_VALUES = {...EMPTY_ENTRY_FORM, amount: '40', personId: 'ana'};
 const ROSA: Person = {
   id: 'guest-rosa',
@@ -29,10 +31,13 @@ function listErrors(values: Partial<EntryFormValues>) {
   return issues.map(issue => `${v.getDotPath(issue)}: ${issue.message}`);
 }
 
-function buildDraft(values: Partial<EntryFormValues>) {
+function buildDraft(
+  values: Partial<EntryFormValues>,
+  correctsSeq: number | null = null,
+) {
   return toMoneyDraft(
     v.parse(schema, {...VALID_VALUES, ...values}),
-    {clientId: createUuid(), createdAt: START_TIME, correctsSeq: null},
+    {clientId: createUuid(), createdAt: START_TIME, correctsSeq},
     {
       people: new Map([[ROSA.id, ROSA]]),
       links: new Map([['guest-linked', 'ben']]),
@@ -80,6 +85,19 @@ test.each([
   expect(buildDraft(values)).toMatchObject(expected);
 });
 
+test('a correction keeps the memberId of a linked guest', () => {
+  expect(buildDraft({personId: 'guest-linked'}, 1)).toMatchObject({
+    memberId: 'guest-linked',
+  });
+});
+
+test('a correction on a later day keeps the date of the original', () => {
+  const [entry] = buildChain([{type: 'contribution', amountMinor: 1}]).entries;
+  expect(toCorrectionValues(entry!, AMOUNT_OPTIONS, '2030-01-01').paidOn).toBe(
+    START_DATE,
+  );
+});
+
 test.each<Partial<EntryContent>>([
   {type: 'pledge', memberId: 'ben', amountMinor: 1_500_05, memo: 'In March'},
   {type: 'contribution', memberId: null, amountMinor: 1_000_00},
@@ -92,7 +110,9 @@ test.each<Partial<EntryContent>>([
   },
 ])('the correction form round-trips a $type entry', content => {
   const [entry] = buildChain([content]).entries;
-  const draft = buildDraft(toCorrectionValues(entry!, AMOUNT_OPTIONS));
+  const draft = buildDraft(
+    toCorrectionValues(entry!, AMOUNT_OPTIONS, START_DATE),
+  );
   expect(toEntryContents(draft, 'ana', () => undefined)).toMatchObject([
     content,
   ]);

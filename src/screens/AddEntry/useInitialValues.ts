@@ -1,6 +1,7 @@
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useRouteParams} from '@hooks/useRouteParams';
+import {useToday} from '@hooks/useToday';
 import {findEntry, isMoneyType} from '@ledger/entries';
 import {
   EMPTY_ENTRY_FORM,
@@ -13,6 +14,7 @@ import {selectReplica} from '@store/funds/fundSelectors';
 export function useInitialValues(): EntryFormValues | 'loading' | 'missing' {
   const {fund, userId} = useFund();
   const {locale} = useFormatters();
+  const today = useToday();
   const replica = useFundSelector(selectReplica);
   const {
     type = EMPTY_ENTRY_FORM.type,
@@ -28,6 +30,6 @@ export function useInitialValues(): EntryFormValues | 'loading' | 'missing' {
   }
   const original = findEntry(replica.entries, correctsSeq);
   return original && isMoneyType(original.type)
-    ? toCorrectionValues(original, {currency: fund.currency, locale})
+    ? toCorrectionValues(original, {currency: fund.currency, locale}, today)
     : 'missing';
 }
