@@ -9,9 +9,9 @@ import type {SheetContext} from './types';
 const TERMINAL_COLOR_CODES = /\p{Cc}\[[\d;]*m/gu;
 const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
-// Text that already starts with an apostrophe is escaped too, so that
-// `unescapeFormula` is an exact inverse.
-const FORMULA = /^'*[=+\-@＝＋－＠]/;
+const FORMULA = /^[=+\-@＝＋－＠]/;
+/** A spreadsheet drops the zeros of "0012", rounds long numbers and makes "2-1" a date. */
+const CONVERTIBLE_TEXT = /^(?:0\d+|\d{12,}|\d+(?:[-/:.,e]\d+)+)$/i;
 /** Larger exponents are refused: spreadsheets drop digits when they write them. */
 const SCIENTIFIC_NOTATION = /^(-?\d)(?:[.,](\d+))?e\+0?(\d)$/i;
 const PHONE_OR_ACCOUNT_NUMBER = /^(?:0\d{5,}|\+\d{9,}|\d{11,})$/;
@@ -26,13 +26,19 @@ export function cleanCell(text: string): string {
   ).normalize('NFC');
 }
 
-/** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
-export function escapeFormula(text: string): string {
-  return FORMULA.test(text) ? `'${text}` : text;
+/** Ignores leading apostrophes, so that `unescapeText` is an exact inverse. */
+function needsEscaping(text: string): boolean {
+  const bareText = text.replace(/^'+/, '');
+  return FORMULA.test(bareText) || CONVERTIBLE_TEXT.test(bareText);
 }
 
-export function unescapeFormula(text: string): string {
-  return FORMULA.test(text) ? text.replace(/^'/, '') : text;
+/** Prefixes an apostrophe to text that a spreadsheet would evaluate or convert. */
+export function escapeText(text: string): string {
+  return needsEscaping(text) ? `'${text}` : text;
+}
+
+export function unescapeText(text: string): string {
+  return needsEscaping(text) ? text.replace(/^'/, '') : text;
 }
 
 function expandScientificNotation(text: string): string {

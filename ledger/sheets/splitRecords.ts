@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import {cleanCell, unescapeFormula} from './cells';
+import {cleanCell, unescapeText} from './cells';
 import type {SheetRecord} from './types';
 
 interface SplitText {
@@ -41,8 +41,7 @@ export function splitRecords(
           .slice(0, MAX_COLUMN_COUNT)
           .map(
             cell =>
-              cell &&
-              unescapeFormula(cleanCell(cell)).slice(0, MAX_CELL_LENGTH),
+              cell && unescapeText(cleanCell(cell)).slice(0, MAX_CELL_LENGTH),
           );
         result.records.push({line, text: source, cells});
       }

@@ -9,7 +9,7 @@ import {
   getMoneyEffect,
   indexReversals,
 } from '../totals';
-import {cleanCell, escapeFormula} from './cells';
+import {cleanCell, escapeText} from './cells';
 
 const COLUMNS = [
   'seq',
@@ -33,7 +33,8 @@ const COLUMNS = [
 
 type Column = (typeof COLUMNS)[number];
 
-const AMOUNT_COLUMNS: readonly Column[] = [
+const NON_TEXT_COLUMNS: readonly Column[] = [
+  'date',
   'pledge',
   'contribution',
   'spending',
@@ -54,13 +55,14 @@ export interface CsvOptions {
   locale: string;
   labels: CsvLabels;
   getPersonName: (personId: string) => string;
+  describeSettings: (entry: Entry) => string;
   /** A row above the header, for a Broken fund. */
   notice?: string;
 }
 
 function toTextCell(text: string): string {
   // The reader takes U+FFFD as a sign of a wrong encoding.
-  return escapeFormula(cleanCell(text).replace(/\uFFFD/g, '?'));
+  return escapeText(cleanCell(text).replace(/\uFFFD/g, '?'));
 }
 
 /** One row for each entry. A reversal is negative, so each amount column sums to its total. */
@@ -70,6 +72,7 @@ export function writeCsv({
   locale,
   labels,
   getPersonName,
+  describeSettings,
   notice,
 }: CsvOptions): string {
   const decimalMark = getDecimalMark(locale);
@@ -97,7 +100,7 @@ export function writeCsv({
       ...(effect && {[effect.type]: formatAmount(effect.amountMinor)}),
       balance: formatAmount(balances[index] ?? 0),
       currency,
-      memo: entry.memo,
+      memo: entry.type === 'settings' ? describeSettings(entry) : entry.memo,
       category,
       receiptNote: entry.receiptNote,
       status: reversals.has(entry.seq) ? labels.reversed : null,
@@ -108,7 +111,7 @@ export function writeCsv({
     };
     return COLUMNS.map(column => {
       const value = values[column] ?? '';
-      return AMOUNT_COLUMNS.includes(column) ? value : toTextCell(value);
+      return NON_TEXT_COLUMNS.includes(column) ? value : toTextCell(value);
     });
   });
 

@@ -2,6 +2,7 @@ import {serializeRecord} from '@ledger/record';
 import type {FundCopy} from '@ledger/replica';
 import {writeCsv} from '@ledger/sheets/writeCsv';
 import type {TextFile} from '@services/sharing/Sharing';
+import {describeEntry} from '@utils/describeEntry';
 import {buildFileName} from './buildFileName';
 import type {ReportData} from './prepareReport';
 
@@ -16,6 +17,7 @@ export function buildCsvFile(report: ReportData): TextFile {
       locale: formatters.locale,
       labels: t('sheetImport.csv', {returnObjects: true}),
       getPersonName,
+      describeSettings: entry => describeEntry(entry, report),
       notice: warning,
     }),
   };

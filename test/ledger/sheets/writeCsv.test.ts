@@ -71,6 +71,7 @@ function exportCsv(drafts: object[], overrides: Partial<CsvOptions> = {}) {
     locale: 'en-US',
     labels: TRANSLATIONS.en.sheetImport.csv,
     getPersonName: personId => NAMES[personId] ?? '',
+    describeSettings: ({seq}) => `Settings change ${seq}`,
     ...overrides,
   });
 }
@@ -93,6 +94,19 @@ describe('writeCsv', () => {
     ]);
   });
 
+  it('does not escape the date', () => {
+    expect(
+      parseCsv(exportCsv([{...CONTRIBUTION, paidOn: '2026-11-30'}])),
+    ).toMatchObject([{Date: '2026-11-30'}]);
+  });
+
+  it('describes a settings entry in the Memo column', () => {
+    const change = {kind: 'terms', targetMinor: 2000_00};
+    expect(parseCsv(exportCsv([{type: 'settings', change}]))).toMatchObject([
+      {Memo: 'Settings change 1'},
+    ]);
+  });
+
   it('uses semicolons where the decimal mark is a comma', () => {
     expect(exportCsv([CONTRIBUTION], {locale: 'es-ES'})).toContain(
       ';Ana;;"1250,50";',
@@ -103,20 +117,27 @@ describe('writeCsv', () => {
     expect(exportCsv([], {notice: 'Broken'})).toMatch(/^\uFEFFBroken\r\nSeq,/);
   });
 
-  describe.each(['=1+1', '+34 600', '-2+3', '@SUM(A1)', "'=1"])(
-    'the memo %s',
-    memo => {
-      const csv = exportCsv([{...CONTRIBUTION, memo}]);
+  describe.each([
+    '=1+1',
+    '+34 600',
+    '-2+3',
+    '@SUM(A1)',
+    "'=1",
+    '0012',
+    '2-1',
+    '3/4',
+    '1234567890123456',
+  ])('the memo %s', memo => {
+    const csv = exportCsv([{...CONTRIBUTION, memo}]);
 
-      it('is escaped', () => {
-        expect(parseCsv(csv)).toMatchObject([{Memo: `'${memo}`}]);
-      });
+    it('is escaped', () => {
+      expect(parseCsv(csv)).toMatchObject([{Memo: `'${memo}`}]);
+    });
 
-      it('is read back unchanged', () => {
-        expect(readText(csv).rows).toMatchObject([{memo}]);
-      });
-    },
-  );
+    it('is read back unchanged', () => {
+      expect(readText(csv).rows).toMatchObject([{memo}]);
+    });
+  });
 });
 
 describe('importing an exported CSV', () => {
