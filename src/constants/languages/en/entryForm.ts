@@ -54,7 +54,7 @@ export const entryForm = {
   overspend: {
     title: 'Spend more than remains?',
     message:
-      'Remaining, incl. pending: {{before}}\nAfter this entry: {{after}}',
+      'Remaining, incl. pending:\n{{before}}\n\nAfter this entry:\n{{after}}',
     confirm: 'Record anyway',
   },
   correction: {

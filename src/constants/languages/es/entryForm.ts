@@ -57,7 +57,7 @@ export const entryForm: Translation<typeof english> = {
   overspend: {
     title: '¿Gastar más de lo disponible?',
     message:
-      'Disponible, con pendientes: {{before}}\nTras este gasto: {{after}}',
+      'Disponible, con pendientes:\n{{before}}\n\nTras este gasto:\n{{after}}',
     confirm: 'Registrar igualmente',
   },
   correction: {
