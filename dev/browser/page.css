@@ -51,3 +51,11 @@ textarea {
     width: 390px;
   }
 }
+
+/* react-native-web ignores this setting, and its modals wait for `animationend`. */
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation-duration: 1ms !important;
+    animation-iteration-count: 1 !important;
+  }
+}

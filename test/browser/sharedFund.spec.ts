@@ -17,7 +17,10 @@ import {createUniqueAddress} from '../support/inbox';
 test('Two people sign in, share a fund and see one verified trail', async ({
   openDevice,
 }) => {
-  const {page: organizerPage} = await openDevice();
+  // Other tests run with reduced motion.
+  const {page: organizerPage} = await openDevice({
+    reducedMotion: 'no-preference',
+  });
   const {page: memberPage} = await openDevice();
 
   await test.step('both sign in with mailed codes', async () => {

@@ -15,6 +15,10 @@ import {
   type TestStack,
 } from './testStack';
 
+// A run is too short for the Firestore emulator to recover the CPU time of the
+// JVM's optimizing compiler and parallel garbage collector.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 interface TestRun {
   stack: TestStack;
   /** Whether a `serve` command owns the stack. */

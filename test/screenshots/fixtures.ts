@@ -16,9 +16,7 @@ export const test = base.extend<{t: TFunction}>({
   },
 
   async openDevice({openDevice, locale}, provide) {
-    await provide(options =>
-      openDevice({locale, reducedMotion: 'reduce', ...options}),
-    );
+    await provide(options => openDevice({locale, ...options}));
   },
 });
 

@@ -35,12 +35,19 @@ export const test = base.extend<Fixtures>({
     const cleanups: (() => unknown)[] = [];
 
     await provide(
-      async ({account, width = 390, height = 844, ...contextOptions} = {}) => {
+      async ({
+        account,
+        reducedMotion = 'reduce',
+        width = 390,
+        height = 844,
+        ...contextOptions
+      } = {}) => {
         const proxy = await startDeviceProxy();
         const context = await browser.newContext({
           locale: 'en-US',
           timezoneId: 'UTC',
           ...contextOptions,
+          reducedMotion,
           viewport: {width, height},
           permissions: ['clipboard-read', 'clipboard-write'],
           proxy: {server: proxy.url},
