@@ -1,6 +1,10 @@
-// These packages publish only ES modules or untranspiled React Native source.
-const TRANSFORMED_PACKAGES = [
-  '@?react-native[^/]*',
+const {compilerOptions} = require('./tsconfig.json');
+
+const ESBUILD_TRANSFORMER = '<rootDir>/test/runner/esbuildTransformer.js';
+
+// These packages publish ES modules that need none of React Native's Babel
+// plugins, and esbuild converts them in a fraction of the time.
+const ES_MODULE_PACKAGES = [
   '@?firebase',
   '@fortawesome',
   '@react-navigation',
@@ -10,11 +14,24 @@ const TRANSFORMED_PACKAGES = [
   'crypto-es',
   'gifted-charts-core',
   'immer',
+  'react-native-gifted-charts',
+  'react-native-paper',
+  'react-native-svg',
   'react-redux',
   'uuid',
-];
+].join('|');
 
-const transform = {'\\.(js|mjs|ts|tsx)$': 'babel-jest'};
+const transform = {
+  [`node_modules/(${ES_MODULE_PACKAGES})/.*\\.m?js$`]: ESBUILD_TRANSFORMER,
+  '\\.(js|mjs|ts|tsx)$': 'babel-jest',
+};
+
+const pathAliases = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    `<rootDir>/${target.replace('*', '$1')}`,
+  ]),
+);
 
 const defineNodeProject = (displayName, directories) => ({
   displayName,
@@ -29,7 +46,11 @@ module.exports = {
   // The first call of each emulated function starts a process.
   testTimeout: 60_000,
   projects: [
-    defineNodeProject('unit', ['ledger', 'app', 'simulation', 'scripts']),
+    {
+      ...defineNodeProject('unit', ['ledger', 'app', 'simulation', 'scripts']),
+      transform: {'\\.(js|mjs|ts)$': ESBUILD_TRANSFORMER},
+      moduleNameMapper: pathAliases,
+    },
     defineNodeProject('server', ['rules', 'server']),
     defineNodeProject('tampering', ['tampering']),
     {
@@ -43,7 +64,7 @@ module.exports = {
       ],
       transform,
       transformIgnorePatterns: [
-        `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+        `node_modules/(?!(@?react-native[^/]*|${ES_MODULE_PACKAGES})/)`,
       ],
     },
   ],
