@@ -29,5 +29,7 @@ export const CHROMIUM_ARGUMENTS = [
   // Compositing on the CPU costs less than emulating a GPU.
   '--disable-gpu',
   '--disable-software-rasterizer',
+  // A page lives too briefly to recover the cost of optimizing its code.
+  '--js-flags=--max-opt=1',
   `--disable-features=${[...TOOLBAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
 ];

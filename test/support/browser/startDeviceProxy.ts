@@ -32,6 +32,10 @@ export async function startDeviceProxy(
       response.destroy();
       return;
     }
+    if (url.startsWith(`${APP_ORIGIN}/`)) {
+      // Vite would compress the bundle again for every device.
+      delete headers['accept-encoding'];
+    }
     const upstream = sendRequest(
       url,
       {method, headers, agent: false},
