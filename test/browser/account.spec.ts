@@ -6,11 +6,11 @@ import {createAccount} from '../support/accounts';
 import {adminAuth, adminFirestore} from '../support/admin';
 import {expect, test} from '../support/browser/fixtures';
 import {
-  confirmDialog,
   requestSignInCode,
   selectDrawerItem,
   signIn,
 } from '../support/browser/steps/account';
+import {confirmDialog} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
 import {createFund, readEntries} from '../support/funds';

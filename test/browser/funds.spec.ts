@@ -2,11 +2,8 @@ import {COLLECTIONS} from '@ledger/collections';
 import {createAccount} from '../support/accounts';
 import {adminFirestore} from '../support/admin';
 import {expect, test} from '../support/browser/fixtures';
-import {
-  confirmDialog,
-  selectDrawerItem,
-  signIn,
-} from '../support/browser/steps/account';
+import {selectDrawerItem, signIn} from '../support/browser/steps/account';
+import {confirmDialog} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
 import {

@@ -1,8 +1,7 @@
 import {createAccount, type Account} from '../support/accounts';
 import type {Device} from '../support/browser/Device';
 import {expect, test} from '../support/browser/fixtures';
-import {confirmDialog} from '../support/browser/steps/account';
-import {goBack} from '../support/browser/steps/common';
+import {confirmDialog, goBack} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {
   completeImport,

@@ -1,10 +1,11 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from '../support/browser/fixtures';
+import {selectDrawerItem} from '../support/browser/steps/account';
 import {
   confirmDialog,
-  selectDrawerItem,
-} from '../support/browser/steps/account';
-import {getDetailRow, goBack} from '../support/browser/steps/common';
+  getDetailRow,
+  goBack,
+} from '../support/browser/steps/common';
 import {openOverview} from '../support/browser/steps/dashboard';
 import {getFundCard} from '../support/browser/steps/funds';
 import {

@@ -197,6 +197,14 @@ test("A treasurer's day", async ({openDevice}) => {
     await expect(
       page.getByRole('button', {name: 'Correction in #37'}),
     ).toContainText('€25.00');
+    const entries = await readEntries(fundId);
+    const {seq, memberId} = entries.find(
+      entry => entry.amountMinor === 250_00,
+    )!;
+    expect(entries.slice(-2)).toMatchObject([
+      {type: 'reversal', reversesSeq: seq},
+      {amountMinor: 25_00, memberId, payload: {correctsSeq: seq}},
+    ]);
     await goBack(page);
   });
 

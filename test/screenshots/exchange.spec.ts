@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import {createAccount} from '../support/accounts';
-import {confirmDialog} from '../support/browser/steps/account';
+import {confirmDialog} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {pickSheet} from '../support/browser/steps/exchange';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';

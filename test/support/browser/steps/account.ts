@@ -22,12 +22,3 @@ export async function selectDrawerItem(page: Page, name: string) {
   await page.getByRole('button', {name: 'Open menu'}).click();
   await page.getByRole('button', {name}).click();
 }
-
-export async function confirmDialog(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('button', {name}).click();
-}
-
-export async function signOut(page: Page) {
-  await selectDrawerItem(page, 'Sign out');
-  await confirmDialog(page, 'Sign out');
-}

@@ -21,3 +21,7 @@ export function readLabelsInDisplayOrder(rows: Locator) {
 export function getDetailRow(page: Page, label: string) {
   return page.getByRole('group', {name: new RegExp(`^${label}[:,] `)});
 }
+
+export async function confirmDialog(page: Page, name: string) {
+  await page.getByRole('dialog').getByRole('button', {name}).click();
+}

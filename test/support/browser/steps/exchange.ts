@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 import type {Device} from '../Device';
-import {confirmDialog} from './account';
+import {confirmDialog} from './common';
 import {openSettings} from './settings';
 
 /** Starts on any tab of a fund. */

@@ -26,7 +26,7 @@ export async function selectCalendarDate(
   await page.getByTestId(`calendar-day-${toCalendarDate(date)}`).click();
 }
 
-export async function selectCurrency(page: Page, query: string) {
+async function selectCurrency(page: Page, query: string) {
   await page.getByRole('button', {name: 'Currency:'}).click();
   await page.getByRole('searchbox').fill(query);
   await page.getByRole('radio').first().click();

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {confirmDialog} from './account';
+import {confirmDialog} from './common';
 
 export async function openMembers(page: Page) {
   await page.getByRole('tab', {name: 'Members'}).click();

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {confirmDialog} from './account';
+import {confirmDialog} from './common';
 
 const CONFIRM_LABEL_BY_ACTION = {
   'Make organizer': 'Make organizer',
