@@ -8,6 +8,7 @@ import {
   matchQualifier,
   matchStatus,
   matchType,
+  mentionsSettledPayment,
 } from './vocabulary';
 
 /** A record's text by column meaning; empty cells are absent. */
@@ -46,7 +47,9 @@ function checkPayment(
   if (matchStatus(status) === 'unpaid') {
     return 'notPaid';
   }
-  return matchStatus(status) || matchType(status) ? null : 'unknownStatus';
+  const isKnown =
+    matchStatus(status) || matchType(status) || mentionsSettledPayment(status);
+  return isKnown ? null : 'unknownStatus';
 }
 
 function checkText(row: RowContent): SkipReason | null {

@@ -97,9 +97,7 @@ function createCandidate(
   const isPaidFlag =
     matchStatus(header) === 'paid' &&
     values.some(matchStatus) &&
-    values.every(
-      value => /^[01]$/.test(value) || !isAmountLike(value, context),
-    );
+    values.every(value => /^(?:[01]|\D+)$/.test(value));
   const isForeign = hasOtherCurrency(header, context);
   return {
     header,

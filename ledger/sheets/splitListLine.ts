@@ -29,7 +29,7 @@ const UNIT_WORD =
   /^(?:k|m|hundred|thousand|million|lakh|mil|mill[oó]n|kgs?|kilos?|fils|cents)\.?$/i;
 const PLURAL_NOUN = /^(?!thanks|gracias|this)\p{Ll}{3,}s$/u;
 /** "Ana 1, 500" is 500 or 1,500. */
-const SPACED_GROUPING = /(\p{L}+)[ :-]+\d{1,2}, \d{3}\b/u;
+const SPACED_GROUPING = /(?:^|\P{L})(\p{L}+)[ :-]+\d{1,2}, \d{3}\b/u;
 /** "Brian1000". A year or a shorter number is more often part of the name. */
 const ATTACHED_AMOUNT = /^(\D*\p{L}{2})(?!20[2-4]\d\b)([1-9][\d.,]{2,}\D*)$/u;
 

@@ -93,9 +93,8 @@ const SHARE_HEADER =
 const HEADING_FILLER =
   /\b(?:list|lista|of|de|the|our|so far|money|dinero|outstanding|other|otr[oa]s)\b/g;
 const HEADING_TOPIC = / (?:for|from|para|del?) .+/;
-/** What follows "paid" in "paid by cheque" or "paid in full". */
-const PAYMENT_DETAIL =
-  /^(paid|pagad[oa]) (?:in full|in cash|cash|by|via|on|en efectivo|por|el)\b.*/;
+const SETTLED_PAYMENT =
+  /^(?:paid|pagad[oa]) (?:in full|in cash|cash|by|via|on|en efectivo|por|el)\b/;
 const UNSETTLED_PAYMENT = new RegExp(
   '\\b(?:not|yet|unpaid|pending|owes?|owing|partial|pledge[ds]?|promised|tomorrow|later|' +
     '(?:will|to) (?:pay|send|give|bring|follow|be paid)|no han?|aun no|todavia|' +
@@ -211,7 +210,7 @@ export function matchStatus(
   }
   return PAID_SYMBOLS.test(text)
     ? 'paid'
-    : STATUS_INDEX.get(toKeyword(text).replace(PAYMENT_DETAIL, '$1'))?.meaning;
+    : STATUS_INDEX.get(toKeyword(text))?.meaning;
 }
 
 /** True for "✅ = paid", which implies that a line without the mark is unpaid. */
@@ -222,6 +221,11 @@ export function isCheckMarkLegend(text: string): boolean {
     /\b(?:paid|received|pagado)\b/i.test(text) &&
     !/\d/.test(text)
   );
+}
+
+/** True for free text such as "Paid by cheque". */
+export function mentionsSettledPayment(text: string): boolean {
+  return SETTLED_PAYMENT.test(toKeyword(text));
 }
 
 /** True for free text such as "will send tomorrow". */

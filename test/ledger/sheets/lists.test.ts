@@ -43,6 +43,7 @@ describe('chat lists', () => {
     ['Ana ha pagado 50', {name: 'Ana'}],
     ['Will Promise-Okoro 50', {name: 'Will Promise-Okoro'}],
     ['伊藤：50', {name: '伊藤'}],
+    ['Ana 50 (paid by Ben)', {name: 'Ana', memo: 'paid by Ben'}],
     ['Ana 50 for flowers', {name: 'Ana', memo: 'for flowers'}],
     ['Ana pledged 50 (will pay soon)', {type: 'pledge', memo: 'will pay soon'}],
     ['Ana 50 (2 tickets)', {name: 'Ana', memo: '2 tickets'}],

@@ -90,6 +90,10 @@ describe('table layouts', () => {
     ],
     ['shares beside amounts paid', 'Name,Contribution,Paid\nAna,2000,1250.50'],
     ['a partial payment', 'Name,Due,Paid,Status\nAna,2000,1250.50,Pending'],
+    [
+      'dates under Paid',
+      'Name,Amount,Paid\nAna,1250.50,2026-12-01\nBen,0,2026-12-02\nEva,5,no',
+    ],
     ['costs beside amounts paid', 'Name,Cost,Paid\nAna,2000,1250.50'],
     ['the currency as a header', 'Student,Seat,Euros\nAna,12,1250.50'],
     [
