@@ -168,6 +168,19 @@ describe('funds', () => {
     expect(await fund.readFund()).toBeUndefined();
   });
 
+  test('a fund deleted during an audit ends the audit without an error', async () => {
+    await fund.getEntryRef(2).delete();
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    jest
+      .spyOn(firestore, 'runTransaction')
+      .mockImplementationOnce(async (...parameters) => {
+        const state = await runTransaction(...parameters);
+        await fund.fundRef.delete();
+        return state;
+      });
+    expect(await fund.runAudit()).toBeNull();
+  });
+
   test("the event of an alarm's own write causes no further write", async () => {
     const change = await captureChange(fund.fundRef, () => alterEntry(2));
     clock.time += 1000;

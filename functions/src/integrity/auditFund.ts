@@ -22,7 +22,7 @@ import {toSortedEntries} from '../firestore/toSortedEntries';
 import type {Dependencies} from '../dependencies';
 import {
   readFundConsistently,
-  runFundTransaction,
+  readFundContext,
   type FundContext,
 } from '../funds/fundTransaction';
 import {KeyedMutex} from '../common/KeyedMutex';
@@ -101,23 +101,24 @@ function computeAlarm(
   return fault && {...fault, raisedAt, checkpoints};
 }
 
-/** Returns false, and writes nothing, if the stored alarm is no longer that of `auditedFund`. */
+/** Returns false, and writes nothing, if the fund is gone or its alarm is no longer that of `auditedFund`. */
 function compareAndSetAlarm(
   firestore: Firestore,
   auditedFund: Fund,
   alarm: Alarm | null,
 ): Promise<boolean> {
-  return runFundTransaction(
-    firestore,
-    auditedFund.id,
-    async ({transaction, fundRef, fund}) => {
-      const isUnchanged = isDeepStrictEqual(fund.alarm, auditedFund.alarm);
-      if (isUnchanged) {
-        transaction.update(fundRef, {alarm});
-      }
-      return isUnchanged;
-    },
-  );
+  return firestore.runTransaction(async transaction => {
+    const context = await readFundContext(
+      firestore,
+      transaction,
+      auditedFund.id,
+    );
+    if (!context || !isDeepStrictEqual(context.fund.alarm, auditedFund.alarm)) {
+      return false;
+    }
+    transaction.update(context.fundRef, {alarm});
+    return true;
+  });
 }
 
 /**
