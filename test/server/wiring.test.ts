@@ -1,5 +1,3 @@
-import {setTimeout as delay} from 'node:timers/promises';
-import {isDeepStrictEqual} from 'node:util';
 import type {DocumentReference} from 'firebase-admin/firestore';
 import {REQUEST_SCHEMAS, type CallableName} from '@ledger/api';
 import {DEVELOPMENT_PARAMETERS} from '../../dev/backend/settings';
@@ -21,6 +19,7 @@ import {
 } from '../support/funds';
 import {createUniqueAddress, readMail} from '../support/inbox';
 import {ports} from '../support/ports';
+import {waitForValue} from '../support/waitForValue';
 import {seedAttempts} from './support/attempts';
 import {createDraft, createFundRequest} from './support/funds';
 import {countOutcomes, createArray, getOutcome} from './support/outcomes';
@@ -28,23 +27,13 @@ import {countOutcomes, createArray, getOutcome} from './support/outcomes';
 const SESSION_CALLABLES = (
   Object.keys(REQUEST_SCHEMAS) as CallableName[]
 ).filter(name => !name.endsWith('SignInCode'));
-const TRIGGER_TIMEOUT_MS = 45_000;
-const POLL_INTERVAL_MS = 50;
 
 async function waitForField(
   ref: DocumentReference,
   field: string,
   expected: unknown,
 ) {
-  const deadline = Date.now() + TRIGGER_TIMEOUT_MS;
-  const readField = async () => (await ref.get()).get(field);
-  while (
-    Date.now() < deadline &&
-    !isDeepStrictEqual(await readField(), expected)
-  ) {
-    await delay(POLL_INTERVAL_MS);
-  }
-  expect(await readField()).toEqual(expected);
+  await waitForValue(async () => (await ref.get()).get(field), expected);
 }
 
 describe('sessions', () => {

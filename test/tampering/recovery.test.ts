@@ -1,0 +1,138 @@
+import {HEAD_FAULT, TERMS_FAULT} from '@ledger/faults';
+import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
+import {waitForValue} from '../support/waitForValue';
+import {
+  startPhone,
+  startVerifiedPhone,
+  stopPhones,
+  type Phone,
+} from './support/Phone';
+import {
+  alterAmount,
+  ALTERED_AMOUNT_FAULT,
+  appendForgedEntry,
+  deleteEntry,
+  LAST_ENTRY_FAULT,
+  readAlarm,
+  restoreChain,
+  rollBackHead,
+  spendWithAlteredRole,
+  updateFund,
+  updateMembership,
+  waitForAlarm,
+  writeEntry,
+} from './support/tampering';
+import {
+  createTestFund,
+  HEAD_SEQ,
+  SPENDING_SEQ,
+  type TestFund,
+} from './support/testFund';
+
+let fund: TestFund;
+let phone: Phone;
+
+beforeEach(async () => {
+  fund = await createTestFund();
+  phone = await startVerifiedPhone(fund);
+});
+
+afterEach(stopPhones);
+
+describe('after an entry is altered', () => {
+  const restoreEntry = () => writeEntry(fund.getEntry(SPENDING_SEQ));
+
+  beforeEach(async () => {
+    await alterAmount(fund);
+    await phone.expectBroken(ALTERED_AMOUNT_FAULT);
+  });
+
+  test('an exact restore clears the status and the alarm', async () => {
+    await restoreEntry();
+    await phone.expectVerified(HEAD_SEQ);
+    expect(await readAlarm(fund)).toBeNull();
+  });
+
+  test('an exact restore clears a phone that was offline during it', async () => {
+    await phone.setOnline(false);
+    await restoreEntry();
+    await phone.setOnline(true);
+    await phone.expectVerified(HEAD_SEQ);
+  });
+
+  test('an exact restore clears a phone on the fund list that never saw the original', async () => {
+    const newPhone = await startPhone(fund, {isFundOpen: false});
+    await newPhone.expectBroken(ALTERED_AMOUNT_FAULT);
+    await restoreEntry();
+    await newPhone.expectVerified(HEAD_SEQ);
+  });
+
+  test('an entry recorded while Broken verifies after the restore', async () => {
+    await fund.commitDraft();
+    await restoreEntry();
+    await phone.expectVerified(HEAD_SEQ + 1);
+  });
+
+  test('an offline restart keeps the status and the original entries', async () => {
+    const storageItems = await phone.stop();
+    const restartedPhone = await startPhone(fund, {
+      storageItems,
+      isOnline: false,
+    });
+    await restartedPhone.expectState(
+      (state, fundId) => selectEntries(state, fundId).length,
+      HEAD_SEQ,
+    );
+    expect(restartedPhone.select(selectReplica)?.verified?.entries).toEqual(
+      fund.entries,
+    );
+    await restartedPhone.expectBroken(ALTERED_AMOUNT_FAULT);
+    expect(restartedPhone.reportedStatuses).not.toContain('verified');
+  });
+});
+
+test('restoring a deleted entry clears the status', async () => {
+  await deleteEntry(fund, 2);
+  await phone.expectBroken({kind: 'gap', firstBadSeq: 2});
+  await writeEntry(fund.getEntry(2));
+  await phone.expectVerified(HEAD_SEQ);
+});
+
+test('undoing a rollback clears the status', async () => {
+  await rollBackHead(fund);
+  await phone.expectBroken(LAST_ENTRY_FAULT);
+  await restoreChain(fund);
+  await phone.expectVerified(HEAD_SEQ);
+});
+
+test('restoring a role that was not used clears the status', async () => {
+  await updateMembership(fund, fund.member, {role: 'organizer'});
+  await phone.expectBroken(TERMS_FAULT);
+  await updateMembership(fund, fund.member, {role: 'member'});
+  await phone.expectVerified(HEAD_SEQ);
+});
+
+test('restoring a role that was used clears nothing, even on Re-check', async () => {
+  await spendWithAlteredRole(fund);
+  await phone.recheckFund();
+  await phone.expectBroken(TERMS_FAULT);
+  expect(await readAlarm(fund)).toMatchObject(TERMS_FAULT);
+});
+
+test('removing a forged entry clears a phone that saw it only under the alarm', async () => {
+  await phone.setOnline(false);
+  await appendForgedEntry(fund);
+  await waitForAlarm(fund);
+  await phone.setOnline(true);
+  await phone.expectBroken(HEAD_FAULT);
+  await restoreChain(fund);
+  await phone.expectVerified(HEAD_SEQ);
+});
+
+test('an alarm written on an unaltered fund is cleared', async () => {
+  await updateFund(fund, {
+    alarm: {...HEAD_FAULT, raisedAt: 1, checkpoints: []},
+  });
+  await waitForValue(() => readAlarm(fund), null);
+  await phone.expectVerified(HEAD_SEQ);
+});
