@@ -290,6 +290,16 @@ test('a phone on the fund list ends Broken without opening the fund', async () =
   await phone.expectBroken(ALTERED_AMOUNT_FAULT);
 });
 
+test('a running app that lost its network ends Broken when it reconnects', async () => {
+  const fund = await createTestFund();
+  const phone = await startVerifiedPhone(fund);
+  await phone.setOnline(false);
+  await fund.commitDraft();
+  await alterAmount(fund);
+  await phone.setOnline(true);
+  await phone.expectBroken(ALTERED_AMOUNT_FAULT);
+});
+
 test('an app that was closed during the tampering ends Broken at its next start', async () => {
   const fund = await createTestFund();
   const storageItems = await (await startVerifiedPhone(fund)).stop();

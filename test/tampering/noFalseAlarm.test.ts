@@ -117,11 +117,7 @@ describe('no phone ever reports Broken after', () => {
   });
 
   test('a start offline, with a commit before the network returns', async () => {
-    const storageItems = await (await startVerifiedPhone(fund)).stop();
-    const phone = await startVerifiedPhone(fund, {
-      storageItems,
-      isOnline: false,
-    });
+    const phone = await startOfflinePhone(fund);
     await fund.commitDraft();
     await phone.setOnline(true);
     await phone.expectVerified(HEAD_SEQ + 1);

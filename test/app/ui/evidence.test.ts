@@ -69,3 +69,11 @@ test('says when it omits differences', async () => {
     'These are the first 25 of 30 differences.',
   );
 });
+
+test('names an entry that its actor was not allowed to record', async () => {
+  const current = buildChain([{type: 'spending', actorId: 'ben'}]);
+
+  expect(await createEvidence(null, current)).toContain(
+    'Entry #1 wasn’t allowed.',
+  );
+});

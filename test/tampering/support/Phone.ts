@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import type {Fault} from '@ledger/faults';
 import {startApp} from '@store/app/startApp';
 import {createAppStore, type AppStore} from '@store/createAppStore';
@@ -102,6 +103,8 @@ export class Phone {
   async stop() {
     runningPhones.delete(this);
     this.stopApp();
+    // Lets the listeners detach first: the emulator keeps those of a closed stream.
+    await setImmediate();
     await this.connection.close();
     return new Map(this.services.storageItems);
   }
@@ -170,11 +173,11 @@ export async function startVerifiedPhone(
   return phone;
 }
 
-/** Starts a phone that verifies the fund and then loses its network. */
+/** Starts a phone that has verified the fund and has since been restarted offline. */
 export async function startOfflinePhone(fund: TestFund) {
   const phone = await startVerifiedPhone(fund);
-  await phone.setOnline(false);
-  return phone;
+  const storageItems = await phone.stop();
+  return startVerifiedPhone(fund, {storageItems, isOnline: false});
 }
 
 export async function stopPhones() {
