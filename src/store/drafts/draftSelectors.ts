@@ -1,5 +1,5 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {toEntryContents} from '@ledger/draftEffects';
+import {toEntryContents, toOwnContent} from '@ledger/draftEffects';
 import {getReversedSeq} from '@ledger/drafts';
 import {findEntry, type Entry, type EntryContent} from '@ledger/entries';
 import {indexReversals} from '@ledger/totals';
@@ -20,6 +20,9 @@ const getClientIds = weakMapMemoize(
 );
 
 const getReversals = weakMapMemoize(indexReversals);
+
+// An import's queue of up to 5,000 drafts changes several times for each batch.
+const getOwnContent = weakMapMemoize(toOwnContent);
 
 /** An entry is reversed at most once, so a later draft that reverses it again will be refused. */
 function omitRepeatedReversals(
@@ -64,7 +67,11 @@ export const selectPendingContents = createSelector(
     drafts.length === 0
       ? NO_CONTENTS
       : omitRepeatedReversals(drafts, entries).flatMap(({draft}) =>
-          toEntryContents(draft, userId ?? '', seq => findEntry(entries, seq)),
+          getReversedSeq(draft) === null
+            ? getOwnContent(draft, userId ?? '')
+            : toEntryContents(draft, userId ?? '', seq =>
+                findEntry(entries, seq),
+              ),
         ),
 );
 
