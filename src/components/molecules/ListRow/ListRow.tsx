@@ -5,6 +5,7 @@ import {IconTile} from '@components/atoms/IconTile';
 import {Row, type RowProps} from '@components/atoms/Row';
 import {Text} from '@components/atoms/Text';
 import {SPACING, type Tone} from '@constants/theme';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import type {IconName} from '@icons/icons';
 
 interface ListRowProps extends RowProps {
@@ -35,6 +36,7 @@ export function ListRow({
   chevron = false,
   ...rowProps
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Row {...rowProps}>
       {icon ? (
@@ -43,7 +45,7 @@ export function ListRow({
         leading
       )}
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
           <Text
             variant="bodyStrong"
             color={rowProps.disabled ? 'muted' : 'text'}
@@ -78,6 +80,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   titles: {flexGrow: 1, flexBasis: '48%'},
+  // Leaves room beside the title for an icon but not for an amount.
+  wideTitles: {flexBasis: '70%'},
   footnote: {width: '100%', paddingTop: SPACING.xs},
   trailing: {maxWidth: '100%', alignItems: 'flex-end'},
 });

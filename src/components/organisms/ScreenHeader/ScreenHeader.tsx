@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
 import {SPACING, TYPOGRAPHY} from '@constants/theme';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 
 export interface ScreenHeaderProps {
   /** The bold first line. */
@@ -29,6 +30,7 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.header, (onBack ?? onMenu) && styles.withButton]}>
       <View style={styles.leading}>
@@ -51,7 +53,10 @@ export function ScreenHeader({
         )}
       </View>
       <View style={styles.content}>
-        <View accessible role="heading" style={styles.heading}>
+        <View
+          accessible
+          role="heading"
+          style={[styles.heading, hasLargeText && styles.wideHeading]}>
           <Text
             variant={title.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'heading'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -93,5 +98,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   heading: {flexGrow: 1, flexBasis: 160},
+  wideHeading: {flexBasis: '70%'},
   trailing: {maxWidth: '100%', flexDirection: 'row', alignItems: 'center'},
 });

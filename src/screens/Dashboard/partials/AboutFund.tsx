@@ -43,7 +43,7 @@ export function AboutFund(): ReactElement {
         <ListRow
           last
           chevron
-          icon="shareNodes"
+          icon="fileExport"
           title={t('settings.record.export')}
           subtitle={t('settings.record.exportHint')}
           onPress={() => navigation.navigate('Export', {fundId: fund.id})}

@@ -10,7 +10,6 @@ import {useFormatters} from '@hooks/useFormatters';
 import type {IconName} from '@icons/icons';
 import {joinParts} from '@utils/describeEntry';
 import {styles} from '../styles';
-import {useIsSingleColumn} from '../useIsSingleColumn';
 
 interface TotalTileProps {
   label: string;
@@ -21,6 +20,7 @@ interface TotalTileProps {
   amountWithPendingMinor: number;
   isOverspent: boolean;
   isUnverified: boolean;
+  fullWidth: boolean;
 }
 
 export const TotalTile = memo(function TotalTileView({
@@ -32,10 +32,10 @@ export const TotalTile = memo(function TotalTileView({
   amountWithPendingMinor,
   isOverspent,
   isUnverified,
+  fullWidth,
 }: TotalTileProps): ReactElement {
   const {t} = useTranslation();
   const {formatMoney} = useFormatters();
-  const isSingleColumn = useIsSingleColumn();
   const warning = joinParts([
     isOverspent && t('dashboard.overspent'),
     isUnverified && t('dashboard.unverifiedTotal'),
@@ -53,7 +53,7 @@ export const TotalTile = memo(function TotalTileView({
       accessible
       role="group"
       aria-label={`${label}: ${joinParts(figures, ', ')}`}
-      style={[styles.tile, isSingleColumn && styles.fullWidth]}>
+      style={[styles.tile, fullWidth && styles.fullWidth]}>
       <View style={styles.tileHeading}>
         <IconTile
           round

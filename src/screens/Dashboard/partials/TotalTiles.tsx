@@ -3,7 +3,9 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
+import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {
   selectTotals,
@@ -22,6 +24,9 @@ const TILES = [
   {name: 'outstanding', icon: 'hourglassHalf', tone: 'accent'},
 ] as const;
 
+// In half of a 320-point screen, a longer amount would wrap between its digits.
+const MAX_HALF_WIDTH_LENGTH = 14;
+
 export function TotalTiles({
   isUnverified,
 }: {
@@ -29,6 +34,8 @@ export function TotalTiles({
 }): ReactElement {
   const {t} = useTranslation();
   const {fund} = useFund();
+  const {formatMoney} = useFormatters();
+  const hasLargeText = useHasLargeText();
   const committed = {
     ...useFocusedFundSelector(selectTotals),
     target: fund.targetMinor,
@@ -39,6 +46,11 @@ export function TotalTiles({
       state => selectFundWithPending(state, fund).targetMinor,
     ),
   };
+  const hasLongAmount = TILES.some(
+    ({name}) =>
+      formatMoney(committed[name], fund.currency).length >
+      MAX_HALF_WIDTH_LENGTH,
+  );
   return (
     <View style={styles.tiles}>
       {TILES.map(({name, icon, tone}) => (
@@ -47,6 +59,7 @@ export function TotalTiles({
           label={t(`dashboard.totals.${name}`)}
           icon={icon}
           tone={tone}
+          fullWidth={hasLargeText || hasLongAmount}
           currency={fund.currency}
           amountMinor={committed[name]}
           amountWithPendingMinor={withPending[name]}
