@@ -23,6 +23,8 @@ export async function captureScreen(page: Page, name: string) {
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${locale}/${name}-${variant}.png`,
+      // Completes the colour transitions that a change of theme starts.
+      animations: 'disabled',
     });
   }
 

@@ -5,8 +5,8 @@ import type {Page} from '@playwright/test';
 const FONT_SCALES = [
   {selector: '[role=heading] *', scale: 1.3},
   {selector: '[role=tab] *', scale: 1.15},
-  // Avatar initials and the digits of a code field.
-  {selector: '[aria-hidden=true] *', scale: 1},
+  // Avatar initials.
+  {selector: '[aria-hidden=true] > :only-child', scale: 1},
   // The donut's centre, the invite code and the entry form's amount.
   {selector: '[role=img] *', scale: 1},
   {selector: '[role=group]:has(+ [role=img]) > :last-child', scale: 1},

@@ -168,9 +168,9 @@ test('fund list with unsent drafts', async ({openDevice, t}) => {
   });
   await page.unroute('**/commitEntry');
   await device.goOnline();
-  await page
-    .getByText(t('fundList.failedDrafts', {count: 1}), {exact: true})
-    .waitFor();
+  await expect(getFundCard(page, 'Class 4B trip')).toContainText(
+    t('fundList.failedDrafts', {count: 1}),
+  );
   await page.getByRole('button', {name: t('trail.drafts.delete')}).waitFor();
   await captureScreen(page, 'fund-list-failed-drafts');
 
