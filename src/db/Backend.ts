@@ -50,6 +50,8 @@ export interface Database {
     window: EntryWindow,
     observer: Observer<FundView>,
   ): Unsubscribe;
+  /** Makes every listener connect again now, without its back-off. */
+  reconnectListeners(): Promise<void>;
   fetchFund(fundId: string): Promise<Fund | null>;
   fetchMembership(fundId: string, userId: string): Promise<Membership | null>;
   fetchPeople(fundId: string): Promise<FundPeople>;

@@ -1,7 +1,9 @@
 import {
   collection,
   collectionGroup,
+  disableNetwork,
   doc,
+  enableNetwork,
   limit,
   onSnapshot,
   onSnapshotsInSync,
@@ -22,7 +24,10 @@ import type {Database, EntryWindow, FundView} from '../Backend';
 // Without metadata events, a listener is not told when cached data is confirmed.
 const WITH_METADATA = {includeMetadataChanges: true};
 
-type Listeners = Pick<Database, Extract<keyof Database, `watch${string}`>>;
+export type Listeners = Pick<
+  Database,
+  Extract<keyof Database, `watch${string}`> | 'reconnectListeners'
+>;
 
 interface QueryMirror<Value> {
   values: readonly Value[];
@@ -129,6 +134,13 @@ function watchFund(
 
 export function createListeners(firestore: Firestore): Listeners {
   return {
+    // On React Native the SDK is not told of network changes. It would wait for
+    // a dead connection to time out, or for a back-off of about a minute.
+    async reconnectListeners() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+
     watchFund: (fundId, window, observer) =>
       watchFund(firestore, fundId, window, observer),
 

@@ -17,11 +17,12 @@ import type {Entry} from '@ledger/entries';
 import {toEntry, toFund, toGuest, toMembership} from '@ledger/storedDocuments';
 import type {Database} from '../Backend';
 import {awaitResponse} from './awaitResponse';
+import type {Listeners} from './listeners';
 
 const PAGE_SIZE = 500;
 const PAGE_TIMEOUT_MS = 60_000;
 
-type Requests = Omit<Database, `watch${string}`>;
+type Requests = Omit<Database, keyof Listeners>;
 
 /**
  * Uses the Lite SDK: the full SDK answers a one-off read from an active listener,

@@ -59,6 +59,10 @@ export class UserSession {
 
   /** Retries at once whatever is waiting out a back-off. */
   resume(): void {
+    const {database, reportError} = this.context;
+    database
+      .reconnectListeners()
+      .catch(error => reportError(error, {operation: 'sync'}));
     this.queue.resume();
     this.funds.resume();
   }

@@ -36,6 +36,17 @@ describe('the listener', () => {
     expect(listFromSeqs()).toEqual([251]);
   });
 
+  test('reconnects as soon as the device is online again', async () => {
+    const {device, fundId, commitAsOrganizer} = await startScenario(3);
+    device.setOnline(false);
+    await commitAsOrganizer(createContributions(1));
+
+    device.setOnline(true);
+    await finishPendingWork();
+
+    expect(selectEntries(device.app.store.getState(), fundId)).toHaveLength(4);
+  });
+
   test('covers the last 200 entries of the open fund', async () => {
     const {device, fundId} = await startScenario(250);
     const listFromSeqs = spyOnListeners(device);

@@ -22,6 +22,10 @@ export class SimulatedNetwork {
 
   setOnline(isOnline: boolean) {
     this.isOnline = isOnline;
+  }
+
+  /** As on React Native, listeners do not detect that the network is back. */
+  reconnectListeners() {
     this.reconnections.emit();
   }
 

@@ -126,6 +126,7 @@ export function createMemoryBackend(
         watchQuery('watchFund', observer, callerId =>
           readView(callerId, fundId, fromSeq, limit),
         ),
+      reconnectListeners: async () => network.reconnectListeners(),
       fetchFund: fundId =>
         sendRequest('fetchFund', callerId => readView(callerId, fundId).fund),
       fetchPeople: fundId =>
