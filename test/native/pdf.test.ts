@@ -17,12 +17,18 @@ test('renderPdf requests white A4 pages', async () => {
 
   expect(convert).toHaveBeenCalledWith(
     expect.objectContaining({
-      html: '<p>Roof</p>',
       width: 595,
       height: 842,
       bgColor: '#FFFFFF',
     }),
   );
+});
+
+test('renderPdf keeps the document out of the 4 kB that Android logs', async () => {
+  await renderer.renderPdf('<p>Roof</p>', 'roof.pdf');
+
+  const [{html}] = convert.mock.lastCall;
+  expect(html).toMatch(/^ {4096}<p>Roof<\/p>$/);
 });
 
 test('renderPdf returns the content as a data URI', async () => {

@@ -11,13 +11,17 @@ const IOS_PAGE_STYLE = {
   shouldPrintBackgrounds: true,
 };
 
+// On Android the library writes its options to the system log, which truncates
+// a message at 4 kB. HTML parsers ignore whitespace before the doctype.
+const LOG_PADDING = ' '.repeat(4096);
+
 export function createHtmlToPdfRenderer(): PdfRenderer {
   return {
     async renderPdf(html, fileName) {
       // Android adds random digits to the name of the file on disk, so return
       // the content, which the share sheet saves under `fileName`.
       const {base64} = await generatePDF({
-        html,
+        html: LOG_PADDING + html,
         base64: true,
         ...A4_SIZE_POINTS,
         ...IOS_PAGE_STYLE,
