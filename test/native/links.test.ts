@@ -4,11 +4,11 @@ import {flushPromises} from './support/startNativeRuntime';
 
 const INVITE_URL = 'tallypot://join/042913';
 
-async function launchWithUrl(url) {
+let links;
+let listener;
+
+function setLaunchUrl(url) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
-  const links = createIncomingLinks();
-  await flushPromises();
-  return links;
 }
 
 function openUrl(url) {
@@ -16,29 +16,52 @@ function openUrl(url) {
   handleUrl({url});
 }
 
-test('a listener that subscribes after launch receives the launch URL', async () => {
-  const links = await launchWithUrl(INVITE_URL);
-  const listener = jest.fn();
+beforeEach(() => {
+  setLaunchUrl(null);
+  links = createIncomingLinks();
+  listener = jest.fn();
+});
+
+test('the launch URL is reported', async () => {
+  setLaunchUrl(INVITE_URL);
+
+  links.onOpen(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[INVITE_URL]]);
+});
+
+test('the launch URL of a second Android activity in one process is reported', async () => {
+  const unsubscribe = links.onOpen(jest.fn());
+  await flushPromises();
+  unsubscribe();
+  setLaunchUrl(INVITE_URL);
+
+  links.onOpen(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[INVITE_URL]]);
+});
+
+test('a URL opened before the app subscribes is reported', () => {
+  openUrl(INVITE_URL);
 
   links.onOpen(listener);
 
   expect(listener.mock.calls).toEqual([[INVITE_URL]]);
 });
 
-test('the launch URL is not replayed to a second subscription', async () => {
-  const links = await launchWithUrl(INVITE_URL);
+test('an opened URL is not replayed to a second subscription', () => {
+  openUrl(INVITE_URL);
   const unsubscribe = links.onOpen(jest.fn());
   unsubscribe();
-  const listener = jest.fn();
 
   links.onOpen(listener);
 
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('a URL opened while the app runs is reported', async () => {
-  const links = await launchWithUrl(null);
-  const listener = jest.fn();
+test('a URL opened while the app runs is reported', () => {
   links.onOpen(listener);
 
   openUrl(INVITE_URL);
@@ -46,9 +69,7 @@ test('a URL opened while the app runs is reported', async () => {
   expect(listener.mock.calls).toEqual([[INVITE_URL]]);
 });
 
-test('an unsubscribed listener receives no URL', async () => {
-  const links = await launchWithUrl(null);
-  const listener = jest.fn();
+test('an unsubscribed listener receives no URL', () => {
   const unsubscribe = links.onOpen(listener);
 
   unsubscribe();
