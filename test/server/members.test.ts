@@ -211,6 +211,18 @@ describe('deleteAccount', () => {
     expect((await fund.readMembership(user))?.displayName).not.toBe('Cleo');
   });
 
+  test('keeps the user document when deleting the sign-in fails', async () => {
+    jest
+      .spyOn(auth, 'deleteUser')
+      .mockRejectedValueOnce(new Error('Auth is unavailable'));
+    await expect(member.call('deleteAccount', {})).rejects.toThrow(
+      'Auth is unavailable',
+    );
+    expect((await firestore.doc(`users/${member.userId}`).get()).exists).toBe(
+      true,
+    );
+  });
+
   test('a retry writes nothing more', async () => {
     await member.call('deleteAccount', {});
     await member.call('deleteAccount', {});

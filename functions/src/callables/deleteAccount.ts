@@ -1,4 +1,3 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import type {CallableResponse} from '@ledger/api';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
@@ -10,12 +9,12 @@ import {deleteAuthUser} from '../signIn/accounts';
 import {leaveFund} from './leaveFund';
 
 /**
- * Deletes the user document and every copy of the name, unless the user is in
- * an active fund. Returns the ids of the funds that blocked it. Creating and
- * joining read the user document, so neither can interleave with this.
+ * Deletes the sign-in, the user document and every copy of the name, unless the
+ * user is in an active fund. Returns the ids of the funds that blocked it. Creating
+ * and joining read the user document, so neither can interleave with this.
  */
-function tryEraseProfile(
-  firestore: Firestore,
+function tryEraseAccount(
+  {firestore, auth}: Dependencies,
   userId: string,
 ): Promise<string[]> {
   return firestore.runTransaction(async transaction => {
@@ -26,6 +25,8 @@ function tryEraseProfile(
     );
     const activeFundIds = await readActiveFundIds(transaction, memberships);
     if (activeFundIds.length === 0) {
+      // First, because the app signs out, and cannot retry, once the user document is deleted.
+      await deleteAuthUser(auth, userId);
       for (const membership of memberships) {
         transaction.update(membership.ref, {displayName: null});
       }
@@ -35,17 +36,17 @@ function tryEraseProfile(
   });
 }
 
-/** Every step is idempotent, and the sign-in is deleted last, so a retry completes it. */
+/** Every step is idempotent, so a retry completes an interrupted deletion. */
 export async function deleteAccount(
   dependencies: Dependencies,
   caller: Caller,
   data: unknown,
 ): Promise<CallableResponse<'deleteAccount'>> {
-  const {firestore, auth} = dependencies;
+  const {firestore} = dependencies;
   const userId = requireUserId(caller);
   parseRequest('deleteAccount', data);
 
-  let blockingFundIds = await tryEraseProfile(firestore, userId);
+  let blockingFundIds = await tryEraseAccount(dependencies, userId);
   while (blockingFundIds.length > 0) {
     // Every fund is checked before any is left, so that a refusal changes nothing.
     await Promise.all(
@@ -58,8 +59,7 @@ export async function deleteAccount(
     for (const fundId of blockingFundIds) {
       await leaveFund(dependencies, caller, {fundId});
     }
-    blockingFundIds = await tryEraseProfile(firestore, userId);
+    blockingFundIds = await tryEraseAccount(dependencies, userId);
   }
-  await deleteAuthUser(auth, userId);
   return null;
 }
