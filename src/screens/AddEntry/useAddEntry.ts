@@ -87,6 +87,7 @@ export function useAddEntry(initialValues: EntryFormValues): AddEntryModel {
     form.reset(nextValues, {keepFieldsRef: true});
     setClientId(createUuid());
     if (nextValues.type !== 'spending' && nextValues.personId === '') {
+      Keyboard.dismiss();
       setPersonPicker({isOpen: true, savedMessage});
     } else {
       showToast(savedMessage);

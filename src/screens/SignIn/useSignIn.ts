@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {Keyboard} from 'react-native';
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useNavigation} from '@react-navigation/native';
 import {useForm, useWatch, type Control} from 'react-hook-form';
@@ -32,6 +33,8 @@ export function useSignIn(): SignInState {
 
   const sendCode = handleSubmit(({email}) =>
     request.run(async () => {
+      // The next screen avoids only a keyboard that opens after it mounts.
+      Keyboard.dismiss();
       await requestSignInCode(email);
       navigation.navigate('SignInCode', {email});
     }),

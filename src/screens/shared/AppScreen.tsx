@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {DrawerActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/molecules/Banner';
@@ -31,15 +32,17 @@ export function AppScreen({
   const offlineMessage = t(
     requiresConnection ? 'navigation.connectionRequired' : 'navigation.offline',
   );
+
+  function openDrawer(): void {
+    Keyboard.dismiss();
+    navigation.dispatch(DrawerActions.openDrawer());
+  }
+
   return (
     <ScreenTemplate
       {...templateProps}
       onBack={leading === 'back' ? () => navigation.goBack() : undefined}
-      onMenu={
-        leading === 'menu'
-          ? () => navigation.dispatch(DrawerActions.openDrawer())
-          : undefined
-      }
+      onMenu={leading === 'menu' ? openDrawer : undefined}
       banners={
         isOnline ? (
           banners

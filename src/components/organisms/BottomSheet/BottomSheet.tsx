@@ -26,6 +26,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
+/** Dismiss the keyboard before opening it: it avoids only a keyboard that opens later. */
 export function BottomSheet({
   visible,
   title,
@@ -64,7 +65,11 @@ export function BottomSheet({
           style={[
             styles.sheet,
             fullHeight && styles.fullHeight,
-            {paddingBottom: insets.bottom + SPACING.sm},
+            {
+              paddingBottom: insets.bottom + SPACING.sm,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
           ]}>
           <View style={styles.header}>
             <Text

@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Modal, Portal} from 'react-native-paper';
 import {Button} from '@components/atoms/Button';
 import {Text} from '@components/atoms/Text';
 import {ButtonRow} from '@components/molecules/ButtonRow';
+import {FormScrollView} from '@components/molecules/FormScrollView';
 import {defineStyles, RADIUS, SPACING} from '@constants/theme';
 import type {ConfirmOptions} from '@context/ConfirmContext';
 import {useAnnouncement} from '@hooks/useAnnouncement';
@@ -54,9 +55,7 @@ export function ConfirmDialog({
               aria-modal
               aria-label={title}
               style={styles.dialog}>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}>
+              <FormScrollView contentContainerStyle={styles.content}>
                 <Text role="heading" aria-level={2} variant="figure">
                   {title}
                 </Text>
@@ -78,7 +77,7 @@ export function ConfirmDialog({
                     />
                   </ButtonRow>
                 </View>
-              </ScrollView>
+              </FormScrollView>
             </View>
           </Modal>
         </View>

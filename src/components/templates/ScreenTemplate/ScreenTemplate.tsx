@@ -2,6 +2,7 @@ import {useContext, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FormScrollView} from '@components/molecules/FormScrollView';
 import {
   ScreenHeader,
   type ScreenHeaderProps,
@@ -59,13 +60,12 @@ export function ScreenTemplate({
           </ScrollView>
         ) : null}
         {scrollable ? (
-          <ScrollView
+          <FormScrollView
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={styles.scrollContent}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

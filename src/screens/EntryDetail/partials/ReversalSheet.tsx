@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button} from '@components/atoms/Button';
 import {Text} from '@components/atoms/Text';
 import {Banner} from '@components/molecules/Banner';
+import {FormScrollView} from '@components/molecules/FormScrollView';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {SPACING} from '@constants/theme';
@@ -27,9 +28,7 @@ export function ReversalSheet({
   const {control, isSaving, errorMessage, submitForm} = useReversalForm(seq);
   return (
     <BottomSheet {...sheetProps} title={t('entryDetail.reverseTitle', {seq})}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={styles.content}>
         <Text color="muted">
           {t('entryDetail.reverseMessage', {
             amount: formatters.formatMoney(amountMinor, currency),
@@ -51,7 +50,7 @@ export function ReversalSheet({
           busy={isSaving}
           onPress={submitForm}
         />
-      </ScrollView>
+      </FormScrollView>
     </BottomSheet>
   );
 }

@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '@components/atoms/Chip';
 import {
@@ -34,6 +35,7 @@ export function FilterChip<Value extends string>({
   const label = value === null ? anyLabel : getLabel(value);
 
   function openPicker(): void {
+    Keyboard.dismiss();
     setOptions(listOptions());
     setIsOpen(true);
   }
