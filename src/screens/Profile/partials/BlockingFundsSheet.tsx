@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from '@components/atoms/Text';
@@ -21,17 +21,27 @@ export function BlockingFundsSheet({
 }: BlockingFundsSheetProps): ReactElement {
   const {t} = useTranslation();
   const openFund = useOpenFund();
+  const selectedFundId = useRef<string>(null);
 
-  function openMembers(fundId: string): void {
+  function selectFund(fundId: string): void {
+    selectedFundId.current = fundId;
     onClose();
-    openFund(fundId, 'Members');
+  }
+
+  // On iOS this screen presents the sheet, so it is popped only after the sheet has closed.
+  function openSelectedFund(): void {
+    if (selectedFundId.current !== null) {
+      openFund(selectedFundId.current, 'Members');
+      selectedFundId.current = null;
+    }
   }
 
   return (
     <BottomSheet
       visible={visible}
       title={t('profile.deletion.blockedTitle')}
-      onClose={onClose}>
+      onClose={onClose}
+      onHidden={openSelectedFund}>
       <ScrollView>
         <Text color="muted" style={styles.message}>
           {t('profile.deletion.blockedMessage', {count: funds.length})}
@@ -42,7 +52,7 @@ export function BlockingFundsSheet({
             chevron
             icon="users"
             title={name}
-            onPress={() => openMembers(id)}
+            onPress={() => selectFund(id)}
           />
         ))}
       </ScrollView>
