@@ -70,7 +70,9 @@ export function CodeField({
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
+          // Hides the caret; `caretHidden` would also remove the paste menu.
+          selectionColor="transparent"
+          cursorColor="transparent"
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

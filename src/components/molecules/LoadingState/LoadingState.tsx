@@ -23,7 +23,7 @@ export function LoadingState({
     <View style={styles.container}>
       {progress === undefined ? (
         <ActivityIndicator
-          aria-label={label}
+          accessibilityLabel={label}
           size="large"
           color={colors.primary}
         />

@@ -46,11 +46,13 @@ export function SwitchRow({
           ) : null}
         </View>
         <Switch
-          aria-label={label}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
           color={colors.moneyIn}
+          style={styles.switch}
         />
       </Pressable>
     </Row>
@@ -66,4 +68,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   labels: {flex: 1},
+  // On iOS the default is `flex-start`.
+  switch: {alignSelf: 'center'},
 });

@@ -4,7 +4,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACING} from '@constants/theme';
@@ -31,24 +31,28 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <Snackbar
-          key={toast.id}
-          visible
-          role="status"
-          accessibilityLiveRegion="none"
-          pointerEvents="none"
-          duration={TOAST_DURATION_MS}
-          onDismiss={() => setToast(null)}
-          wrapperStyle={{top: insets.top}}
-          style={styles.toast}>
-          {toast.message}
-        </Snackbar>
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <Snackbar
+            key={toast.id}
+            visible
+            role="status"
+            accessibilityLiveRegion="none"
+            pointerEvents="none"
+            duration={TOAST_DURATION_MS}
+            onDismiss={() => setToast(null)}
+            wrapperStyle={{top: insets.top}}
+            style={styles.toast}>
+            {toast.message}
+          </Snackbar>
+        </View>
       )}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  // On iOS, Snackbar does not pass `pointerEvents` to its outer view.
+  overlay: {pointerEvents: 'none'},
   toast: {
     // Covers both lines of the screen's heading.
     minHeight: 68,
