@@ -1,8 +1,10 @@
-import {readFile, writeFile} from 'node:fs/promises';
+import {execSync} from 'node:child_process';
+import {copyFile, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {build} from 'esbuild';
 
 const FUNCTIONS_DIRECTORY = path.resolve(__dirname, '../functions');
+const LOCK_FILE_NAME = 'package-lock.json';
 
 interface BuildOptions {
   outputDirectory: string;
@@ -40,8 +42,24 @@ export async function buildFunctions({
   );
 }
 
+/** Prunes the repository's lock file, so that a deploy installs the versions that the tests ran. */
+async function writeLockFile(outputDirectory: string): Promise<void> {
+  await copyFile(
+    path.resolve(__dirname, '..', LOCK_FILE_NAME),
+    path.join(outputDirectory, LOCK_FILE_NAME),
+  );
+  // `engines` names the deployed runtime, which need not be the local one.
+  execSync(
+    'npm install --package-lock-only --offline --no-engine-strict --loglevel=error',
+    {
+      cwd: outputDirectory,
+    },
+  );
+}
+
 if (require.main === module) {
-  void buildFunctions({
-    outputDirectory: path.join(FUNCTIONS_DIRECTORY, 'dist'),
-  });
+  const outputDirectory = path.join(FUNCTIONS_DIRECTORY, 'dist');
+  void buildFunctions({outputDirectory}).then(() =>
+    writeLockFile(outputDirectory),
+  );
 }
