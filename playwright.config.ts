@@ -4,6 +4,8 @@ import {CHROMIUM_ARGUMENTS} from './test/runner/chromiumArguments';
 import {findChromium} from './test/runner/findChromium';
 import {ports} from './test/support/ports';
 
+const STORY_FILES = ['sharedFund.spec.ts', 'treasurersDay.spec.ts'];
+
 export default defineConfig({
   testMatch: '*.spec.ts',
   tsconfig: './tsconfig.json',
@@ -21,7 +23,9 @@ export default defineConfig({
     launchOptions: {executablePath: findChromium(), args: CHROMIUM_ARGUMENTS},
   },
   projects: [
-    {name: 'browser', testDir: 'test/browser'},
+    // The longest tests start first, so that the workers finish together.
+    {name: 'browser-stories', testDir: 'test/browser', testMatch: STORY_FILES},
+    {name: 'browser', testDir: 'test/browser', testIgnore: STORY_FILES},
     ...['en-US', 'es-ES'].map(locale => ({
       name: `screenshots-${locale}`,
       testDir: 'test/screenshots',

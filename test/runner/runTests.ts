@@ -12,6 +12,7 @@ import {
   publishServedStack,
   refreshStack,
   startStack,
+  warmUpCallables,
   type TestStack,
 } from './testStack';
 
@@ -68,7 +69,7 @@ async function prepareBackend({stack, isStackServed}: TestRun) {
 
 async function prepareBackendAndApp(run: TestRun) {
   await Promise.all([prepareBackend(run), buildApp(run.stack)]);
-  await serveApp(run.stack);
+  await Promise.all([warmUpCallables(run.stack), serveApp(run.stack)]);
 }
 
 async function runServerSuite(run: TestRun, project: string) {
@@ -90,7 +91,7 @@ async function runAllSuites(run: TestRun) {
   ]);
   const concurrentResults = await Promise.all([
     runEmulatorProject(run, 'server'),
-    runPlaywright(run, 'browser'),
+    runPlaywright(run, 'browser*'),
   ]);
   const tamperingResult = await runEmulatorProject(run, 'tampering');
   return [unitResult, ...concurrentResults, tamperingResult].every(Boolean);
@@ -100,7 +101,7 @@ const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {
   all: runAllSuites,
   server: run => runServerSuite(run, 'server'),
   tampering: run => runServerSuite(run, 'tampering'),
-  browser: run => runBrowserSuite(run, 'browser'),
+  browser: run => runBrowserSuite(run, 'browser*'),
   screenshots: run => runBrowserSuite(run, 'screenshots-*'),
 };
 

@@ -3,11 +3,13 @@ import {existsSync} from 'node:fs';
 import {mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import getPort from 'get-port';
+import {REQUEST_SCHEMAS, type CallableName} from '@ledger/api';
 import {clearRateLimits} from '../../dev/backend/clearRateLimits';
 import {connectAdmin} from '../../dev/backend/connectAdmin';
 import {setTriggersEnabled} from '../../dev/backend/setTriggersEnabled';
 import {startEmulators} from '../../dev/backend/startEmulators';
 import {writeEmulatorProject} from '../../dev/backend/writeEmulatorProject';
+import {createCallableClient} from '../../dev/client/createCallableClient';
 import {startInbox} from '../../dev/inbox/startInbox';
 import {CACHE_DIRECTORY} from '../../dev/paths';
 import {DEVELOPMENT_PORTS, LOOPBACK_HOST, type Ports} from '../../dev/ports';
@@ -50,6 +52,16 @@ export async function startStack(stack: TestStack) {
   assertEmulatorsInstalled();
   await startInbox(stack.ports);
   return startEmulators(stack);
+}
+
+/**
+ * Starts the process of every callable with a request that it refuses. On a
+ * busy machine, a cold start can exceed the app's request timeout.
+ */
+export async function warmUpCallables({ports}: TestStack) {
+  const client = createCallableClient(ports);
+  const names = Object.keys(REQUEST_SCHEMAS) as CallableName[];
+  await Promise.allSettled(names.map(name => client.callUnchecked(name, {})));
 }
 
 /** Makes later runs in this checkout reuse `stack`. */
