@@ -6,7 +6,10 @@ import {Button} from '@components/atoms/Button';
 import {CardSegment} from '@components/atoms/CardSegment';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {ButtonRow} from '@components/molecules/ButtonRow';
-import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
+import {
+  KEEP_SCROLL_OFFSET,
+  LIST_CONTENT_STYLE,
+} from '@components/templates/ScreenTemplate';
 import {AppScreen} from '../shared/AppScreen';
 import type {FundListItem} from './buildListItems';
 import {DownloadCard} from './partials/DownloadCard';
@@ -14,9 +17,6 @@ import {EmptyFundList} from './partials/EmptyFundList';
 import {FundCard} from './partials/FundCard';
 import {OrphanedDraftRow} from './partials/OrphanedDraftRow';
 import {useFundList} from './useFundList';
-
-// A new fund is inserted first; anchoring the scroll position would hide it.
-const SCROLL_ANCHORING = {disabled: true};
 
 function renderItem({item}: {item: FundListItem}): ReactElement {
   switch (item.kind) {
@@ -70,7 +70,7 @@ export function FundList(): ReactElement {
           renderItem={renderItem}
           keyExtractor={item => item.key}
           getItemType={item => item.kind}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           contentContainerStyle={LIST_CONTENT_STYLE}
         />
       )}

@@ -1,2 +1,2 @@
 export * from './ScreenTemplate';
-export {LIST_CONTENT_STYLE} from './styles';
+export {KEEP_SCROLL_OFFSET, LIST_CONTENT_STYLE} from './styles';

@@ -7,6 +7,9 @@ export const LIST_CONTENT_STYLE = {
   paddingBottom: TAB_BAR_OVERLAP + SPACING.md,
 } as const;
 
+/** A `maintainVisibleContentPosition`. By default FlashList follows its first visible row, which hides a row inserted above it. */
+export const KEEP_SCROLL_OFFSET = {disabled: true} as const;
+
 export const themedStyles = defineStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.page},
   fill: {flex: 1},

@@ -3,7 +3,10 @@ import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
 import {Avatar} from '@components/atoms/Avatar';
 import {CardSegment} from '@components/atoms/CardSegment';
 import {ListRow} from '@components/molecules/ListRow';
-import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
+import {
+  KEEP_SCROLL_OFFSET,
+  LIST_CONTENT_STYLE,
+} from '@components/templates/ScreenTemplate';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useStyles} from '@hooks/useStyles';
 import type {ColumnMeaning, Sheet} from '@ledger/sheets/types';
@@ -24,8 +27,6 @@ interface PreviewListProps {
   selection: RowSelection;
   header: ReactElement;
 }
-
-const KEEP_SCROLL_OFFSET = {disabled: true};
 
 export function PreviewList({
   sheet,

@@ -3,7 +3,10 @@ import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {CardSegment} from '@components/atoms/CardSegment';
 import {EmptyState} from '@components/molecules/EmptyState';
-import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
+import {
+  KEEP_SCROLL_OFFSET,
+  LIST_CONTENT_STYLE,
+} from '@components/templates/ScreenTemplate';
 import type {RosterOrder, RosterRow} from '@ledger/roster';
 import {groupRows, type GroupedRow} from '../groupRows';
 import {GroupHeading} from './GroupHeading';
@@ -15,9 +18,6 @@ interface PeopleListProps {
   header: ReactElement;
   footer: ReactElement | null;
 }
-
-// By default the list would follow its first visible row through a change of order.
-const KEEP_SCROLL_OFFSET = {disabled: true};
 
 function renderItem({item}: {item: GroupedRow}): ReactElement {
   const {row, groupName, groupSize, first, last} = item;

@@ -6,7 +6,10 @@ import {CardSegment} from '@components/atoms/CardSegment';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {Banner} from '@components/molecules/Banner';
 import {DraftRow} from '@components/organisms/DraftRow';
-import {LIST_CONTENT_STYLE} from '@components/templates/ScreenTemplate';
+import {
+  KEEP_SCROLL_OFFSET,
+  LIST_CONTENT_STYLE,
+} from '@components/templates/ScreenTemplate';
 import {SPACING} from '@constants/theme';
 import {useDeleteDrafts} from '@hooks/useDeleteDrafts';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
@@ -41,7 +44,6 @@ interface EntryListProps {
 
 // The threshold is a fraction of the list's visible height.
 const FOLLOW_END = {autoscrollToBottomThreshold: 0.2};
-const KEEP_SCROLL_OFFSET = {disabled: true};
 
 /** Entries and drafts of the fund on screen, virtualised and grouped by day. */
 export function EntryList({
