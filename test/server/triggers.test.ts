@@ -13,6 +13,8 @@ import {forgeEntry, prepareRollback} from './support/tampering';
 
 type Write = (ref: DocumentReference) => Promise<unknown>;
 
+const ROLLBACK_FAULT = {kind: 'headMismatch', firstBadSeq: 4};
+
 let fund: TestFund;
 let fundId: string;
 
@@ -57,6 +59,8 @@ const alterEntry = (seq: number) =>
   changeEntry(seq, ref => ref.update({memo: 'Altered'}));
 const restoreEntry = (seq: number) =>
   changeEntry(seq, ref => ref.update({memo: null}));
+const alterSeal = () =>
+  changeFund(ref => ref.update({headSeal: 'f'.repeat(64)}));
 const commitDraft = (overrides = {}) =>
   fund.sendDrafts(fund.organizer, createDraft(overrides));
 const rejoinFund = async () =>
@@ -130,12 +134,29 @@ describe('funds', () => {
   test('a rollback raises the alarm until it is undone', async () => {
     const {rollBack, restoreHead} = await prepareRollback(fund);
     await changeFund(rollBack);
-    expect(await readAlarm()).toMatchObject({
-      kind: 'headMismatch',
-      firstBadSeq: 4,
-    });
+    expect(await readAlarm()).toMatchObject(ROLLBACK_FAULT);
     await changeFund(restoreHead);
     expect(await readAlarm()).toBeNull();
+  });
+
+  test('altering the seal first does not hide a rollback', async () => {
+    const {rollBack} = await prepareRollback(fund);
+    await alterSeal();
+    await changeFund(rollBack);
+    expect(await readAlarm()).toMatchObject(ROLLBACK_FAULT);
+  });
+
+  test('forging an entry first does not hide a rollback under an alarm', async () => {
+    const {rollBack} = await prepareRollback(fund, alterSeal);
+    await changeFund(() => forgeEntry(fund));
+    await changeFund(rollBack);
+    expect(await readAlarm()).toMatchObject(ROLLBACK_FAULT);
+  });
+
+  test('rolling back a commit on top of an altered seal raises the alarm', async () => {
+    const {rollBack} = await prepareRollback(fund, alterSeal);
+    await changeFund(rollBack);
+    expect(await readAlarm()).toMatchObject(ROLLBACK_FAULT);
   });
 
   test.each([
@@ -156,10 +177,7 @@ describe('funds', () => {
     const deletion = await captureChange(fund.fundRef, ref => ref.delete());
     await rollBack();
     await deliverFundEvent(deletion);
-    expect(await readAlarm()).toMatchObject({
-      kind: 'headMismatch',
-      firstBadSeq: 4,
-    });
+    expect(await readAlarm()).toMatchObject(ROLLBACK_FAULT);
   });
 
   test('a deleted fund stays deleted', async () => {

@@ -12,7 +12,7 @@ import {readFundConsistently, type FundContext} from '../funds/fundTransaction';
 import {auditFund} from '../integrity/auditFund';
 import {
   listContradictedCheckpoints,
-  listSealedCheckpoints,
+  listAuthenticCheckpoints,
 } from '../integrity/checkpoints';
 import {isHeadSealed, type SealKeys} from '../integrity/seal';
 
@@ -25,7 +25,7 @@ async function passesQuickCheck(
   if (fund.alarm || fund.isMalformed || !isHeadSealed(sealKeys, fund)) {
     return false;
   }
-  const checkpoints = listSealedCheckpoints(
+  const checkpoints = listAuthenticCheckpoints(
     sealKeys,
     fund,
     reportedCheckpoints,

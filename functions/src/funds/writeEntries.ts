@@ -1,33 +1,17 @@
 import {appendEntry} from '@ledger/chain';
 import {EMPTY_CONTENT, type Entry} from '@ledger/entries';
-import {HEAD_FAULT} from '@ledger/faults';
 import type {Fund} from '@ledger/funds';
 import {createUuid} from '@ledger/ids';
 import type {SettingsChange} from '@ledger/payloads';
 import {getEntriesRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
-import {isHeadSealed, sealHead} from '../integrity/seal';
+import {sealCommit} from '../integrity/seal';
 import type {FundContext} from './fundTransaction';
 import {listChangedFields} from './listChangedFields';
 
-/** Sealing an extension of an unsealed head would legitimize a forged chain. */
-function sealOrRaiseAlarm(
-  {sealKeys, getTime}: Dependencies,
-  previousFund: Fund,
-  fund: Fund,
-): Fund {
-  if (isHeadSealed(sealKeys, previousFund)) {
-    return {...fund, headSeal: sealHead(sealKeys, fund)};
-  }
-  return {
-    ...fund,
-    alarm: fund.alarm ?? {...HEAD_FAULT, raisedAt: getTime(), checkpoints: []},
-  };
-}
-
 /** Writes `entries` and the head of `extendedFund`, the result of appending them. */
 export function writeEntries(
-  dependencies: Dependencies,
+  {sealKeys, getTime}: Dependencies,
   {transaction, fundRef, fund}: FundContext,
   extendedFund: Fund,
   entries: readonly Entry[],
@@ -35,8 +19,8 @@ export function writeEntries(
   for (const entry of entries) {
     transaction.create(getEntriesRef(fundRef).doc(entry.clientId), entry);
   }
+  const nextFund = sealCommit(sealKeys, fund, extendedFund, getTime());
   // Writing the whole fund would replace tampered values with parser defaults.
-  const nextFund = sealOrRaiseAlarm(dependencies, fund, extendedFund);
   transaction.update(
     fundRef,
     Object.fromEntries(

@@ -26,14 +26,10 @@ import {
   type FundContext,
 } from '../funds/fundTransaction';
 import {KeyedMutex} from '../common/KeyedMutex';
-import {
-  listContradictedCheckpoints,
-  listSealedCheckpoints,
-} from './checkpoints';
+import {listAlarmCheckpoints} from './checkpoints';
 import {doMembershipsMatchChain, isAnyPersonMissing} from './memberships';
 import {isHeadSealed, type SealKeys} from './seal';
 
-const MAX_ALARM_CHECKPOINT_COUNT = 10;
 const MAX_ATTEMPT_COUNT = 5;
 
 interface FundState {
@@ -90,14 +86,13 @@ function computeAlarm(
   state: FundState,
   reportedCheckpoints: readonly Checkpoint[],
 ): Alarm | null {
-  const {fund, entries} = state;
-  const checkpoints = listContradictedCheckpoints(
-    fund,
-    entries,
-    listSealedCheckpoints(sealKeys, fund, reportedCheckpoints),
-  ).slice(0, MAX_ALARM_CHECKPOINT_COUNT);
+  const checkpoints = listAlarmCheckpoints(
+    sealKeys,
+    state,
+    reportedCheckpoints,
+  );
   const fault = findFault(sealKeys, state, checkpoints);
-  const raisedAt = fund.alarm?.raisedAt ?? getTime();
+  const raisedAt = state.fund.alarm?.raisedAt ?? getTime();
   return fault && {...fault, raisedAt, checkpoints};
 }
 

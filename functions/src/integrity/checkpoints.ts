@@ -1,22 +1,31 @@
 import {findEntry, type Entry} from '@ledger/entries';
 import type {Checkpoint} from '@ledger/faults';
 import {getHeadCheckpoint, type Fund} from '@ledger/funds';
-import {hasValidSeal, type SealKeys} from './seal';
+import type {FundCopy} from '@ledger/replica';
+import {isAuthenticCheckpoint, type SealKeys} from './seal';
+
+const MAX_ALARM_CHECKPOINT_COUNT = 10;
 
 /** The head of `fund` and the checkpoints in its alarm. Their seals are not checked. */
 export function listStoredCheckpoints(fund: Fund): Checkpoint[] {
   return [getHeadCheckpoint(fund), ...(fund.alarm?.checkpoints ?? [])];
 }
 
-/** The distinct, validly sealed checkpoints of `fund` and `reported`, highest seq first. */
-export function listSealedCheckpoints(
+export function isHeadAuthentic(sealKeys: SealKeys, fund: Fund): boolean {
+  return isAuthenticCheckpoint(sealKeys, fund.id, getHeadCheckpoint(fund));
+}
+
+/** The distinct, authentic checkpoints of `fund` and `reported`, highest seq first. */
+export function listAuthenticCheckpoints(
   sealKeys: SealKeys,
   fund: Fund,
   reported: readonly Checkpoint[],
 ): Checkpoint[] {
   const checkpointsByHash = new Map(
     [...reported, ...listStoredCheckpoints(fund)]
-      .filter(checkpoint => hasValidSeal(sealKeys, fund.id, checkpoint))
+      .filter(checkpoint =>
+        isAuthenticCheckpoint(sealKeys, fund.id, checkpoint),
+      )
       .map(checkpoint => [checkpoint.hash, checkpoint]),
   );
   return [...checkpointsByHash.values()].sort(
@@ -34,4 +43,22 @@ export function listContradictedCheckpoints(
     ({seq, hash}) =>
       seq > fund.headSeq || (seq > 0 && findEntry(entries, seq)?.hash !== hash),
   );
+}
+
+/**
+ * The authentic checkpoints that `fund` no longer proves: those that the chain
+ * contradicts and, if the head is not authentic, the highest. Without that
+ * one, altering the seal first would hide a later rollback.
+ */
+export function listAlarmCheckpoints(
+  sealKeys: SealKeys,
+  {fund, entries}: FundCopy,
+  reported: readonly Checkpoint[],
+): Checkpoint[] {
+  const authentic = listAuthenticCheckpoints(sealKeys, fund, reported);
+  const contradicted = listContradictedCheckpoints(fund, entries, authentic);
+  const checkpoints = isHeadAuthentic(sealKeys, fund)
+    ? contradicted
+    : [...new Set([...contradicted, ...authentic.slice(0, 1)])];
+  return checkpoints.slice(0, MAX_ALARM_CHECKPOINT_COUNT);
 }

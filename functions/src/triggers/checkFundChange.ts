@@ -4,7 +4,7 @@ import {toFund} from '@ledger/storedDocuments';
 import type {Dependencies} from '../dependencies';
 import {listChangedFields} from '../funds/listChangedFields';
 import {auditFund} from '../integrity/auditFund';
-import {listStoredCheckpoints} from '../integrity/checkpoints';
+import {isHeadAuthentic, listStoredCheckpoints} from '../integrity/checkpoints';
 import {isHeadSealed, type SealKeys} from '../integrity/seal';
 import type {DocumentChange} from './DocumentChange';
 
@@ -46,6 +46,7 @@ function doesUpdateNeedAudit(
   const mayRestoreHead = before.headSeq < (after.alarm.firstBadSeq ?? 0);
   return (
     mayRestoreHead ||
+    !isHeadAuthentic(sealKeys, after) ||
     isHeadSealed(sealKeys, before) !== isHeadSealed(sealKeys, after) ||
     hasChangeOutside(COMMIT_FIELDS)
   );

@@ -111,6 +111,18 @@ test('an altered seal does not stop the device from proving a rollback', async (
   });
 });
 
+test('deleting an entry that was recorded under an altered seal stays Broken', async () => {
+  const {server, device, fundId, backup, alterFund, commitAsOrganizer} =
+    await startWithOpenFund();
+  alterFund({headSeal: 'f'.repeat(64)});
+  await commitAsOrganizer(createContributions(1));
+
+  server.updateDocuments(fundId, backup);
+  await finishPendingWork();
+
+  expect(selectIntegrityStatus(device.state, fundId)).toBe('broken');
+});
+
 test('an alarm that names another entry starts a new audit', async () => {
   const {server, device, fundId, alterEntry} = await startScenario();
   alterEntry(2, {amountMinor: 999});

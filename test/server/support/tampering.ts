@@ -15,8 +15,12 @@ export async function forgeEntry(testFund: TestFund) {
 }
 
 /** Commits an entry that `rollBack` removes, leaving the earlier, validly sealed head. */
-export async function prepareRollback(testFund: TestFund) {
+export async function prepareRollback(
+  testFund: TestFund,
+  beforeCommit?: () => Promise<unknown>,
+) {
   const earlierFund = await testFund.readFund();
+  await beforeCommit?.();
   const draft = createDraft();
   await testFund.sendDrafts(testFund.organizer, draft);
   const latestFund = await testFund.readFund();
@@ -27,7 +31,10 @@ export async function prepareRollback(testFund: TestFund) {
   return {
     latestFund,
     async rollBack() {
-      await entry.ref.delete();
+      const {docs} = await entry.ref.parent
+        .where('seq', '>', earlierFund.headSeq)
+        .get();
+      await Promise.all(docs.map(({ref}) => ref.delete()));
       await testFund.fundRef.set(earlierFund);
     },
     async restoreHead() {

@@ -12,11 +12,12 @@ import {listOrganizerIds} from '@ledger/roles';
 import {verifyFund} from '@ledger/verify';
 import {RequestError} from '@utils/RequestError';
 import {createEmitter} from '../../../dev/createEmitter';
+import {listAlarmCheckpoints} from '../../../functions/src/integrity/checkpoints';
 import {
-  listContradictedCheckpoints,
-  listSealedCheckpoints,
-} from '../../../functions/src/integrity/checkpoints';
-import {isHeadSealed, sealHead} from '../../../functions/src/integrity/seal';
+  isHeadSealed,
+  sealCommit,
+  sealHead,
+} from '../../../functions/src/integrity/seal';
 import {START_TIME} from '../../ledger/buildChain';
 
 const SEAL_KEYS = ['simulation'] as const;
@@ -128,14 +129,14 @@ export class MemoryServer {
       hasFault ||
       fund.alarm !== null ||
       !isHeadSealed(SEAL_KEYS, fund) ||
-      this.listContradictions(fundId, checkpoints).length > 0;
+      this.listAlarmCheckpoints(fundId, checkpoints).length > 0;
     return {alarm: needsAudit ? this.auditFund(fundId, checkpoints) : null};
   }
 
   /** Raises, updates or clears the alarm, as `checkFund` and the triggers do. */
   auditFund(fundId: string, reportedCheckpoints: readonly Checkpoint[] = []) {
     const {fund, entries, memberships} = this.getDocuments(fundId);
-    const checkpoints = this.listContradictions(fundId, reportedCheckpoints);
+    const checkpoints = this.listAlarmCheckpoints(fundId, reportedCheckpoints);
     const organizerIds = listOrganizerIds(memberships);
     const fault =
       verifyFund({fund, entries, checkpoints, organizerIds}) ??
@@ -177,10 +178,11 @@ export class MemoryServer {
     return documents;
   }
 
-  private listContradictions(fundId: string, reported: readonly Checkpoint[]) {
-    const {fund, entries} = this.getDocuments(fundId);
-    const sealed = listSealedCheckpoints(SEAL_KEYS, fund, reported);
-    return listContradictedCheckpoints(fund, entries, sealed);
+  private listAlarmCheckpoints(
+    fundId: string,
+    reported: readonly Checkpoint[],
+  ) {
+    return listAlarmCheckpoints(SEAL_KEYS, this.getDocuments(fundId), reported);
   }
 
   private writeSettingsEntry(
@@ -205,24 +207,16 @@ export class MemoryServer {
     this.writeEntries(fund, [entry], people);
   }
 
-  /** Seals the new head only if the one that it extends was sealed. */
   private writeEntries(
     fund: Fund,
     newEntries: readonly Entry[],
     people: Partial<FundPeople>,
   ) {
     const previous = this.getDocuments(fund.id);
-    const alarm = fund.alarm ?? {
-      ...HEAD_FAULT,
-      raisedAt: START_TIME,
-      checkpoints: [],
-    };
     this.updateDocuments(fund.id, {
       ...people,
       entries: [...previous.entries, ...newEntries],
-      fund: isHeadSealed(SEAL_KEYS, previous.fund)
-        ? {...fund, headSeal: sealHead(SEAL_KEYS, fund)}
-        : {...fund, alarm},
+      fund: sealCommit(SEAL_KEYS, previous.fund, fund, START_TIME),
     });
   }
 }
