@@ -16,6 +16,11 @@ const APP_LAYERS = [
   ...matchLayers('store', 'db', 'services', 'reports', 'constants', 'utils'),
 ];
 
+const RAW_TEXT_SELECTORS = [
+  'JSXText[value=/\\S/]',
+  'JSXExpressionContainer > Literal[value=type(string)]',
+];
+
 const forbidImports = (files, patterns) => ({
   files,
   rules: {
@@ -29,6 +34,14 @@ module.exports = {
   ignorePatterns: ['build/', 'functions/dist/'],
   rules: {
     'no-console': 'error',
+    // react-native/no-raw-text ignores the {' '} that Prettier can insert.
+    'no-restricted-syntax': [
+      'error',
+      ...RAW_TEXT_SELECTORS.map(selector => ({
+        selector: `JSXElement[openingElement.name.name!='Text'] > ${selector}`,
+        message: 'React Native renders a string only inside <Text>.',
+      })),
+    ],
     'no-void': ['error', {allowAsStatement: true}],
     'react/react-in-jsx-scope': 'off',
     'react-native/no-inline-styles': 'error',
@@ -47,7 +60,7 @@ module.exports = {
     {
       files: ['dev/**', 'scripts/**', 'test/**'],
       env: {node: true, browser: true},
-      rules: {'no-console': 'off'},
+      rules: {'no-console': 'off', 'no-restricted-syntax': 'off'},
     },
     // Calls go one way: screens -> store -> db and services -> ledger.
     forbidImports(['App.tsx', './index.js', 'src/**'], SERVER),

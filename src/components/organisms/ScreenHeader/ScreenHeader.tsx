@@ -34,7 +34,6 @@ export function ScreenHeader({
   return (
     <View style={[styles.header, (onBack ?? onMenu) && styles.withButton]}>
       <View style={styles.leading}>
-        {' '}
         {onBack && (
           <IconButton
             icon="chevronLeft"
