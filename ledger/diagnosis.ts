@@ -1,5 +1,5 @@
 import {listDifferences, type Difference} from './differences';
-import {findEntry} from './entries';
+import {findEntry, type Entry} from './entries';
 import {HEAD_FAULT, isSameFault, TERMS_FAULT, type Fault} from './faults';
 import {findForbiddenEntry} from './forbiddenEntries';
 import {computeFundId, GENESIS_HASH} from './hash';
@@ -16,6 +16,7 @@ type FaultCause =
   | 'terms'
   | 'forbidden'
   | 'unsealed'
+  | 'unconfirmed'
   | 'vanished';
 
 export interface Findings extends Fault {
@@ -36,6 +37,11 @@ function diagnoseHeadMismatch(
     return isSameFault(verdict.fault, HEAD_FAULT) && !isEmptyHeadAltered
       ? 'vanished'
       : 'unsealed';
+  }
+  // The server audited with this device's checkpoint and raised no alarm, so
+  // the seal of that checkpoint is invalid.
+  if (verdict.alarm === null && verdict.auditedAt !== null) {
+    return 'unconfirmed';
   }
   if (!findEntry(entries, firstBadSeq)) {
     return 'deleted';
@@ -75,16 +81,14 @@ function isChainForked({entries, verified}: Replica): boolean {
   });
 }
 
-function findForbiddenSeq(
+function findEntryBehindTermsFault(
   {fund, entries}: Replica,
   fault: Fault,
-): number | undefined {
+): Entry | undefined {
   // With an altered founder, every entry of the real one would look forbidden.
   const isChainIntact =
     isSameFault(fault, TERMS_FAULT) && computeFundId(fund.founding) === fund.id;
-  return isChainIntact
-    ? findForbiddenEntry(fund.founding, entries)?.seq
-    : undefined;
+  return isChainIntact ? findForbiddenEntry(fund.founding, entries) : undefined;
 }
 
 /** Null unless the fund is Broken. */
@@ -93,12 +97,23 @@ export function getFindings(replica: Replica): Findings | null {
   if (!fault) {
     return null;
   }
-  const forbiddenSeq = findForbiddenSeq(replica, fault);
-  return {
+  const findings: Findings = {
     kind: fault.kind,
-    firstBadSeq: forbiddenSeq ?? fault.firstBadSeq,
-    cause: forbiddenSeq ? 'forbidden' : diagnoseFault(replica, fault),
+    firstBadSeq: fault.firstBadSeq,
+    cause: diagnoseFault(replica, fault),
     differences: listDifferences(replica),
     isForked: isChainForked(replica),
+  };
+  const entry = findEntryBehindTermsFault(replica, fault);
+  if (!entry) {
+    return findings;
+  }
+  // Under such an alarm the entry was written directly, so a restore can remove it.
+  const isUnsealed = replica.verdict.alarm?.kind === 'headMismatch';
+  return {
+    ...findings,
+    firstBadSeq: entry.seq,
+    cause: isUnsealed ? 'unsealed' : 'forbidden',
+    differences: [{kind: 'forbidden', entry}, ...findings.differences],
   };
 }

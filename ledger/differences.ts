@@ -21,7 +21,10 @@ interface Change<Value, Field> {
 export type Difference =
   | ({kind: 'changed'} & Change<Entry, EntryField>)
   /** `noOriginal`: the entry fails, and the device never verified a copy of it. */
-  | {kind: 'deleted' | 'added' | 'noOriginal'; entry: Entry}
+  | {
+      kind: 'deleted' | 'added' | 'noOriginal' | 'forbidden' | 'newest';
+      entry: Entry;
+    }
   | ({
       kind: 'terms' | 'founding';
       /** Where `expected` comes from. */
@@ -158,6 +161,14 @@ function compareHead({fund, verified}: Replica): Difference[] {
     : [];
 }
 
+/** The only evidence of an unsealed head on a device that accepted it, or has no earlier copy. */
+function listUnsealedHeadEntry({entries, verdict}: Replica): Difference[] {
+  const entry = entries.at(-1);
+  return entry && !verdict.fault && isSameFault(verdict.alarm, HEAD_FAULT)
+    ? [{kind: 'newest', entry}]
+    : [];
+}
+
 /** How a Broken fund differs from the copy that last verified, and from its own chain. */
 export function listDifferences(replica: Replica): Difference[] {
   const {settings, organizerIds} = replayTrustedSettings(replica);
@@ -169,5 +180,7 @@ export function listDifferences(replica: Replica): Difference[] {
     ...compareOrganizers(replica, organizerIds),
   ];
   // Most differences also move the head, so it is reported only on its own.
-  return differences.length > 0 ? differences : compareHead(replica);
+  return differences.length > 0
+    ? differences
+    : [...compareHead(replica), ...listUnsealedHeadEntry(replica)];
 }

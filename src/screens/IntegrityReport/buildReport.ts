@@ -4,6 +4,7 @@ import {formatFingerprint} from '@ledger/hash';
 import type {IntegrityStatus} from '@store/funds/integritySelectors';
 import type {EntryTextContext} from '@utils/describeEntry';
 import type {LabelledValue} from '@utils/entryFields';
+import {chooseAdvice} from './chooseAdvice';
 import {describeDifference, type DifferenceText} from './describeDifference';
 
 // Tampering can touch every entry, and neither a screen nor a message holds them all.
@@ -28,7 +29,6 @@ export interface Report {
   /** Says why `differences` is incomplete. */
   differencesNote: string | null;
   advice: string[];
-  /** A restore cannot repair the record, or there is no record left to repair. */
   shouldOfferNewFund: boolean;
 }
 
@@ -92,28 +92,9 @@ function describeOmissions(
     return t('integrity.unknownEntry');
   }
   const hasNoOriginal = differences.every(({kind}) => kind === 'noOriginal');
-  return hasNoOriginal && cause !== 'vanished' && cause !== 'forbidden'
+  return hasNoOriginal && cause !== 'vanished'
     ? t('integrity.noOriginal')
     : null;
-}
-
-function listAdvice(
-  findings: Findings | null,
-  {t}: EntryTextContext,
-): string[] {
-  if (!findings) {
-    return [t('integrity.advice.meaning'), t('integrity.advice.fingerprint')];
-  }
-  if (findings.cause === 'vanished') {
-    return [t('integrity.advice.vanished'), t('integrity.advice.restore')];
-  }
-  if (findings.cause === 'forbidden') {
-    return [t('integrity.advice.review'), t('integrity.advice.forbidden')];
-  }
-  return [
-    t('integrity.advice.review'),
-    t(`integrity.advice.${findings.isForked ? 'forked' : 'restore'}`),
-  ];
 }
 
 export function buildReport(
@@ -121,6 +102,7 @@ export function buildReport(
   context: EntryTextContext,
 ): Report {
   const {status, findings} = input;
+  const {keys, shouldOfferNewFund} = chooseAdvice(findings);
   return {
     status,
     message: describeStatus(input, context),
@@ -129,9 +111,7 @@ export function buildReport(
       .slice(0, MAX_DIFFERENCE_COUNT)
       .map(difference => describeDifference(difference, context)),
     differencesNote: findings && describeOmissions(findings, context),
-    advice: listAdvice(findings, context),
-    shouldOfferNewFund:
-      findings !== null &&
-      (findings.isForked || ['vanished', 'forbidden'].includes(findings.cause)),
+    advice: keys.map(key => context.t(`integrity.advice.${key}`)),
+    shouldOfferNewFund,
   };
 }

@@ -7,8 +7,9 @@ import {
   alterEntry,
   createContent,
   createReplica,
+  spending,
 } from '../../ledger/trail/replicas';
-import {original, tampered} from '../../ledger/trail/tamperedCopies';
+import {extended, original, tampered} from '../../ledger/trail/tamperedCopies';
 import {textContext} from './entryTextContext';
 
 async function createEvidence(verified: FundCopy | null, current: FundCopy) {
@@ -77,3 +78,23 @@ test('names an entry that its actor was not allowed to record', async () => {
     'Entry #1 wasn’t allowed.',
   );
 });
+
+test('states the content of a forbidden entry', async () => {
+  const current = buildChain([{...spending, actorId: 'ben'}]);
+
+  expect(await createEvidence(null, current)).toContain(
+    'Not allowed: #1 · Hardware shop\nType: Spending\nAmount: €320.00',
+  );
+});
+
+test.each([
+  ['accepted it', extended],
+  ['is new', null],
+])(
+  'states the entry at an unsealed head on a device that %s',
+  async (_, verified) => {
+    expect(await createEvidence(verified, tampered.unsealed)).toContain(
+      'The newest entry: #4',
+    );
+  },
+);

@@ -21,6 +21,8 @@ export const integrity = {
     forbidden:
       'Entry #{{seq}} wasn’t allowed. The fund was changed outside Tallypot to let it in.',
     unsealed: 'The record was added to or rewritten outside Tallypot.',
+    unconfirmed:
+      'Entry #{{seq}}, as this phone saw it, is no longer in the record. The server can’t confirm that it was genuine.',
     vanished: 'This fund has disappeared from the server.',
   },
   firstFailingEntry: 'First failing entry',
@@ -39,6 +41,8 @@ export const integrity = {
     deleted: 'Deleted, as this phone saw it: {{entry}}',
     added: 'Added since the record was last verified: {{entry}}',
     noOriginal: 'As it reads now: {{entry}}',
+    forbidden: 'Not allowed: {{entry}}',
+    newest: 'The newest entry: {{entry}}',
     terms: 'What changed in the fund',
     founding: 'What changed in the terms the fund began with',
     organizers: 'What changed in the roles',
@@ -72,12 +76,20 @@ export const integrity = {
       'Two phones that show the same fingerprint hold the same entries. It changes with every new entry.',
     review:
       'Everyone in the fund sees this warning. Go over what changed together before trusting the totals.',
+    notShared:
+      'Other members may not see this warning. Share the evidence and check it with the people it names.',
+    pauseRecording:
+      'If you can, record nothing until this is fixed. A new entry can make the warning permanent.',
     restore:
-      'Ask whoever runs your Tallypot server to restore the record exactly, and the warning will clear. If they can’t, export the record and start a new fund.',
+      'Ask whoever runs your Tallypot server to undo the change without losing any genuine entry, then re-check. If the warning stays, export the record and start a new fund.',
+    unsealed:
+      'Ask whoever runs your Tallypot server to undo the change. Even then, a phone that received a false entry before the warning keeps the warning. If it stays, export the record and start a new fund.',
+    unconfirmed:
+      'This phone remembers what it saw, so removing a false entry doesn’t clear the warning here. The group can keep using the fund, or export the record and start a new one.',
     forbidden:
-      'An entry can’t be taken out of the record, so this warning won’t clear. Export the record and start a new fund.',
+      'Tallypot never takes an entry out of the record, so expect this warning to stay. Export the record and start a new fund.',
     forked:
-      'New entries were recorded in place of deleted ones, so a restore can’t clear this warning. Export the record and start a new fund.',
+      'Other entries took the place of deleted ones. If any of them is genuine, a restore can’t clear this warning. Export the record and start a new fund.',
     vanished:
       'This phone keeps its own copy. Export it now, so that the group has the record.',
   },

@@ -24,6 +24,8 @@ export const integrity: Translation<typeof english> = {
     forbidden:
       'El movimiento #{{seq}} no estaba permitido. El fondo se cambió fuera de Tallypot para poder registrarlo.',
     unsealed: 'El registro se amplió o se reescribió fuera de Tallypot.',
+    unconfirmed:
+      'El movimiento #{{seq}}, tal como lo vio este teléfono, ya no está en el registro. El servidor no puede confirmar que fuera auténtico.',
     vanished: 'Este fondo ha desaparecido del servidor.',
   },
   firstFailingEntry: 'Primer movimiento con fallo',
@@ -42,6 +44,8 @@ export const integrity: Translation<typeof english> = {
     deleted: 'Borrado, tal como lo vio este teléfono: {{entry}}',
     added: 'Añadido desde la última verificación: {{entry}}',
     noOriginal: 'Tal como está ahora: {{entry}}',
+    forbidden: 'No permitido: {{entry}}',
+    newest: 'El movimiento más reciente: {{entry}}',
     terms: 'Qué cambió en el fondo',
     founding: 'Qué cambió en las condiciones iniciales del fondo',
     organizers: 'Qué cambió en los roles',
@@ -75,12 +79,20 @@ export const integrity: Translation<typeof english> = {
       'Dos teléfonos que muestran la misma huella tienen los mismos movimientos. La huella cambia con cada movimiento nuevo.',
     review:
       'Todos en el fondo ven este aviso. Revisa con el grupo lo que cambió antes de confiar en los totales.',
+    notShared:
+      'Puede que los demás no vean este aviso. Envía las pruebas y compruébalas con las personas que aparecen en ellas.',
+    pauseRecording:
+      'Si puedes, no registres nada hasta que se arregle. Un movimiento nuevo puede hacer que el aviso sea permanente.',
     restore:
-      'Pide a quien administra tu servidor de Tallypot que restaure el registro tal como estaba y el aviso desaparecerá. Si no puede, exporta el registro y crea un fondo nuevo.',
+      'Pide a quien administra tu servidor de Tallypot que deshaga el cambio sin perder ningún movimiento auténtico y comprueba de nuevo. Si el aviso sigue, exporta el registro y crea un fondo nuevo.',
+    unsealed:
+      'Pide a quien administra tu servidor de Tallypot que deshaga el cambio. Aun así, un teléfono que recibió un movimiento falso antes del aviso conserva el aviso. Si sigue, exporta el registro y crea un fondo nuevo.',
+    unconfirmed:
+      'Este teléfono recuerda lo que vio, así que quitar un movimiento falso no borra el aviso aquí. El grupo puede seguir usando el fondo, o exportar el registro y crear uno nuevo.',
     forbidden:
-      'Un movimiento no se puede sacar del registro, así que este aviso no desaparecerá. Exporta el registro y crea un fondo nuevo.',
+      'Tallypot nunca saca un movimiento del registro, así que cuenta con que este aviso seguirá. Exporta el registro y crea un fondo nuevo.',
     forked:
-      'Se registraron movimientos nuevos en lugar de los borrados, así que restaurar no quitará este aviso. Exporta el registro y crea un fondo nuevo.',
+      'Otros movimientos ocupan el lugar de los borrados. Si alguno es auténtico, restaurar no quitará este aviso. Exporta el registro y crea un fondo nuevo.',
     vanished:
       'Este teléfono conserva su propia copia. Expórtala ahora para que el grupo tenga el registro.',
   },
