@@ -17,8 +17,11 @@ export class CheckpointStorage {
     return readChecksummed<Fund>(await this.storage.read(fundId));
   }
 
+  /** Omits the invite code, because a checkpoint stays on the device after sign-out. */
   write(fund: Fund): Promise<void> {
-    return this.storage.write({[fund.id]: addChecksum(fund)});
+    return this.storage.write({
+      [fund.id]: addChecksum({...fund, inviteCode: ''}),
+    });
   }
 
   remove(fundId: string): Promise<void> {

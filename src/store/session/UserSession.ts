@@ -1,6 +1,7 @@
 import type {Store} from '@reduxjs/toolkit';
 import type {UserStorage} from '@db/local/userStorage';
 import type {Profile} from '@ledger/people';
+import {RequestError} from '@utils/RequestError';
 import {RetryingTask} from '@utils/RetryingTask';
 import {subscribeWithRetry} from '@utils/subscribeWithRetry';
 import type {Unsubscribe} from '@utils/unsubscribe';
@@ -77,7 +78,15 @@ export class UserSession {
 
   async deleteAccount(): Promise<void> {
     this.hasRequestedDeletion = true;
-    await this.context.server.call('deleteAccount', {});
+    try {
+      await this.context.server.call('deleteAccount', {});
+    } catch (error) {
+      // After any other error, the server may still have deleted the account.
+      if (error instanceof RequestError && error.reason === 'last-organizer') {
+        this.hasRequestedDeletion = false;
+      }
+      throw error;
+    }
     await this.eraseAndSignOut();
   }
 

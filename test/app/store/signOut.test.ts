@@ -2,6 +2,7 @@ import {selectReplica} from '@store/funds/fundSelectors';
 import {selectFault} from '@store/funds/integritySelectors';
 import {deleteAccount, signOut} from '@store/session/accountThunks';
 import {saveReminderOffsets} from '@store/session/preferenceThunks';
+import {RequestError} from '@utils/RequestError';
 import type {SimulatedDevice} from '../../simulation/model/SimulatedDevice';
 import {sleep} from '../../simulation/model/sleep';
 import {
@@ -126,6 +127,16 @@ describe('signing out', () => {
     expect(device.disk.listKeys('/cache/')).toEqual([]);
   });
 
+  test('leaves no invite code on the device', async () => {
+    const {server, device, fundId} = await startScenario();
+
+    await awaitWithTimers(device.dispatch(signOut()));
+
+    expect([...device.disk.items.values()].join()).not.toContain(
+      server.getDocuments(fundId).fund.inviteCode,
+    );
+  });
+
   test('removes the profile even on a full disk', async () => {
     const {device, fundId} = await startScenario();
     device.disk.remainingWriteCount = 0;
@@ -197,6 +208,19 @@ describe('deleting the account', () => {
     await awaitWithTimers(deletion);
 
     expect(device.state.session.userId).toBe('ana');
+  });
+
+  test('erases nothing later if it was refused', async () => {
+    const {server, device, fundId} = await startScenario();
+    jest
+      .spyOn(device.app.backend.server, 'call')
+      .mockRejectedValueOnce(new RequestError('last-organizer'));
+    await Promise.allSettled([device.dispatch(deleteAccount())]);
+
+    server.deleteProfile('ben');
+    await finishPendingWork();
+
+    expect(listUserKeys(device)).toEqual([`checkpoints/${fundId}`]);
   });
 
   test('from elsewhere only signs this device out', async () => {
