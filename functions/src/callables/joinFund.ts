@@ -1,5 +1,5 @@
 import type {CallableResponse, FundPreview} from '@ledger/api';
-import {LIMITS} from '@ledger/limits';
+import {canAddPerson} from '@ledger/capacity';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';
@@ -60,7 +60,7 @@ async function requireAdmission(
     throw createRefusal('already-member');
   }
   const isNewPerson = membership === null;
-  if (isNewPerson && fund.peopleCount >= LIMITS.peoplePerFund) {
+  if (isNewPerson && !canAddPerson(fund.peopleCount)) {
     throw createRefusal('fund-full');
   }
   const {displayName} = await requireEligibleUser(
