@@ -12,6 +12,11 @@ import {
   getFundReference,
   readEntries,
 } from '../support/funds';
+import {
+  appendForgedEntry,
+  spendWithAlteredRole,
+} from '../tampering/support/tampering';
+import {createTestFund} from '../tampering/support/testFund';
 import {captureScreen, captureWhenVisible} from './captureScreen';
 import {test} from './fixtures';
 import {openTab, pressMatchingButton} from './steps';
@@ -245,5 +250,31 @@ test('report of a Broken fund', async ({openDevice, t}) => {
     page,
     t('integrity.causes.vanished'),
     'integrity-vanished',
+  );
+});
+
+test('report of a forbidden entry', async ({openDevice, t}) => {
+  const fund = await createTestFund();
+  await spendWithAlteredRole(fund);
+  const {page} = await openDevice({account: fund.organizer});
+  await pressMatchingButton(page, 'Roof repair');
+  await pressMatchingButton(page, t('navigation.broken'));
+  await captureWhenVisible(
+    page,
+    t('integrity.advice.forbidden'),
+    'integrity-forbidden',
+  );
+});
+
+test('report of a forged entry', async ({openDevice, t}) => {
+  const fund = await createTestFund();
+  await appendForgedEntry(fund);
+  const {page} = await openDevice({account: fund.organizer});
+  await pressMatchingButton(page, 'Roof repair');
+  await pressMatchingButton(page, t('navigation.broken'));
+  await captureWhenVisible(
+    page,
+    t('integrity.advice.unsealed'),
+    'integrity-forged',
   );
 });

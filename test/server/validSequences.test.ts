@@ -1,4 +1,5 @@
 import {createUuid, toGuestId} from '@ledger/ids';
+import {LIMITS} from '@ledger/limits';
 import {commitDrafts, type DraftInput} from '../../dev/client/commitDrafts';
 import type {Session} from '../../dev/client/sessions';
 import {auditFund} from '../../functions/src/integrity/auditFund';
@@ -28,6 +29,8 @@ let fund: TestFund;
 beforeEach(async () => {
   fund = await createTestFund();
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const getSession = (name: UserName): Session =>
   name === 'ana' ? fund.organizer : fund.member;
@@ -174,6 +177,23 @@ test.each(Object.entries(SEQUENCES))(
     }
   },
 );
+
+test('no alarm is raised by the entries that a full fund still accepts', async () => {
+  jest.replaceProperty<{entriesPerFund: number}, 'entriesPerFund'>(
+    LIMITS,
+    'entriesPerFund',
+    1,
+  );
+  await commitOwnContribution('ben');
+  await expect(commitOwnContribution('ben')).rejects.toThrow('fund-full');
+
+  await callOnFund('ben', 'leaveFund');
+  await rejoinFund('ben');
+  await callOnMember('ana', 'removeMember', 'ben');
+  await callOnFund('ana', 'archiveFund');
+
+  expect(await fund.runAudit()).toBeNull();
+});
 
 test('no alarm is raised while instances sign with different keys of a rotation', async () => {
   const [oldKey] = dependencies.sealKeys;

@@ -134,6 +134,14 @@ test('removing a forged entry clears a phone that saw it only under the alarm', 
   await phone.expectVerified(HEAD_SEQ);
 });
 
+test('a restore that drops an entry recorded under an altered seal clears nothing', async () => {
+  await updateFund(fund, {headSeal: 'f'.repeat(64)});
+  await phone.expectBroken(HEAD_FAULT);
+  await fund.commitDraft();
+  await restoreChain(fund);
+  await phone.expectBroken({kind: 'headMismatch', firstBadSeq: HEAD_SEQ + 1});
+});
+
 test('an alarm written on an unaltered fund is cleared', async () => {
   await updateFund(fund, {
     alarm: {...HEAD_FAULT, raisedAt: 1, checkpoints: []},
