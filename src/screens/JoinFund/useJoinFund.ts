@@ -10,7 +10,6 @@ import {CODE_LENGTH} from '@ledger/fields';
 import {callServer} from '@store/callServer';
 import {joinFund} from '@store/funds/fundThunks';
 import {useAppDispatch} from '@store/hooks';
-import {RequestError} from '@utils/RequestError';
 
 interface JoinFundState {
   code: string;
@@ -22,13 +21,6 @@ interface JoinFundState {
   changeCode(code: string): void;
   findFund(): void;
   confirmJoin(preview: FundPreview): void;
-}
-
-/** After a successful preview, `already-member` means that an earlier reply was lost. */
-function ignoreAlreadyMember(error: unknown): void {
-  if (!(error instanceof RequestError && error.reason === 'already-member')) {
-    throw error;
-  }
 }
 
 export function useJoinFund(): JoinFundState {
@@ -58,7 +50,7 @@ export function useJoinFund(): JoinFundState {
 
   function confirmJoin({fundId}: FundPreview): Promise<void> {
     return request.run(async () => {
-      await dispatch(joinFund(form.code)).catch(ignoreAlreadyMember);
+      await dispatch(joinFund(fundId, form.code));
       if (navigation.isFocused()) {
         openFund(fundId);
       }

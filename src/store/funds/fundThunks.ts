@@ -1,4 +1,5 @@
 import type {CallableRequest} from '@ledger/api';
+import {RequestError} from '@utils/RequestError';
 import {callServer} from '../callServer';
 import type {AppThunk} from '../types';
 import {selectSyncActivity} from './fundSelectors';
@@ -15,15 +16,24 @@ export function createFund(
   };
 }
 
-/** Resolves to the fund id. */
-export function joinFund(code: string): AppThunk<Promise<string>> {
+/** After a successful preview, `already-member` means that an earlier reply was lost. */
+function ignoreAlreadyMember(error: unknown): void {
+  if (!(error instanceof RequestError && error.reason === 'already-member')) {
+    throw error;
+  }
+}
+
+/** `fundId` comes from the preview of `code`. Safe to retry. */
+export function joinFund(
+  fundId: string,
+  code: string,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {sessions}) => {
     const {funds} = sessions.requireCurrent();
-    const {fundId} = await dispatch(
-      callServer('joinFund', {code, step: 'confirm'}),
+    await dispatch(callServer('joinFund', {code, step: 'confirm'})).catch(
+      ignoreAlreadyMember,
     );
     funds.applyAccess({[fundId]: 'active'});
-    return fundId;
   };
 }
 
