@@ -192,3 +192,23 @@ test('the report removes a vanished fund from the device', async ({
 
   await expect(page.getByRole('heading', {name: 'No funds yet'})).toBeVisible();
 });
+
+test('a typed reason stays if the entry is reversed elsewhere', async ({
+  openDevice,
+}) => {
+  const {organizer, fundId} = await createFundWithEntries();
+  const {page} = await openDevice({account: organizer});
+  await openVerifiedTrail(page);
+  await getEntryRow(page, 2).click();
+  await page.getByRole('button', {name: 'Reverse', exact: true}).click();
+  const reasonField = page.getByRole('textbox', {name: 'Reason'});
+  await reasonField.fill('Counted twice');
+
+  await commitDrafts(organizer, fundId, [{type: 'reversal', reversesSeq: 2}]);
+
+  await expect(page.getByRole('alert')).toContainText('already been reversed');
+  await expect(reasonField).toHaveValue('Counted twice');
+  await expect(
+    page.getByRole('button', {name: 'Record reversal'}),
+  ).toBeDisabled();
+});

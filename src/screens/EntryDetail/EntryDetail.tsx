@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {DetailCard} from '@components/organisms/DetailCard';
@@ -9,6 +9,7 @@ import {EntryActions} from './partials/EntryActions';
 import {EntrySummary} from './partials/EntrySummary';
 import {HashSection} from './partials/HashSection';
 import {RelatedEntries} from './partials/RelatedEntries';
+import {ReversalSheet} from './partials/ReversalSheet';
 import {useEntryDetail} from './useEntryDetail';
 
 export function EntryDetail(): ReactElement {
@@ -16,6 +17,7 @@ export function EntryDetail(): ReactElement {
   const {t} = textContext;
   const {seq, entry, entries, isLoading, reversalState, canReverse} =
     useEntryDetail();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const heading = {
     title: t('entryDetail.title', {seq}),
     subtitle: t('entryDetail.subtitle'),
@@ -40,7 +42,11 @@ export function EntryDetail(): ReactElement {
   return (
     <FundScreen
       {...heading}
-      footer={canReverse && <EntryActions entry={entry} />}>
+      footer={
+        canReverse && (
+          <EntryActions entry={entry} onReverse={() => setIsSheetOpen(true)} />
+        )
+      }>
       <EntrySummary
         entry={entry}
         entries={entries}
@@ -49,6 +55,12 @@ export function EntryDetail(): ReactElement {
       <RelatedEntries entry={entry} entries={entries} />
       <DetailCard rows={listEntryFields(entry, textContext)} />
       <HashSection entry={entry} entries={entries} />
+      <ReversalSheet
+        entry={entry}
+        reversalState={reversalState}
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </FundScreen>
   );
 }

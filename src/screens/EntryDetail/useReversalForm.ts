@@ -11,6 +11,7 @@ import {memoSchema} from '@ledger/fields';
 import {createUuid} from '@ledger/ids';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {useAppDispatch} from '@store/hooks';
+import type {ReversalState} from './useEntryDetail';
 
 const reversalFormSchema = v.object({memo: memoSchema});
 
@@ -19,19 +20,24 @@ type FormOutput = v.InferOutput<typeof reversalFormSchema>;
 
 interface ReversalForm {
   control: Control<FormInput, unknown, FormOutput>;
+  canSave: boolean;
   isSaving: boolean;
   errorMessage: string | undefined;
   submitForm: () => void;
 }
 
-export function useReversalForm(reversesSeq: number): ReversalForm {
+export function useReversalForm(
+  reversesSeq: number,
+  reversalState: ReversalState,
+  onSaved: () => void,
+): ReversalForm {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {fund} = useFund();
+  const {fund, canManage, isArchived} = useFund();
   const {run, isBusy, errorMessage} = useAction();
-  const [clientId] = useState(createUuid);
-  const {control, handleSubmit, formState} = useForm({
+  const [clientId, setClientId] = useState(createUuid);
+  const {control, handleSubmit, formState, reset} = useForm({
     resolver: valibotResolver(reversalFormSchema),
     defaultValues: {memo: ''},
   });
@@ -42,12 +48,25 @@ export function useReversalForm(reversesSeq: number): ReversalForm {
       saveDrafts(fund, [{type: 'reversal', clientId, reversesSeq, memo}]),
     );
     showToast(t('entryDetail.reversalSaved'));
+    reset();
+    setClientId(createUuid());
+    onSaved();
+  }
+
+  function describeRefusal(): string | undefined {
+    if (!canManage) {
+      return t(`entryForm.refusal.${isArchived ? 'archived' : 'role'}`);
+    }
+    return reversalState === 'reversed'
+      ? t('entryForm.refusal.already-reversed')
+      : undefined;
   }
 
   return {
     control,
+    canSave: canManage && reversalState === 'none',
     isSaving: isBusy,
-    errorMessage,
+    errorMessage: describeRefusal() ?? errorMessage,
     submitForm: handleSubmit(values => run(() => saveReversal(values))),
   };
 }

@@ -11,21 +11,26 @@ import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useFieldError} from '@hooks/useFieldError';
 import type {Entry} from '@ledger/entries';
 import {MAX_LENGTH} from '@ledger/limits';
+import type {ReversalState} from '../useEntryDetail';
 import {useReversalForm} from '../useReversalForm';
 
 interface ReversalSheetProps {
   entry: Entry;
+  reversalState: ReversalState;
   visible: boolean;
   onClose: () => void;
 }
 
+/** Stays open, and says why, if the entry can no longer be reversed. */
 export function ReversalSheet({
   entry: {seq, amountMinor},
+  reversalState,
   ...sheetProps
 }: ReversalSheetProps): ReactElement {
   const {t, formatters, currency} = useEntryTextContext();
   const formatError = useFieldError();
-  const {control, isSaving, errorMessage, submitForm} = useReversalForm(seq);
+  const {control, canSave, isSaving, errorMessage, submitForm} =
+    useReversalForm(seq, reversalState, sheetProps.onClose);
   return (
     <BottomSheet {...sheetProps} title={t('entryDetail.reverseTitle', {seq})}>
       <FormScrollView contentContainerStyle={styles.content}>
@@ -42,11 +47,12 @@ export function ReversalSheet({
           characterLimit={MAX_LENGTH.memo}
           formatError={formatError}
         />
-        {errorMessage ? (
+        {sheetProps.visible && errorMessage ? (
           <Banner variant="error" message={errorMessage} />
         ) : null}
         <Button
           label={t('entryDetail.reverseConfirm')}
+          disabled={!canSave}
           busy={isSaving}
           onPress={submitForm}
         />
