@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/molecules/Banner';
 import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
 import {useFund} from '@hooks/useFund';
+import {ArchivedNotice} from '../shared/ArchivedNotice';
 import {FundScreen} from '../shared/FundScreen';
 import {AboutFund} from './partials/AboutFund';
 import {AddButtons} from './partials/AddButtons';
@@ -27,13 +28,7 @@ export function Dashboard(): ReactElement {
           onPress={dashboard.openIntegrityReport}
         />
       }>
-      {isArchived && (
-        <Banner
-          variant="info"
-          icon="boxArchive"
-          message={t('dashboard.archivedNotice')}
-        />
-      )}
+      <ArchivedNotice />
       {dashboard.failedDraftCount > 0 && (
         <Banner
           variant="error"

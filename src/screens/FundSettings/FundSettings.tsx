@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '@components/molecules/Banner';
 import {useFund} from '@hooks/useFund';
+import {ArchivedNotice} from '../shared/ArchivedNotice';
 import {FundScreen} from '../shared/FundScreen';
 import {RecordSection} from './partials/RecordSection';
 import {RemindersSection} from './partials/RemindersSection';
@@ -16,13 +16,7 @@ export function FundSettings(): ReactElement {
       leading="menu"
       title={t('settings.title')}
       subtitle={t('settings.subtitle')}>
-      {isArchived && (
-        <Banner
-          variant="info"
-          icon="boxArchive"
-          message={t('settings.archived')}
-        />
-      )}
+      <ArchivedNotice />
       <TermsSection />
       {!isArchived && <RemindersSection />}
       <RecordSection />

@@ -1,8 +1,6 @@
 export const settings = {
   title: 'Fund',
   subtitle: 'settings',
-  archived:
-    'This fund is archived. Its record can be read and exported, but not changed.',
   needsConnection: 'Needs a connection',
   waitingForDrafts_one: 'Available once your pending entry has synced',
   waitingForDrafts_other:

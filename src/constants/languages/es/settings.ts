@@ -4,8 +4,6 @@ import type {Translation} from '../Translation';
 export const settings: Translation<typeof english> = {
   title: 'Ajustes',
   subtitle: 'del fondo',
-  archived:
-    'Este fondo está archivado. Su registro se puede leer y exportar, pero no cambiar.',
   needsConnection: 'Necesita conexión',
   waitingForDrafts_one:
     'Disponible cuando se sincronice tu movimiento pendiente',

@@ -6,6 +6,7 @@ import {Banner} from '@components/molecules/Banner';
 import {SPACING} from '@constants/theme';
 import {useOpenPerson} from '@hooks/useOpenPerson';
 import {usePersonName} from '@hooks/usePersonName';
+import {ArchivedNotice} from '../../shared/ArchivedNotice';
 import {PledgeTotalsCard} from '../../shared/PledgeTotalsCard';
 import type {PersonDetails} from '../usePerson';
 import {OtherNames} from './OtherNames';
@@ -26,6 +27,7 @@ export function PersonSummary({
   const {person, linkedPeople, totals, totalsWithPending, targetId} = details;
   return (
     <View style={styles.summary}>
+      <ArchivedNotice />
       {targetId === undefined ? (
         <PledgeTotalsCard
           totals={totals}
