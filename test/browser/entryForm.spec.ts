@@ -191,3 +191,17 @@ test('spending is refused, and kept, if the role is lost while the form is open'
   await expect(page.getByRole('alert')).toContainText('no longer an organizer');
   await expect(getEntryField(page, 'Recipient')).toHaveValue('Roofer');
 });
+
+test('a member who is removed while typing is told that nothing was recorded', async ({
+  openDevice,
+}) => {
+  const {fundId, organizer, member} = await createSharedFund();
+  const {page} = await openDevice({account: member});
+  await openDashboard(page);
+  await openEntryForm(page, 'pledge');
+  await fillEntryForm(page, {amount: '40'});
+
+  await organizer.call('removeMember', {fundId, userId: member.userId});
+
+  await expect(page.getByRole('alert')).toContainText('was not recorded');
+});

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
+import {Banner} from '@components/molecules/Banner';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {LoadingState} from '@components/molecules/LoadingState';
+import type {FundRouteParams} from '@navigation/RootStack/types';
+import {selectUnsentDrafts} from '@store/drafts/draftSelectors';
 import {
   selectSyncActivity,
   selectUnavailableReason,
@@ -17,6 +20,12 @@ const ICON_BY_REASON = {
   waiting: 'wifi',
 } as const;
 
+const FORM_ROUTES: readonly (keyof FundRouteParams)[] = [
+  'AddEntry',
+  'EditTerms',
+  'Import',
+];
+
 export function FundUnavailable({fundId}: {fundId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -24,8 +33,24 @@ export function FundUnavailable({fundId}: {fundId: string}): ReactElement {
     selectUnavailableReason(state, fundId),
   );
   const {progress} = useAppSelector(state => selectSyncActivity(state, fundId));
+  const unsentCount = useAppSelector(
+    state =>
+      selectUnsentDrafts(state).filter(queued => queued.fundId === fundId)
+        .length,
+  );
+  const route = useRoute();
+  const replacesForm = FORM_ROUTES.some(name => name === route.name);
   return (
     <AppScreen title={t('navigation.fundGate.title')}>
+      {reason === 'removed' && replacesForm && (
+        <Banner variant="error" message={t('navigation.fundGate.formClosed')} />
+      )}
+      {reason === 'removed' && unsentCount > 0 && (
+        <Banner
+          variant="info"
+          message={t('navigation.fundGate.unsent', {count: unsentCount})}
+        />
+      )}
       {reason === 'loading' ? (
         <LoadingState
           message={t('navigation.fundGate.loading')}

@@ -30,6 +30,12 @@ export const navigation = {
     removedTitle: 'You’re no longer in this fund',
     removedMessage:
       'Your entries stay in its record. You can rejoin with a current invite code.',
+    formClosed:
+      'The form had to close. Anything you hadn’t saved in it was not recorded.',
+    unsent_one:
+      '{{count}} entry didn’t sync in time. You’ll find it with your funds.',
+    unsent_other:
+      '{{count}} entries didn’t sync in time. You’ll find them with your funds.',
     missingTitle: 'This fund isn’t available',
     missingMessage: 'The server has no such fund for your account.',
     waitingTitle: 'This fund isn’t on your phone yet',

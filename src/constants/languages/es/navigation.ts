@@ -33,6 +33,12 @@ export const navigation: Translation<typeof english> = {
     removedTitle: 'Ya no estás en este fondo',
     removedMessage:
       'Tus movimientos siguen en su registro. Puedes volver con un código de invitación vigente.',
+    formClosed:
+      'El formulario tuvo que cerrarse. Lo que no habías guardado no se registró.',
+    unsent_one:
+      '{{count}} movimiento no se sincronizó a tiempo. Lo verás junto a tus fondos.',
+    unsent_other:
+      '{{count}} movimientos no se sincronizaron a tiempo. Los verás junto a tus fondos.',
     missingTitle: 'Este fondo no está disponible',
     missingMessage: 'El servidor no tiene ese fondo para tu cuenta.',
     waitingTitle: 'Este fondo aún no está en tu teléfono',
