@@ -11,6 +11,7 @@ import {
   LIST_CONTENT_STYLE,
 } from '@components/templates/ScreenTemplate';
 import {AppScreen} from '../shared/AppScreen';
+import {DeleteFailedDraftsButton} from '../shared/DeleteFailedDraftsButton';
 import type {FundListItem} from './buildListItems';
 import {DownloadCard} from './partials/DownloadCard';
 import {EmptyFundList} from './partials/EmptyFundList';
@@ -36,6 +37,8 @@ function renderItem({item}: {item: FundListItem}): ReactElement {
           />
         </CardSegment>
       );
+    case 'draftsFooter':
+      return <DeleteFailedDraftsButton drafts={item.drafts} />;
   }
 }
 

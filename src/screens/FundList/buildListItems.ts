@@ -7,6 +7,7 @@ export type FundListItem = {key: string} & (
   | {kind: 'fund'; fund: Fund}
   | {kind: 'download'; fundId: string}
   | {kind: 'draft'; queued: QueuedDraft; isFirst: boolean; isLast: boolean}
+  | {kind: 'draftsFooter'; drafts: readonly QueuedDraft[]}
 );
 
 interface ListContent {
@@ -28,14 +29,18 @@ function buildDownloadItem(fundId: string): FundListItem {
   return {kind: 'download', key: `download-${fundId}`, fundId};
 }
 
-function buildDraftItems(drafts: readonly QueuedDraft[]): FundListItem[] {
-  return drafts.map((queued, index) => ({
+function buildDraftItems(
+  fundId: string,
+  drafts: readonly QueuedDraft[],
+): FundListItem[] {
+  const rows = drafts.map((queued, index): FundListItem => ({
     kind: 'draft',
     key: queued.draft.clientId,
     queued,
     isFirst: index === 0,
     isLast: index === drafts.length - 1,
   }));
+  return [...rows, {kind: 'draftsFooter', key: `footer-${fundId}`, drafts}];
 }
 
 function buildSection(
@@ -59,6 +64,7 @@ export function buildListItems(
       `drafts-${fundId}`,
       t('fundList.unsentHeading', {name}),
       buildDraftItems(
+        fundId,
         orphanedDrafts.filter(queued => queued.fundId === fundId),
       ),
     ),

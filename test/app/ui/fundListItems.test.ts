@@ -30,7 +30,9 @@ test('groups orphaned drafts by fund', () => {
     {title: 'Not recorded in Roof'},
     {key: 'a', isFirst: true, isLast: false},
     {key: 'c', isFirst: false, isLast: true},
+    {kind: 'draftsFooter', drafts: [{fundId: 'roof'}, {fundId: 'roof'}]},
     {title: 'Not recorded in Trip'},
     {key: 'b', isFirst: true, isLast: true},
+    {kind: 'draftsFooter', drafts: [{fundId: 'trip'}]},
   ]);
 });

@@ -1,7 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {Button} from '@components/atoms/Button';
 import {CardSegment} from '@components/atoms/CardSegment';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {Banner} from '@components/molecules/Banner';
@@ -19,6 +18,7 @@ import {parseCalendarDate} from '@ledger/calendar';
 import type {Entry} from '@ledger/entries';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 import {selectEntries} from '@store/funds/fundSelectors';
+import {DeleteFailedDraftsButton} from '../DeleteFailedDraftsButton';
 import {ConnectedEntryRow} from './ConnectedEntryRow';
 import {
   areOnSameDay,
@@ -57,16 +57,13 @@ export function EntryList({
   const {userId} = useFund();
   const fundEntries = useFundSelector(selectEntries);
   const textContext = useEntryTextContext();
-  const {t, formatters} = textContext;
+  const {formatters} = textContext;
   const startOfToday = parseCalendarDate(useToday()).getTime();
   const {deleteDrafts, errorMessage} = useDeleteDrafts();
   const items = useMemo(
     () => ([] as ListItem[]).concat(entries, drafts),
     [entries, drafts],
   );
-  const failedIds = drafts
-    .filter(({refusal}) => refusal !== null)
-    .map(getItemKey);
 
   // Grouping compares neighbours, so only visible rows do any date arithmetic.
   function renderItem({
@@ -128,15 +125,7 @@ export function EntryList({
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={
-          failedIds.length > 1 ? (
-            <Button
-              variant="text"
-              label={t('trail.drafts.deleteAll', {count: failedIds.length})}
-              onPress={() => deleteDrafts(failedIds)}
-            />
-          ) : null
-        }
+        ListFooterComponent={<DeleteFailedDraftsButton drafts={drafts} />}
       />
     </>
   );
