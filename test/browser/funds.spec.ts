@@ -1,6 +1,7 @@
 import {COLLECTIONS} from '@ledger/collections';
 import {createAccount} from '../support/accounts';
 import {adminFirestore} from '../support/admin';
+import type {Device} from '../support/browser/Device';
 import {expect, test} from '../support/browser/fixtures';
 import {selectDrawerItem, signIn} from '../support/browser/steps/account';
 import {confirmDialog} from '../support/browser/steps/common';
@@ -22,22 +23,41 @@ import {
 } from '../support/funds';
 import {createUniqueAddress} from '../support/inbox';
 
-test('retrying after a lost reply creates one fund', async ({openDevice}) => {
-  const account = await createAccount();
-  const device = await openDevice({account});
+async function createFundWithLostReply(device: Device) {
   const {page} = device;
   await fillNewFund(page);
   await device.dropNextReply('createFund');
   await page.getByRole('button', {name: 'Create fund'}).click();
   await expect(page.getByRole('alert')).toContainText('try again');
+}
 
-  await submitNewFund(page);
+test('retrying after a lost reply creates one fund', async ({openDevice}) => {
+  const account = await createAccount();
+  const device = await openDevice({account});
+  await createFundWithLostReply(device);
+
+  await submitNewFund(device.page);
 
   const funds = await adminFirestore
     .collection(COLLECTIONS.funds)
     .where('createdBy', '==', account.userId)
     .get();
   expect(funds.size).toBe(1);
+});
+
+test('retrying with edited terms asks before creating a second fund', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({account: await createAccount()});
+  const {page} = device;
+  await createFundWithLostReply(device);
+  // The fund list is mounted below the form.
+  await expect(page.getByText('of €1,500.00')).toBeAttached();
+  await page.getByLabel('Target amount').fill('2,000');
+
+  await page.getByRole('button', {name: 'Create fund'}).click();
+
+  await expect(page.getByText('Create a second fund?')).toBeVisible();
 });
 
 test('Copy and Share use the regenerated code', async ({openDevice}) => {

@@ -8,6 +8,7 @@ import {createUuid} from '@ledger/ids';
 import {createFund} from '@store/funds/fundThunks';
 import {useAppDispatch} from '@store/hooks';
 import {useTermsForm, type TermsControl} from '../shared/TermsFields';
+import {useSecondFundQuestion} from './useSecondFundQuestion';
 
 interface CreateFundState {
   control: TermsControl;
@@ -22,6 +23,7 @@ export function useCreateFund(): CreateFundState {
   const request = useAction();
   // One nonce per form makes a retry idempotent.
   const [nonce] = useState(createUuid);
+  const confirmCreation = useSecondFundQuestion(nonce);
   const [currency = ''] = usePreferredCurrencies();
   const {control, formState, handleSubmit} = useTermsForm({
     name: '',
@@ -34,6 +36,9 @@ export function useCreateFund(): CreateFundState {
 
   const submitForm = handleSubmit(terms =>
     request.run(async () => {
+      if (!(await confirmCreation(terms))) {
+        return;
+      }
       const fundId = await dispatch(createFund({...terms, nonce}));
       // The user may have left while the request was running.
       if (navigation.isFocused()) {

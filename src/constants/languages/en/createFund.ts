@@ -13,6 +13,12 @@ export const createFund = {
     parsedTarget: 'The target will be {{amount}}',
     deadline: 'Deadline',
   },
+  secondFund: {
+    title: 'Create a second fund?',
+    message:
+      'Your earlier try went through after all: “{{name}}” is in your funds. You can change its details in its settings.',
+    confirm: 'Create another',
+  },
   edit: {
     title: 'Edit',
     submit: 'Save changes',

@@ -16,6 +16,12 @@ export const createFund: Translation<typeof english> = {
     parsedTarget: 'El objetivo será {{amount}}',
     deadline: 'Fecha límite',
   },
+  secondFund: {
+    title: '¿Crear un segundo fondo?',
+    message:
+      'Tu intento anterior sí funcionó: «{{name}}» ya está en tus fondos. Puedes cambiar sus datos en sus ajustes.',
+    confirm: 'Crear otro',
+  },
   edit: {
     title: 'Editar',
     submit: 'Guardar cambios',

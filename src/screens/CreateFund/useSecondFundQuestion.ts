@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from '@hooks/useConfirm';
+import type {Terms} from '@ledger/funds';
+import {computeFundId} from '@ledger/hash';
+import {selectFunds} from '@store/funds/fundSelectors';
+import {useAppStore} from '@store/hooks';
+
+/**
+ * The fund id depends on the terms, so a retry with edited terms creates another
+ * fund. The returned function asks first if a request with `nonce` has succeeded.
+ */
+export function useSecondFundQuestion(
+  nonce: string,
+): (terms: Terms) => Promise<boolean> {
+  const {t} = useTranslation();
+  const store = useAppStore();
+  const confirm = useConfirm();
+
+  return async terms => {
+    const created = selectFunds(store.getState()).find(
+      ({founding}) => founding.nonce === nonce,
+    );
+    if (
+      !created ||
+      created.id === computeFundId({...created.founding, ...terms})
+    ) {
+      return true;
+    }
+    return confirm({
+      title: t('createFund.secondFund.title'),
+      message: t('createFund.secondFund.message', {name: created.name}),
+      confirmLabel: t('createFund.secondFund.confirm'),
+    });
+  };
+}
