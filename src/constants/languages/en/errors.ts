@@ -1,6 +1,8 @@
 export const errors = {
   unexpected:
     'That didn’t work, and nothing was saved or sent. Check that your phone has free space and try again.',
+  slowServer:
+    'The server isn’t answering. Check your connection; Tallypot will keep trying.',
   retryInMinutes_one: 'Too many tries. Try again in {{count}} minute.',
   retryInMinutes_other: 'Too many tries. Try again in {{count}} minutes.',
   retryInHours_one: 'Too many tries. Try again in {{count}} hour.',

@@ -4,6 +4,8 @@ import type {Translation} from '../Translation';
 export const errors: Translation<typeof english> = {
   unexpected:
     'No ha funcionado y no se ha guardado ni enviado nada. Comprueba que el teléfono tiene espacio libre e inténtalo de nuevo.',
+  slowServer:
+    'El servidor no responde. Revisa tu conexión; Tallypot seguirá intentándolo.',
   retryInMinutes_one:
     'Demasiados intentos. Vuelve a intentarlo en {{count}} minuto.',
   retryInMinutes_other:

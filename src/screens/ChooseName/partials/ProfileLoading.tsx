@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {EmptyState} from '@components/molecules/EmptyState';
-import {LoadingState} from '@components/molecules/LoadingState';
 import {ScreenTemplate} from '@components/templates/ScreenTemplate';
 import {selectIsOnline} from '@store/app/appSlice';
 import {useAppSelector} from '@store/hooks';
+import {ServerLoadingState} from '../../shared/ServerLoadingState';
 
 export function ProfileLoading({
   onSignOut,
@@ -24,7 +24,7 @@ export function ProfileLoading({
         />
       }>
       {isOnline ? (
-        <LoadingState message={t('signIn.name.loading')} />
+        <ServerLoadingState message={t('signIn.name.loading')} />
       ) : (
         <EmptyState
           icon="wifi"

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/molecules/EmptyState';
-import {LoadingState} from '@components/molecules/LoadingState';
 import {selectIsOnline} from '@store/app/appSlice';
 import {selectHasLoadedFundList} from '@store/funds/fundSelectors';
 import {useAppSelector} from '@store/hooks';
+import {ServerLoadingState} from '../../shared/ServerLoadingState';
 
 export function EmptyFundList(): ReactElement {
   const {t} = useTranslation();
@@ -20,7 +20,7 @@ export function EmptyFundList(): ReactElement {
     );
   }
   return isOnline ? (
-    <LoadingState message={t('fundList.loading')} />
+    <ServerLoadingState message={t('fundList.loading')} />
   ) : (
     <EmptyState
       icon="wifi"
