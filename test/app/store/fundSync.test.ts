@@ -1,6 +1,11 @@
 import {millisecondsInDay} from 'date-fns/constants';
 import {selectEntries, selectFunds} from '@store/funds/fundSelectors';
-import {leaveFund, openFund, recheckFund} from '@store/funds/fundThunks';
+import {
+  joinFund,
+  leaveFund,
+  openFund,
+  recheckFund,
+} from '@store/funds/fundThunks';
 import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 import {RequestError} from '@utils/RequestError';
 import {buildChain, START_TIME} from '../../ledger/buildChain';
@@ -180,6 +185,21 @@ test('a push message syncs a fund whose listener is silent', async () => {
   await finishPendingWork();
 
   expect(selectEntries(device.state, fundId)).toHaveLength(4);
+});
+
+test('a join that is retried after a lost reply loads the fund without the membership listener', async () => {
+  const {server, device, fundId} = await startScenario();
+  const {backend} = device.app;
+  jest.spyOn(backend.database, 'watchOwnMemberships').mockReturnValue(() => {});
+  await awaitWithTimers(device.dispatch(leaveFund(fundId)));
+  server.joinFund(fundId, 'ben');
+  jest
+    .spyOn(backend.server, 'call')
+    .mockRejectedValueOnce(new RequestError('already-member'));
+
+  await awaitWithTimers(device.dispatch(joinFund(fundId, '123456')));
+
+  expect(selectFunds(device.state)).toMatchObject([{id: fundId}]);
 });
 
 test('a late reply to leaving does not hide a fund that the user has rejoined', async () => {
