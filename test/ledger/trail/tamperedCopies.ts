@@ -9,7 +9,7 @@ import {
   spending,
 } from './replicas';
 
-export const gift = createContent({clientId: 'gift', amountMinor: 10_00});
+const gift = createContent({clientId: 'gift', amountMinor: 10_00});
 export const original = buildChain([pledge, contribution, spending]);
 export const extended = buildChain([pledge, contribution, spending, gift]);
 
