@@ -4,7 +4,7 @@ import {createAccount, type Account} from '../support/accounts';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {getFundCard} from '../support/browser/steps/funds';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {expect, test} from './fixtures';
 import {openTab, pressButton, pressMatchingButton} from './steps';
 
@@ -46,17 +46,24 @@ test('fund list and drawer', async ({openDevice, t}) => {
   await expect(getFundCard(page)).toContainText('64');
   await captureScreen(page, 'fund-list-cards');
 
+  await pressButton(page, t('common.openMenu'));
+  await captureScreen(page, 'drawer-open');
+});
+
+test('fund list with the longest name and amounts', async ({openDevice, t}) => {
+  const account = await createAccount();
   const {fundId} = await createFundWithContribution(
     account,
     LONGEST_TERMS,
     LIMITS.amountMinor - 1,
   );
   await account.call('archiveFund', {fundId});
-  await page.getByText(t('fundList.readOnly')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'fund-list-longest');
-
-  await pressButton(page, t('common.openMenu'));
-  await captureScreen(page, 'drawer-open');
+  const {page} = await openDevice({account});
+  await captureWhenVisible(
+    page,
+    t('common.integrityStatus.verified'),
+    'fund-list-longest',
+  );
 });
 
 test('create fund and invite', async ({openDevice, t}) => {
