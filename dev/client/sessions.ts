@@ -15,12 +15,13 @@ export async function callAuthApi<Reply>(
   ports: Ports,
   method: string,
   request: object,
+  headers: Record<string, string> = {},
 ): Promise<Reply> {
   const response = await fetch(
     `${getLoopbackUrl(ports.auth)}/identitytoolkit.googleapis.com/v1/accounts:${method}?key=emulator`,
     {
       method: 'POST',
-      headers: {'Content-Type': 'application/json'},
+      headers: {'Content-Type': 'application/json', ...headers},
       body: JSON.stringify(request),
     },
   );

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {restoreSessions} from '../backend/restoreSessions';
 import {getLogFile, startEmulators} from '../backend/startEmulators';
 import {findSignInCode, type Mail} from '../inbox/mail';
 import {startInbox} from '../inbox/startInbox';
@@ -69,6 +70,8 @@ runCommand(async () => {
   if (needsSeeding) {
     console.log('Creating the sample fund…');
     await seedSampleFund(ports);
+  } else {
+    await restoreSessions(ports);
   }
   await startViteServer(['dev'], {ports, dataSetId: openDataSet()});
 
