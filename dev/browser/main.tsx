@@ -25,6 +25,10 @@ window.tallypotDev = {
   },
 };
 
+// On a phone every focus target has `measureLayout`. react-native-web omits it
+// from the checkbox inside a Switch, on which FormScrollView would call it.
+Object.assign(HTMLInputElement.prototype, {measureLayout: () => undefined});
+
 const container = document.getElementById('root');
 if (!container) {
   throw new Error('index.html has no #root element.');

@@ -156,6 +156,9 @@ test('fund settings', async ({openDevice, t}) => {
   await pressMatchingButton(page, t('settings.archive.title'));
   await captureScreen(page, 'settings-archive');
   await pressMatchingButton(page, t('settings.archive.confirm'));
-  await page.getByText(t('dashboard.archivedNotice')).scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('dashboard.archivedNotice'))
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-archived');
 });
