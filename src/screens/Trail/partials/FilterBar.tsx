@@ -2,7 +2,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '@components/atoms/Text';
 import {SearchField} from '@components/molecules/SearchField';
-import type {PickerOption} from '@components/organisms/PickerSheet';
+import {
+  sortByLabel,
+  type PickerOption,
+} from '@components/organisms/PickerSheet';
 import {SPACING} from '@constants/theme';
 import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
@@ -26,7 +29,7 @@ export function FilterBar({
   matchCount,
   onChange,
 }: FilterBarProps): ReactElement {
-  const {t, formatters, getPersonName} = useEntryTextContext();
+  const {t, getPersonName} = useEntryTextContext();
   const people = useFundSelector(selectPeople);
   const links = useFundSelector(selectLinksWithPending);
   const matchSummary =
@@ -42,11 +45,11 @@ export function FilterBar({
   }
 
   function listPersonOptions(): PickerOption[] {
-    const collator = new Intl.Collator(formatters.language);
-    return [...people.keys()]
-      .filter(personId => !links.has(personId))
-      .map(personId => ({value: personId, label: getPersonName(personId)}))
-      .sort((first, second) => collator.compare(first.label, second.label));
+    return sortByLabel(
+      [...people.keys()]
+        .filter(personId => !links.has(personId))
+        .map(personId => ({value: personId, label: getPersonName(personId)})),
+    );
   }
 
   return (
