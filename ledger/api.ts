@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type {Entry} from './entries';
-import {checkpointSchema, type Alarm} from './faults';
+import type {Entry} from './documents/entries';
+import {checkpointSchema, type Alarm} from './integrity/faults';
 import {
   amountSchema,
   calendarDateSchema,
@@ -13,7 +13,7 @@ import {
   personIdSchema,
   uuidSchema,
 } from './fields';
-import type {Terms} from './funds';
+import type {Terms} from './documents/funds';
 import {LIMITS} from './limits';
 
 export const RESEND_DELAY_SECONDS = 30;

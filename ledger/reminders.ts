@@ -1,7 +1,7 @@
 import {setHours} from 'date-fns/setHours';
 import {subDays} from 'date-fns/subDays';
 import {parseCalendarDate, type CalendarDate} from './calendar';
-import type {FundHeader} from './funds';
+import type {FundHeader} from './documents/funds';
 
 /** Days before the deadline. */
 export const REMINDER_OFFSETS = [7, 1, 0] as const;

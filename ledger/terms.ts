@@ -1,9 +1,9 @@
 import {getDaysUntil} from './calendar';
-import type {EntryContent} from './entries';
-import type {Founding, FundHeader, Terms} from './funds';
+import type {EntryContent} from './documents/entries';
+import type {Founding, FundHeader, Terms} from './documents/funds';
 import {getDecimalCount} from './money/currencies';
-import {listSettingsChanges, type SettingsChange} from './payloads';
-import {updateOrganizerIds} from './roles';
+import {listSettingsChanges, type SettingsChange} from './documents/payloads';
+import {updateOrganizerIds} from './recording/roles';
 
 export const MAX_TARGET_DECIMAL_COUNT = 2;
 

@@ -5,7 +5,7 @@ import {createInstance} from 'i18next';
 import * as v from 'valibot';
 import {sheetImport} from '@constants/languages/en/sheetImport';
 import {toCalendarDate} from '@ledger/calendar';
-import {MONEY_TYPES} from '@ledger/entries';
+import {MONEY_TYPES} from '@ledger/documents/entries';
 import {LIMITS} from '@ledger/limits';
 import {isCurrencyCode} from '@ledger/money/currencies';
 import {parseSheet} from '@ledger/sheets/parseSheet';

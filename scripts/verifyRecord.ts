@@ -1,12 +1,12 @@
 import {readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
-import type {Fault} from '@ledger/faults';
-import {formatFingerprint} from '@ledger/hash';
+import type {Fault} from '@ledger/integrity/faults';
+import {formatFingerprint} from '@ledger/integrity/hash';
 import {formatMoney} from '@ledger/money/formatMoney';
-import {parseRecord} from '@ledger/record';
-import {computeTotals} from '@ledger/totals';
-import {verifyFund} from '@ledger/verify';
+import {parseRecord} from '@ledger/integrity/record';
+import {computeTotals} from '@ledger/queries/totals';
+import {verifyFund} from '@ledger/integrity/verify';
 
 const USAGE =
   'Usage: npm run -s verify -- FILE [--checkpoint SEQ:HASH] [--json]';

@@ -1,5 +1,5 @@
-import type {NewDraft} from '@ledger/drafts';
-import type {Entry} from '@ledger/entries';
+import type {NewDraft} from '@ledger/recording/drafts';
+import type {Entry} from '@ledger/documents/entries';
 import {createUuid} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
 import type {Session} from './sessions';

@@ -1,4 +1,4 @@
-import {COLLECTIONS} from '@ledger/collections';
+import {COLLECTIONS} from '@ledger/documents/collections';
 import {formatMoney} from '@ledger/money/formatMoney';
 import {connectAdmin} from '../backend/connectAdmin';
 import {DEVELOPMENT_PORTS as ports} from '../ports';

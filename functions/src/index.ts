@@ -6,7 +6,7 @@ import {
 import {onCall, type HttpsFunction} from 'firebase-functions/https';
 import {setGlobalOptions} from 'firebase-functions/options';
 import type {CallableName} from '@ledger/api';
-import {COLLECTIONS} from '@ledger/collections';
+import {COLLECTIONS} from '@ledger/documents/collections';
 import {CALLABLE_HANDLERS} from './callables';
 import {getCaller} from './calls/caller';
 import {getDependencies, SECRETS} from './environment';

@@ -1,4 +1,4 @@
-import type {MoneyType} from '../entries';
+import type {MoneyType} from '../documents/entries';
 import {MAX_LENGTH} from '../limits';
 import {countCharacters} from '../text';
 import type {CellAmount} from './readAmounts';

@@ -1,4 +1,4 @@
-import type {MoneyType} from '../entries';
+import type {MoneyType} from '../documents/entries';
 import {isAmountLike} from './cells';
 import {detectColumns, isAmountColumn} from './detectColumns';
 import type {Sheet, SheetContext, SheetRecord, SkippedRow} from './types';

@@ -1,5 +1,5 @@
 import {deriveUuid, toGuestId} from '../ids';
-import {resolvePersonId, type PersonLinks} from '../links';
+import {resolvePersonId, type PersonLinks} from '../queries/links';
 import {foldText} from '../text';
 import type {SheetRow} from './types';
 

@@ -1,5 +1,5 @@
-import type {NewDraft} from '../drafts';
-import type {MoneyType} from '../entries';
+import type {NewDraft} from '../recording/drafts';
+import type {MoneyType} from '../documents/entries';
 import {isGuestId} from '../ids';
 import {LIMITS} from '../limits';
 import type {IdentifiedRow} from './identifyRows';

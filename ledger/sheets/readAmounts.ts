@@ -1,4 +1,4 @@
-import {MONEY_TYPES, type MoneyType} from '../entries';
+import {MONEY_TYPES, type MoneyType} from '../documents/entries';
 import {getDecimalCount} from '../money/currencies';
 import type {DecimalMark} from '../money/formatMoney';
 import type {AmountError} from '../money/parseAmount';

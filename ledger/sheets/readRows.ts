@@ -1,5 +1,5 @@
 import type {CalendarDate} from '../calendar';
-import type {MoneyType} from '../entries';
+import type {MoneyType} from '../documents/entries';
 import {matchCurrencySign} from '../money/currencySigns';
 import {buildRow, type Fields} from './buildRow';
 import {isAmountColumn} from './detectColumns';

@@ -1,5 +1,5 @@
 import type {CalendarDate} from '../calendar';
-import type {MoneyType} from '../entries';
+import type {MoneyType} from '../documents/entries';
 
 /** A `pledge`, `contribution` or `spending` column holds amounts of that type. */
 export const COLUMN_MEANINGS = [

@@ -1,4 +1,8 @@
-import {MONEY_TYPES, type EntryType, type MoneyType} from '../entries';
+import {
+  MONEY_TYPES,
+  type EntryType,
+  type MoneyType,
+} from '../documents/entries';
 import {foldText} from '../text';
 import type {ColumnMeaning} from './types';
 

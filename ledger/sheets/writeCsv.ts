@@ -1,14 +1,14 @@
 import Papa from 'papaparse';
-import {findEntry, type Entry, type EntryType} from '../entries';
-import {getEntryDate} from '../entryDates';
-import {replayLinks, resolvePersonId} from '../links';
+import {findEntry, type Entry, type EntryType} from '../documents/entries';
+import {getEntryDate} from '../queries/entryDates';
+import {replayLinks, resolvePersonId} from '../queries/links';
 import {formatDecimal, getDecimalMark} from '../money/formatMoney';
-import {getMoneyDetails} from '../payloads';
+import {getMoneyDetails} from '../documents/payloads';
 import {
   computeRunningBalances,
   getMoneyEffect,
   indexReversals,
-} from '../totals';
+} from '../queries/totals';
 import {cleanCell, escapeText} from './cells';
 
 const COLUMNS = [

@@ -1,6 +1,6 @@
 import type {IconName} from '@icons/icons';
-import type {EntryType} from '@ledger/entries';
-import type {LinkStatus} from '@ledger/trail';
+import type {EntryType} from '@ledger/documents/entries';
+import type {LinkStatus} from '@ledger/queries/trail';
 import type {Tone} from './theme';
 
 interface Appearance {

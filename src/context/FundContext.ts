@@ -1,6 +1,6 @@
 import {createContext} from 'react';
-import type {Fund} from '@ledger/funds';
-import type {Role} from '@ledger/people';
+import type {Fund} from '@ledger/documents/funds';
+import type {Role} from '@ledger/documents/people';
 
 export interface OpenFund {
   fund: Fund;

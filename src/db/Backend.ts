@@ -3,9 +3,9 @@ import type {
   CallableRequest,
   CallableResponse,
 } from '@ledger/api';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
-import type {FundPeople, Membership, Profile} from '@ledger/people';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
+import type {FundPeople, Membership, Profile} from '@ledger/documents/people';
 import type {Observer} from '@utils/subscribeWithRetry';
 import type {Unsubscribe} from '@utils/unsubscribe';
 

@@ -1,6 +1,6 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {FormError} from '@ledger/formFields';
+import type {FormError} from '@ledger/forms/formFields';
 import {MAX_LENGTH, MIN_FUND_NAME_LENGTH} from '@ledger/limits';
 
 /** Returns a function that translates the error code of a ledger schema. */

@@ -1,9 +1,9 @@
-import {listUnreversedSpending} from '@ledger/categories';
-import {formatFingerprint} from '@ledger/hash';
-import {resolvePersonId} from '@ledger/links';
-import {getUnattributedTotals} from '@ledger/roster';
+import {listUnreversedSpending} from '@ledger/queries/categories';
+import {formatFingerprint} from '@ledger/integrity/hash';
+import {resolvePersonId} from '@ledger/queries/links';
+import {getUnattributedTotals} from '@ledger/queries/roster';
 import {cleanCell} from '@ledger/sheets/cells';
-import {getCollectedPercent} from '@ledger/totals';
+import {getCollectedPercent} from '@ledger/queries/totals';
 import {describeDeadline} from '@utils/describeDeadline';
 import {describeEntry, joinParts} from '@utils/describeEntry';
 import type {ReportData} from './prepareReport';

@@ -1,15 +1,19 @@
 import type {TFunction} from 'i18next';
 import type {CalendarDate} from '@ledger/calendar';
-import {replayLinks, type PersonLinks} from '@ledger/links';
-import {listPeople, type FundPeople, type Person} from '@ledger/people';
-import type {FundCopy} from '@ledger/replica';
+import {replayLinks, type PersonLinks} from '@ledger/queries/links';
+import {
+  listPeople,
+  type FundPeople,
+  type Person,
+} from '@ledger/documents/people';
+import type {FundCopy} from '@ledger/integrity/replica';
 import {
   getPersonTotals,
   getTotals,
   sumEntries,
   type PersonTotals,
   type Totals,
-} from '@ledger/totals';
+} from '@ledger/queries/totals';
 import type {EntryTextContext} from '@utils/describeEntry';
 import type {Formatters} from '@utils/formatters';
 

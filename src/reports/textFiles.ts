@@ -1,5 +1,5 @@
-import {serializeRecord} from '@ledger/record';
-import type {FundCopy} from '@ledger/replica';
+import {serializeRecord} from '@ledger/integrity/record';
+import type {FundCopy} from '@ledger/integrity/replica';
 import {writeCsv} from '@ledger/sheets/writeCsv';
 import type {TextFile} from '@services/sharing/Sharing';
 import {describeEntry} from '@utils/describeEntry';

@@ -1,10 +1,10 @@
 import type {TFunction} from 'i18next';
-import type {EntryContent} from '@ledger/entries';
+import type {EntryContent} from '@ledger/documents/entries';
 import {
   getMoneyDetails,
   getSettingsChange,
   type TermsChange,
-} from '@ledger/payloads';
+} from '@ledger/documents/payloads';
 import type {Formatters} from './formatters';
 
 export interface EntryTextContext {

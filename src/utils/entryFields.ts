@@ -1,7 +1,7 @@
-import type {EntryField} from '@ledger/differences';
-import type {Entry} from '@ledger/entries';
-import {formatFingerprint} from '@ledger/hash';
-import {getMoneyDetails, getSettingsChange} from '@ledger/payloads';
+import type {EntryField} from '@ledger/integrity/differences';
+import type {Entry} from '@ledger/documents/entries';
+import {formatFingerprint} from '@ledger/integrity/hash';
+import {getMoneyDetails, getSettingsChange} from '@ledger/documents/payloads';
 import {describeEntry, joinParts, type EntryTextContext} from './describeEntry';
 
 export interface LabelledValue {

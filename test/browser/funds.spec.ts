@@ -1,4 +1,4 @@
-import {COLLECTIONS} from '@ledger/collections';
+import {COLLECTIONS} from '@ledger/documents/collections';
 import {createAccount} from '../support/accounts';
 import {adminFirestore} from '../support/admin';
 import type {Device} from '../support/browser/Device';

@@ -1,7 +1,11 @@
-import {appendEntry} from '@ledger/chain';
-import {EMPTY_CONTENT, type Entry, type EntryContent} from '@ledger/entries';
-import {parseFund, type Founding} from '@ledger/funds';
-import {computeFundId, GENESIS_HASH} from '@ledger/hash';
+import {appendEntry} from '@ledger/integrity/chain';
+import {
+  EMPTY_CONTENT,
+  type Entry,
+  type EntryContent,
+} from '@ledger/documents/entries';
+import {parseFund, type Founding} from '@ledger/documents/funds';
+import {computeFundId, GENESIS_HASH} from '@ledger/integrity/hash';
 import {deriveUuid} from '@ledger/ids';
 
 export const START_TIME = Date.UTC(2027, 0, 8, 12);

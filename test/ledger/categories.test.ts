@@ -2,7 +2,7 @@ import {
   listUsedCategories,
   suggestCategories,
   sumSpendingByCategory,
-} from '@ledger/categories';
+} from '@ledger/queries/categories';
 import {buildChain} from './buildChain';
 
 const createSpending = (amountMinor: number, category?: unknown) => ({

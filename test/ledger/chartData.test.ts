@@ -4,9 +4,9 @@ import {
   computeChartData,
   getCollectedHistory,
   getProgressShares,
-} from '@ledger/chartData';
-import type {Entry} from '@ledger/entries';
-import {computeTotals} from '@ledger/totals';
+} from '@ledger/queries/chartData';
+import type {Entry} from '@ledger/documents/entries';
+import {computeTotals} from '@ledger/queries/totals';
 import {buildChain, START_TIME} from './buildChain';
 
 const createPayment = (amountMinor: number, paidOn: string) => ({

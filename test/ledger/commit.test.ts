@@ -1,8 +1,8 @@
-import {planCommit, type CommitInput} from '@ledger/commit';
+import {planCommit, type CommitInput} from '@ledger/recording/commit';
 import {createUuid} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
-import {parseMembership} from '@ledger/people';
-import {verifyFund} from '@ledger/verify';
+import {parseMembership} from '@ledger/documents/people';
+import {verifyFund} from '@ledger/integrity/verify';
 import {buildChain, START_TIME} from './buildChain';
 
 const {fund, entries} = buildChain([

@@ -5,14 +5,14 @@ import {
   hasDuplicate,
   predictRefusal,
   type DraftContext,
-} from '@ledger/draftChecks';
-import {draftSchema, type MoneyDraft} from '@ledger/drafts';
-import {EMPTY_CONTENT, type EntryContent} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
+} from '@ledger/recording/draftChecks';
+import {draftSchema, type MoneyDraft} from '@ledger/recording/drafts';
+import {EMPTY_CONTENT, type EntryContent} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
 import {createUuid} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
-import type {Person} from '@ledger/people';
-import {indexReversals} from '@ledger/totals';
+import type {Person} from '@ledger/documents/people';
+import {indexReversals} from '@ledger/queries/totals';
 import {buildChain, START_TIME} from './buildChain';
 
 const CONTRIBUTION = {

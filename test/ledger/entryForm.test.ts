@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {toCalendarDate} from '@ledger/calendar';
-import {toEntryContents} from '@ledger/draftEffects';
-import type {EntryContent} from '@ledger/entries';
+import {toEntryContents} from '@ledger/recording/draftEffects';
+import type {EntryContent} from '@ledger/documents/entries';
 import {
   createEntryFormSchema,
   EMPTY_ENTRY_FORM,
@@ -10,9 +10,9 @@ import {
   toCorrectionValues,
   toMoneyDraft,
   type EntryFormValues,
-} from '@ledger/entryForm';
+} from '@ledger/forms/entryForm';
 import {createUuid} from '@ledger/ids';
-import type {Person} from '@ledger/people';
+import type {Person} from '@ledger/documents/people';
 import {buildChain, START_TIME} from './buildChain';
 
 const AMOUNT_OPTIONS = {currency: 'EUR', locale: 'de-DE'};

@@ -1,5 +1,5 @@
-import type {EntryContent} from '@ledger/entries';
-import {findForbiddenEntry} from '@ledger/forbiddenEntries';
+import type {EntryContent} from '@ledger/documents/entries';
+import {findForbiddenEntry} from '@ledger/integrity/forbiddenEntries';
 import {buildChain} from './buildChain';
 
 type Content = Partial<EntryContent>;

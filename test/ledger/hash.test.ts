@@ -6,7 +6,7 @@ import {
   GENESIS_HASH,
   hashEntry,
   hashText,
-} from '@ledger/hash';
+} from '@ledger/integrity/hash';
 import {buildChain} from './buildChain';
 
 const [entry] = buildChain([{amountMinor: 100}]).entries;

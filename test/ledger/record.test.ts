@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
-import {parseRecord, serializeRecord} from '@ledger/record';
-import {computeTotals} from '@ledger/totals';
-import {verifyFund} from '@ledger/verify';
+import {parseRecord, serializeRecord} from '@ledger/integrity/record';
+import {computeTotals} from '@ledger/queries/totals';
+import {verifyFund} from '@ledger/integrity/verify';
 import cases from '../fixtures/records/expected.json';
 import {buildChain} from './buildChain';
 

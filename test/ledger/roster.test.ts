@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import type {EntryContent} from '@ledger/entries';
-import {replayLinks} from '@ledger/links';
-import type {Person} from '@ledger/people';
+import type {EntryContent} from '@ledger/documents/entries';
+import {replayLinks} from '@ledger/queries/links';
+import type {Person} from '@ledger/documents/people';
 import {
   buildRoster,
   getSubjectId,
@@ -11,8 +11,12 @@ import {
   searchRoster,
   sortRoster,
   type RosterRow,
-} from '@ledger/roster';
-import {computeTotals, getPersonTotals, sumEntries} from '@ledger/totals';
+} from '@ledger/queries/roster';
+import {
+  computeTotals,
+  getPersonTotals,
+  sumEntries,
+} from '@ledger/queries/totals';
 import {buildChain} from './buildChain';
 
 type Content = Partial<EntryContent>;

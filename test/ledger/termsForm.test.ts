@@ -3,7 +3,7 @@ import {
   createTermsFormSchema,
   diffTerms,
   toTermsInput,
-} from '@ledger/termsForm';
+} from '@ledger/forms/termsForm';
 
 const TERMS = {
   name: 'Roof repair',

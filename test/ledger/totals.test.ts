@@ -1,5 +1,5 @@
-import type {EntryContent} from '@ledger/entries';
-import {computeRunningBalances, computeTotals} from '@ledger/totals';
+import type {EntryContent} from '@ledger/documents/entries';
+import {computeRunningBalances, computeTotals} from '@ledger/queries/totals';
 import {buildChain} from './buildChain';
 
 const createPledge = (memberId: string, amountMinor: number) => ({

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import {MONEY_TYPES, parseEntry, type Entry} from '@ledger/entries';
-import {TERMS_FAULT} from '@ledger/faults';
-import {parseFundHeader} from '@ledger/funds';
-import {HASHED_ENTRY_FIELDS, hashEntry} from '@ledger/hash';
+import {MONEY_TYPES, parseEntry, type Entry} from '@ledger/documents/entries';
+import {TERMS_FAULT} from '@ledger/integrity/faults';
+import {parseFundHeader} from '@ledger/documents/funds';
+import {HASHED_ENTRY_FIELDS, hashEntry} from '@ledger/integrity/hash';
 import {
   verifyFund,
   verifyFundInSlices,
   type VerificationInput,
-} from '@ledger/verify';
+} from '@ledger/integrity/verify';
 import {buildChain} from './buildChain';
 
 const PROPERTY_OPTIONS = {seed: 7, numRuns: 200};

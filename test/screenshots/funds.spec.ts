@@ -1,4 +1,4 @@
-import type {Terms} from '@ledger/funds';
+import type {Terms} from '@ledger/documents/funds';
 import {LIMITS} from '@ledger/limits';
 import {createAccount, type Account} from '../support/accounts';
 import {openDashboard} from '../support/browser/steps/dashboard';

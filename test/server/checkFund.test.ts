@@ -1,7 +1,7 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import {FieldValue} from 'firebase-admin/firestore';
-import {HEAD_FAULT, type Checkpoint} from '@ledger/faults';
-import {getHeadCheckpoint} from '@ledger/funds';
+import {HEAD_FAULT, type Checkpoint} from '@ledger/integrity/faults';
+import {getHeadCheckpoint} from '@ledger/documents/funds';
 import {createDraft, createTestFund, type TestFund} from './support/funds';
 import {clock} from './support/host';
 import {countOutcomes, createArray, getOutcome} from './support/outcomes';

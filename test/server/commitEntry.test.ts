@@ -1,4 +1,4 @@
-import {HEAD_FAULT} from '@ledger/faults';
+import {HEAD_FAULT} from '@ledger/integrity/faults';
 import {createUuid, toGuestId} from '@ledger/ids';
 import {isHeadSealed} from '../../functions/src/integrity/seal';
 import {createDraft, createTestFund, type TestFund} from './support/funds';

@@ -1,5 +1,5 @@
 import {REQUEST_SCHEMAS, type CallableName} from '@ledger/api';
-import {GENESIS_HASH} from '@ledger/hash';
+import {GENESIS_HASH} from '@ledger/integrity/hash';
 import type {Session} from '../../dev/client/sessions';
 import {parseForwardedFor} from '../../functions/src/calls/caller';
 import {parseKeys} from '../../functions/src/keys';

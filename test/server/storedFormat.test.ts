@@ -1,5 +1,5 @@
-import {toEntry} from '@ledger/storedDocuments';
-import {computeTotals} from '@ledger/totals';
+import {toEntry} from '@ledger/documents/snapshots';
+import {computeTotals} from '@ledger/queries/totals';
 import {commitDrafts} from '../../dev/client/commitDrafts';
 import {auditFund} from '../../functions/src/integrity/auditFund';
 import formatOne from '../fixtures/firestore/format-1.json';

@@ -1,5 +1,5 @@
 import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
-import {HEAD_FAULT, TERMS_FAULT} from '@ledger/faults';
+import {HEAD_FAULT, TERMS_FAULT} from '@ledger/integrity/faults';
 import type {Session} from '../../dev/client/sessions';
 import * as audits from '../../functions/src/integrity/auditFund';
 import {checkEntryChange} from '../../functions/src/triggers/checkEntryChange';

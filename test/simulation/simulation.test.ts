@@ -1,4 +1,4 @@
-import {planCommit, type CommitInput} from '@ledger/commit';
+import {planCommit, type CommitInput} from '@ledger/recording/commit';
 import {NETWORK_FAULTS} from './model/FaultInjector';
 import {runSchedule} from './schedule/runSchedule';
 import {listSeeds, runSchedules, type Summary} from './schedule/runSchedules';

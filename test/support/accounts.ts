@@ -1,4 +1,4 @@
-import {COLLECTIONS} from '@ledger/collections';
+import {COLLECTIONS} from '@ledger/documents/collections';
 import {createCallableClient} from '../../dev/client/createCallableClient';
 import {
   openSession,

@@ -1,8 +1,8 @@
 import {addDays} from 'date-fns/addDays';
 import {toCalendarDate} from '@ledger/calendar';
-import {COLLECTIONS} from '@ledger/collections';
-import type {Entry} from '@ledger/entries';
-import type {Terms} from '@ledger/funds';
+import {COLLECTIONS} from '@ledger/documents/collections';
+import type {Entry} from '@ledger/documents/entries';
+import type {Terms} from '@ledger/documents/funds';
 import {createUuid} from '@ledger/ids';
 import {commitDrafts} from '../../dev/client/commitDrafts';
 import {createAccount, type Account} from './accounts';

@@ -1,6 +1,6 @@
 import {Timestamp} from 'firebase-admin/firestore';
-import {HEAD_FAULT, TERMS_FAULT, type Fault} from '@ledger/faults';
-import {hashEntry, type HashedEntryField} from '@ledger/hash';
+import {HEAD_FAULT, TERMS_FAULT, type Fault} from '@ledger/integrity/faults';
+import {hashEntry, type HashedEntryField} from '@ledger/integrity/hash';
 import {selectReplica} from '@store/funds/fundSelectors';
 import {adminFirestore} from '../support/admin';
 import {getFundReference} from '../support/funds';

@@ -1,5 +1,5 @@
-import type {Checkpoint} from '@ledger/faults';
-import {getHeadCheckpoint} from '@ledger/funds';
+import type {Checkpoint} from '@ledger/integrity/faults';
+import {getHeadCheckpoint} from '@ledger/documents/funds';
 import {
   selectEntries,
   selectSyncActivity,

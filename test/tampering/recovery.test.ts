@@ -1,4 +1,4 @@
-import {HEAD_FAULT, TERMS_FAULT} from '@ledger/faults';
+import {HEAD_FAULT, TERMS_FAULT} from '@ledger/integrity/faults';
 import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
 import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 import {waitForValue} from '../support/waitForValue';

@@ -1,4 +1,4 @@
-import {HEAD_FAULT, TERMS_FAULT} from '@ledger/faults';
+import {HEAD_FAULT, TERMS_FAULT} from '@ledger/integrity/faults';
 import {setTriggersEnabled} from '../../dev/backend/setTriggersEnabled';
 import {ports} from '../support/ports';
 import {

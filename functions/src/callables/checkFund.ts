@@ -1,6 +1,6 @@
 import type {CallableResponse} from '@ledger/api';
-import type {Checkpoint} from '@ledger/faults';
-import {toEntry} from '@ledger/storedDocuments';
+import type {Checkpoint} from '@ledger/integrity/faults';
+import {toEntry} from '@ledger/documents/snapshots';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';

@@ -8,9 +8,9 @@ import {
   planCommit,
   type CommitInput,
   type CommitReads,
-} from '@ledger/commit';
+} from '@ledger/recording/commit';
 import {isGuestId} from '@ledger/ids';
-import {toEntry, toGuest, toMembership} from '@ledger/storedDocuments';
+import {toEntry, toGuest, toMembership} from '@ledger/documents/snapshots';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';

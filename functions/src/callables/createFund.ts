@@ -1,6 +1,6 @@
 import type {CallableResponse} from '@ledger/api';
-import type {Founding, Fund} from '@ledger/funds';
-import {computeFundId, GENESIS_HASH} from '@ledger/hash';
+import type {Founding, Fund} from '@ledger/documents/funds';
+import {computeFundId, GENESIS_HASH} from '@ledger/integrity/hash';
 import {areTermsAcceptable} from '@ledger/terms';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';

@@ -1,5 +1,5 @@
 import type {CallableResponse, FundPreview} from '@ledger/api';
-import {canAddPerson} from '@ledger/capacity';
+import {canAddPerson} from '@ledger/recording/capacity';
 import {requireUserId, type Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';

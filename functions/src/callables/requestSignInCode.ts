@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import type {CallableResponse} from '@ledger/api';
-import {isPlainObject} from '@ledger/documents';
+import {isPlainObject} from '@ledger/documents/parseDocument';
 import type {Caller} from '../calls/caller';
 import {parseRequest} from '../calls/parseRequest';
 import {createRefusal} from '../calls/refusals';

@@ -3,7 +3,7 @@ import type {
   DocumentReference,
   Firestore,
 } from 'firebase-admin/firestore';
-import {COLLECTIONS} from '@ledger/collections';
+import {COLLECTIONS} from '@ledger/documents/collections';
 
 export function getUsersRef(firestore: Firestore): CollectionReference {
   return firestore.collection(COLLECTIONS.users);

@@ -1,6 +1,6 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
-import {INVALID_SEQ, type Entry} from '@ledger/entries';
-import {toEntry} from '@ledger/storedDocuments';
+import {INVALID_SEQ, type Entry} from '@ledger/documents/entries';
+import {toEntry} from '@ledger/documents/snapshots';
 
 /**
  * Sorts by seq, with invalid values last. A query ordered by seq would omit a

@@ -1,7 +1,7 @@
-import type {Fund} from '@ledger/funds';
-import type {Membership} from '@ledger/people';
-import {isLastOrganizer} from '@ledger/roles';
-import {toMembership} from '@ledger/storedDocuments';
+import type {Fund} from '@ledger/documents/funds';
+import type {Membership} from '@ledger/documents/people';
+import {isLastOrganizer} from '@ledger/recording/roles';
+import {toMembership} from '@ledger/documents/snapshots';
 import {createRefusal} from '../calls/refusals';
 import {getMembershipsRef} from '../firestore/references';
 import type {FundContext} from './fundTransaction';

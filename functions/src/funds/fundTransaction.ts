@@ -3,9 +3,9 @@ import type {
   Firestore,
   Transaction,
 } from 'firebase-admin/firestore';
-import type {Fund} from '@ledger/funds';
-import {computeFundId} from '@ledger/hash';
-import {toFund} from '@ledger/storedDocuments';
+import type {Fund} from '@ledger/documents/funds';
+import {computeFundId} from '@ledger/integrity/hash';
+import {toFund} from '@ledger/documents/snapshots';
 import {createRefusal} from '../calls/refusals';
 import {getFundRef} from '../firestore/references';
 import {KeyedMutex} from '../common/KeyedMutex';

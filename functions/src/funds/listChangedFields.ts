@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 
 export function listChangedFields(before: Fund, after: Fund): (keyof Fund)[] {
   const fields = Object.keys({...before, ...after}) as (keyof Fund)[];

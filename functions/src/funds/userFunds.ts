@@ -4,7 +4,7 @@ import {
   type Firestore,
   type Transaction,
 } from 'firebase-admin/firestore';
-import {COLLECTIONS} from '@ledger/collections';
+import {COLLECTIONS} from '@ledger/documents/collections';
 import {LIMITS} from '@ledger/limits';
 import {createRefusal} from '../calls/refusals';
 import {readExistingDocuments} from '../firestore/readExistingDocuments';

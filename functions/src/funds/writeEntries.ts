@@ -1,8 +1,8 @@
-import {appendEntry} from '@ledger/chain';
-import {EMPTY_CONTENT, type Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
+import {appendEntry} from '@ledger/integrity/chain';
+import {EMPTY_CONTENT, type Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
 import {createUuid} from '@ledger/ids';
-import type {SettingsChange} from '@ledger/payloads';
+import type {SettingsChange} from '@ledger/documents/payloads';
 import {getEntriesRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {sealCommit} from '../integrity/seal';

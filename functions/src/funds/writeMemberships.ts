@@ -1,5 +1,5 @@
 import {LIMITS} from '@ledger/limits';
-import type {Membership} from '@ledger/people';
+import type {Membership} from '@ledger/documents/people';
 import {createRefusal} from '../calls/refusals';
 import {getMembershipsRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';

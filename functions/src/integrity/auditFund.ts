@@ -1,18 +1,18 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
-import type {Entry} from '@ledger/entries';
+import type {Entry} from '@ledger/documents/entries';
 import {
   HEAD_FAULT,
   TERMS_FAULT,
   type Alarm,
   type Checkpoint,
   type Fault,
-} from '@ledger/faults';
-import {findForbiddenEntry} from '@ledger/forbiddenEntries';
-import type {Fund} from '@ledger/funds';
-import {listOrganizerIds} from '@ledger/roles';
-import {verifyFund} from '@ledger/verify';
-import {toMembership} from '@ledger/storedDocuments';
+} from '@ledger/integrity/faults';
+import {findForbiddenEntry} from '@ledger/integrity/forbiddenEntries';
+import type {Fund} from '@ledger/documents/funds';
+import {listOrganizerIds} from '@ledger/recording/roles';
+import {verifyFund} from '@ledger/integrity/verify';
+import {toMembership} from '@ledger/documents/snapshots';
 import {
   getEntriesRef,
   getGuestsRef,

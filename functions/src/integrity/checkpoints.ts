@@ -1,7 +1,7 @@
-import {findEntry, type Entry} from '@ledger/entries';
-import type {Checkpoint} from '@ledger/faults';
-import {getHeadCheckpoint, type Fund} from '@ledger/funds';
-import type {FundCopy} from '@ledger/replica';
+import {findEntry, type Entry} from '@ledger/documents/entries';
+import type {Checkpoint} from '@ledger/integrity/faults';
+import {getHeadCheckpoint, type Fund} from '@ledger/documents/funds';
+import type {FundCopy} from '@ledger/integrity/replica';
 import {isAuthenticCheckpoint, type SealKeys} from './seal';
 
 const MAX_ALARM_CHECKPOINT_COUNT = 10;

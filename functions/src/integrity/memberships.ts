@@ -1,7 +1,7 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
-import {getSettingsChange} from '@ledger/payloads';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
+import {getSettingsChange} from '@ledger/documents/payloads';
 import {replaySettings} from '@ledger/terms';
 
 /** Maps each user who left or was removed to the seq of the last such entry. */

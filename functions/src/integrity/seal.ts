@@ -1,5 +1,5 @@
-import {HEAD_FAULT, type Checkpoint} from '@ledger/faults';
-import type {Fund} from '@ledger/funds';
+import {HEAD_FAULT, type Checkpoint} from '@ledger/integrity/faults';
+import type {Fund} from '@ledger/documents/funds';
 import {computeHmac, isSameHmac} from '../common/hmac';
 
 /** The first key signs; every key verifies. */

@@ -1,5 +1,5 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
-import {toEntry, toFund} from '@ledger/storedDocuments';
+import {toEntry, toFund} from '@ledger/documents/snapshots';
 import {getFundRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {auditFund} from '../integrity/auditFund';

@@ -1,6 +1,6 @@
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {SETTINGS_FIELDS} from '@ledger/terms';
-import {toFund} from '@ledger/storedDocuments';
+import {toFund} from '@ledger/documents/snapshots';
 import type {Dependencies} from '../dependencies';
 import {listChangedFields} from '../funds/listChangedFields';
 import {auditFund} from '../integrity/auditFund';

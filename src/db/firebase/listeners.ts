@@ -14,9 +14,14 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import {COLLECTIONS} from '@ledger/collections';
-import {parseProfile} from '@ledger/people';
-import {toEntry, toFund, toGuest, toMembership} from '@ledger/storedDocuments';
+import {COLLECTIONS} from '@ledger/documents/collections';
+import {parseProfile} from '@ledger/documents/people';
+import {
+  toEntry,
+  toFund,
+  toGuest,
+  toMembership,
+} from '@ledger/documents/snapshots';
 import type {Observer} from '@utils/subscribeWithRetry';
 import type {Unsubscribe} from '@utils/unsubscribe';
 import type {Database, EntryWindow, FundView} from '../Backend';

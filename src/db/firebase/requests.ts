@@ -12,9 +12,14 @@ import {
   type Firestore,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
-import {COLLECTIONS} from '@ledger/collections';
-import type {Entry} from '@ledger/entries';
-import {toEntry, toFund, toGuest, toMembership} from '@ledger/storedDocuments';
+import {COLLECTIONS} from '@ledger/documents/collections';
+import type {Entry} from '@ledger/documents/entries';
+import {
+  toEntry,
+  toFund,
+  toGuest,
+  toMembership,
+} from '@ledger/documents/snapshots';
 import type {Database} from '../Backend';
 import {awaitResponse} from './awaitResponse';
 import type {Listeners} from './listeners';

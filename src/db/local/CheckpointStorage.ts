@@ -1,4 +1,4 @@
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {addChecksum, readChecksummed} from './checksum';
 import type {ScopedStorage} from './ScopedStorage';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {DRAFT_REFUSALS} from '@ledger/api';
-import {draftSchema} from '@ledger/drafts';
+import {draftSchema} from '@ledger/recording/drafts';
 import {timestampSchema} from '@ledger/fields';
 import {splitIntoChunks} from '@utils/splitIntoChunks';
 import {MAX_KEYS_PER_CALL, type ScopedStorage} from './ScopedStorage';

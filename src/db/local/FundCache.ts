@@ -1,9 +1,13 @@
 import {Mutex} from 'async-mutex';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
-import {parseGuest, parseMembership, type FundPeople} from '@ledger/people';
-import {getFault, type Replica, type Verdict} from '@ledger/replica';
-import {computeTotals, type Totals} from '@ledger/totals';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
+import {
+  parseGuest,
+  parseMembership,
+  type FundPeople,
+} from '@ledger/documents/people';
+import {getFault, type Replica, type Verdict} from '@ledger/integrity/replica';
+import {computeTotals, type Totals} from '@ledger/queries/totals';
 import {addChecksum, readChecksummed} from './checksum';
 import {readEntryChunks, writeEntryChunks} from './entryChunks';
 import type {ScopedStorage} from './ScopedStorage';

@@ -1,5 +1,5 @@
-import {isPlainObject} from '@ledger/documents';
-import {hashText} from '@ledger/hash';
+import {isPlainObject} from '@ledger/documents/parseDocument';
+import {hashText} from '@ledger/integrity/hash';
 
 export function addChecksum(value: unknown): {
   value: unknown;

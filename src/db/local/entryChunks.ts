@@ -1,4 +1,4 @@
-import {parseEntry, type Entry} from '@ledger/entries';
+import {parseEntry, type Entry} from '@ledger/documents/entries';
 import type {ScopedStorage} from './ScopedStorage';
 
 // About 130 kB of usual entries, and under 1 MB with the longest text allowed.

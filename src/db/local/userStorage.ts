@@ -1,4 +1,4 @@
-import {profileSchema, type Profile} from '@ledger/people';
+import {profileSchema, type Profile} from '@ledger/documents/people';
 import {CheckpointStorage} from './CheckpointStorage';
 import {DraftStorage} from './DraftStorage';
 import {FundCache} from './FundCache';

@@ -1,5 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {MoneyType} from '@ledger/entries';
+import type {MoneyType} from '@ledger/documents/entries';
 import type {MainDrawerParams} from '../MainDrawer/types';
 
 export type AccountRouteParams = {

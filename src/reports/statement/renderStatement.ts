@@ -1,4 +1,4 @@
-import {formatFingerprint} from '@ledger/hash';
+import {formatFingerprint} from '@ledger/integrity/hash';
 import {joinParts} from '@utils/describeEntry';
 import type {LabelledValue} from '@utils/entryFields';
 import type {ReportData} from '../prepareReport';

@@ -1,13 +1,13 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import type {Entry} from '@ledger/entries';
-import {getEntryDate} from '@ledger/entryDates';
-import {getMoneyDetails} from '@ledger/payloads';
+import type {Entry} from '@ledger/documents/entries';
+import {getEntryDate} from '@ledger/queries/entryDates';
+import {getMoneyDetails} from '@ledger/documents/payloads';
 import {
   computeRunningBalances,
   getBalanceChange,
   indexReversals,
-} from '@ledger/totals';
-import {getSignedAmount} from '@ledger/trail';
+} from '@ledger/queries/totals';
+import {getSignedAmount} from '@ledger/queries/trail';
 import {describeEntry} from '@utils/describeEntry';
 import type {ReportData} from '../prepareReport';
 import {html, isolateText, type Html, type HtmlContent} from './html';

@@ -1,12 +1,12 @@
-import {sumSpendingByCategory} from '@ledger/categories';
+import {sumSpendingByCategory} from '@ledger/queries/categories';
 import {
   buildRoster,
   getUnattributedTotals,
   PERSON_TOTAL_NAMES,
   sortRoster,
   type RosterRow,
-} from '@ledger/roster';
-import type {PersonTotals} from '@ledger/totals';
+} from '@ledger/queries/roster';
+import type {PersonTotals} from '@ledger/queries/totals';
 import {joinParts} from '@utils/describeEntry';
 import type {ReportData} from '../prepareReport';
 import {html, isolateText, type Html, type HtmlContent} from './html';

@@ -1,5 +1,5 @@
 import type {UseFormReturn} from 'react-hook-form';
-import type {EntryFormValues, ParsedEntryForm} from '@ledger/entryForm';
+import type {EntryFormValues, ParsedEntryForm} from '@ledger/forms/entryForm';
 
 export interface EntryFormProps {
   form: UseFormReturn<EntryFormValues, unknown, ParsedEntryForm>;

@@ -15,7 +15,7 @@ import {
   getNextEntryValues,
   type EntryFormValues,
   type ParsedEntryForm,
-} from '@ledger/entryForm';
+} from '@ledger/forms/entryForm';
 import {createUuid} from '@ledger/ids';
 import type {EntryFormProps, PersonPickerState} from './types';
 import {useDraftSummary} from './useDraftSummary';

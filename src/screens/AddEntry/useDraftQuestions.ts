@@ -6,8 +6,8 @@ import {
   getOverspentBalance,
   hasDuplicate,
   type DraftContext,
-} from '@ledger/draftChecks';
-import type {MoneyDraft} from '@ledger/drafts';
+} from '@ledger/recording/draftChecks';
+import type {MoneyDraft} from '@ledger/recording/drafts';
 import {useDraftSummary} from './useDraftSummary';
 
 type ConfirmDraft = (

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
-import type {MoneyDraft} from '@ledger/drafts';
+import type {MoneyDraft} from '@ledger/recording/drafts';
 
 /** Returns a function that summarises a draft, such as "€20.00 from Ana". */
 export function useDraftSummary(): (draft: MoneyDraft) => string {

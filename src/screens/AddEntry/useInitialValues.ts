@@ -2,12 +2,12 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useRouteParams} from '@hooks/useRouteParams';
 import {useToday} from '@hooks/useToday';
-import {findEntry, isMoneyType} from '@ledger/entries';
+import {findEntry, isMoneyType} from '@ledger/documents/entries';
 import {
   EMPTY_ENTRY_FORM,
   toCorrectionValues,
   type EntryFormValues,
-} from '@ledger/entryForm';
+} from '@ledger/forms/entryForm';
 import {selectReplica} from '@store/funds/fundSelectors';
 
 /** Only a correction depends on the entries, so only it can be loading or missing. */

@@ -7,7 +7,7 @@ import {
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
-import {NOBODY_ID} from '@ledger/entryForm';
+import {NOBODY_ID} from '@ledger/forms/entryForm';
 import {selectPeople} from '@store/funds/peopleSelectors';
 import {
   selectLinksWithPending,

@@ -4,9 +4,9 @@ import {
   predictRefusal,
   type DraftContext,
   type PredictedRefusal,
-} from '@ledger/draftChecks';
-import type {MoneyDraft} from '@ledger/drafts';
-import {toMoneyDraft, type ParsedEntryForm} from '@ledger/entryForm';
+} from '@ledger/recording/draftChecks';
+import type {MoneyDraft} from '@ledger/recording/drafts';
+import {toMoneyDraft, type ParsedEntryForm} from '@ledger/forms/entryForm';
 import {selectIsRecorded} from '@store/drafts/draftSelectors';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {selectDraftContext} from '@store/drafts/entryFormSelectors';

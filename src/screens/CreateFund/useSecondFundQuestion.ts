@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '@hooks/useConfirm';
-import type {Terms} from '@ledger/funds';
-import {computeFundId} from '@ledger/hash';
+import type {Terms} from '@ledger/documents/funds';
+import {computeFundId} from '@ledger/integrity/hash';
 import {selectFunds} from '@store/funds/fundSelectors';
 import {useAppStore} from '@store/hooks';
 

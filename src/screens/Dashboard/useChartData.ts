@@ -1,8 +1,8 @@
 import {startTransition, useCallback, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
 import {useFundSelector} from '@hooks/useFund';
-import {computeChartData, type ChartData} from '@ledger/chartData';
-import type {Entry} from '@ledger/entries';
+import {computeChartData, type ChartData} from '@ledger/queries/chartData';
+import type {Entry} from '@ledger/documents/entries';
 import {selectReplica} from '@store/funds/fundSelectors';
 import {createPause} from '@utils/timeSlicing';
 

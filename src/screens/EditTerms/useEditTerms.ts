@@ -7,7 +7,7 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {useToast} from '@hooks/useToast';
 import {createUuid} from '@ledger/ids';
-import {diffTerms, toTermsInput} from '@ledger/termsForm';
+import {diffTerms, toTermsInput} from '@ledger/forms/termsForm';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';

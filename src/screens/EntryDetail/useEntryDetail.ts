@@ -1,7 +1,7 @@
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useRouteParams} from '@hooks/useRouteParams';
-import {getReversedSeq} from '@ledger/drafts';
-import {findEntry, isMoneyType, type Entry} from '@ledger/entries';
+import {getReversedSeq} from '@ledger/recording/drafts';
+import {findEntry, isMoneyType, type Entry} from '@ledger/documents/entries';
 import {selectPendingDrafts} from '@store/drafts/draftSelectors';
 import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
 import {selectReversals} from '@store/funds/totalsSelectors';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFundSelector} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
-import type {FundCopy} from '@ledger/replica';
+import type {FundCopy} from '@ledger/integrity/replica';
 import {composeUpdate} from '@reports/composeUpdate';
 import {prepareReport, type ReportData} from '@reports/prepareReport';
 import {selectPendingDrafts} from '@store/drafts/draftSelectors';

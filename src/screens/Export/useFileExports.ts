@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useAction} from '@hooks/useAction';
 import {useServices} from '@hooks/useServices';
-import type {FundCopy} from '@ledger/replica';
+import type {FundCopy} from '@ledger/integrity/replica';
 import {buildFileName, type FileKind} from '@reports/buildFileName';
 import type {ReportData} from '@reports/prepareReport';
 import {renderStatement} from '@reports/statement/renderStatement';

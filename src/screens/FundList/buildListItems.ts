@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 
 export type FundListItem = {key: string} & (

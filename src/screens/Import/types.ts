@@ -1,4 +1,4 @@
-import type {MoneyType} from '@ledger/entries';
+import type {MoneyType} from '@ledger/documents/entries';
 import type {ColumnMeaning, DateOrder, Sheet} from '@ledger/sheets/types';
 
 export interface SheetSource {

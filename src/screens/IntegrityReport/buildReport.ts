@@ -1,6 +1,6 @@
-import type {Findings} from '@ledger/diagnosis';
-import type {Fund} from '@ledger/funds';
-import {formatFingerprint} from '@ledger/hash';
+import type {Findings} from '@ledger/integrity/diagnosis';
+import type {Fund} from '@ledger/documents/funds';
+import {formatFingerprint} from '@ledger/integrity/hash';
 import type {IntegrityStatus} from '@store/funds/integritySelectors';
 import type {EntryTextContext} from '@utils/describeEntry';
 import type {LabelledValue} from '@utils/entryFields';

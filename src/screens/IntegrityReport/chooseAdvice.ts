@@ -1,5 +1,5 @@
 import type {integrity} from '@constants/languages/en/integrity';
-import type {Findings} from '@ledger/diagnosis';
+import type {Findings} from '@ledger/integrity/diagnosis';
 
 interface Advice {
   /** One translation key per paragraph. */

@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {joinParts} from '@utils/describeEntry';
 import type {LabelledValue} from '@utils/entryFields';
 import type {Report} from './buildReport';

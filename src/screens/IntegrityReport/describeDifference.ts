@@ -1,7 +1,7 @@
-import type {Difference, EntryField} from '@ledger/differences';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
-import {formatFingerprint} from '@ledger/hash';
+import type {Difference, EntryField} from '@ledger/integrity/differences';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
+import {formatFingerprint} from '@ledger/integrity/hash';
 import type {FundSettings} from '@ledger/terms';
 import {
   describeEntry,

@@ -2,7 +2,7 @@ import {
   hasOutstandingPledge,
   type RosterOrder,
   type RosterRow,
-} from '@ledger/roster';
+} from '@ledger/queries/roster';
 
 type GroupName = 'everyone' | 'owing' | 'settled';
 

@@ -5,7 +5,7 @@ import {
   sortRoster,
   type RosterOrder,
   type RosterRow,
-} from '@ledger/roster';
+} from '@ledger/queries/roster';
 import {selectRoster} from '@store/funds/rosterSelectors';
 
 interface MembersState {

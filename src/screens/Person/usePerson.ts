@@ -1,8 +1,12 @@
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
 import {useRouteParams} from '@hooks/useRouteParams';
-import {getPerson, hasOutstandingPledge, type RosterRow} from '@ledger/roster';
-import {ZERO_PERSON_TOTALS} from '@ledger/totals';
+import {
+  getPerson,
+  hasOutstandingPledge,
+  type RosterRow,
+} from '@ledger/queries/roster';
+import {ZERO_PERSON_TOTALS} from '@ledger/queries/totals';
 import {selectPeople} from '@store/funds/peopleSelectors';
 import {selectRoster} from '@store/funds/rosterSelectors';
 import {selectLinksWithPending} from '@store/funds/totalsSelectors';

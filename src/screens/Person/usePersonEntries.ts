@@ -1,9 +1,13 @@
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useFund, useFundSelector} from '@hooks/useFund';
-import {toEntryContents} from '@ledger/draftEffects';
-import {findEntry, type Entry, type EntryContent} from '@ledger/entries';
-import {getSubjectId} from '@ledger/roster';
+import {toEntryContents} from '@ledger/recording/draftEffects';
+import {
+  findEntry,
+  type Entry,
+  type EntryContent,
+} from '@ledger/documents/entries';
+import {getSubjectId} from '@ledger/queries/roster';
 import {selectFundDrafts} from '@store/drafts/draftSelectors';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 import {selectEntries} from '@store/funds/fundSelectors';

@@ -1,5 +1,5 @@
 import {useFund} from '@hooks/useFund';
-import type {SettingsDraft} from '@ledger/drafts';
+import type {SettingsDraft} from '@ledger/recording/drafts';
 import {createUuid} from '@ledger/ids';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {useAppDispatch} from '@store/hooks';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useAction, type Action} from '@hooks/useAction';
 import {useConfirm} from '@hooks/useConfirm';
 import {useToast} from '@hooks/useToast';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {selectUnsentDrafts} from '@store/drafts/draftSelectors';
 import {selectLastOrganizerFunds} from '@store/funds/accountSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';

@@ -1,14 +1,14 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
-import {toOwnContent} from '@ledger/draftEffects';
-import type {Entry} from '@ledger/entries';
+import {toOwnContent} from '@ledger/recording/draftEffects';
+import type {Entry} from '@ledger/documents/entries';
 import {
   createEntryPredicate,
   EMPTY_FILTER,
   isFilterActive,
   type EntryFilter,
-} from '@ledger/entryFilter';
+} from '@ledger/queries/entryFilter';
 import {selectFundDrafts} from '@store/drafts/draftSelectors';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 import {selectEntries, selectReplica} from '@store/funds/fundSelectors';

@@ -8,7 +8,7 @@ import {Text} from '@components/atoms/Text';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
-import {PERSON_TOTAL_NAMES, type TotalsPair} from '@ledger/roster';
+import {PERSON_TOTAL_NAMES, type TotalsPair} from '@ledger/queries/roster';
 import {selectChainStatus} from '@store/funds/integritySelectors';
 
 const COLOR_BY_TOTAL = {

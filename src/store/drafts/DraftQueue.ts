@@ -1,9 +1,9 @@
 import {Mutex} from 'async-mutex';
 import * as v from 'valibot';
 import type {StoredDraft} from '@db/local/DraftStorage';
-import {draftSchema, type NewDraft} from '@ledger/drafts';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
+import {draftSchema, type NewDraft} from '@ledger/recording/drafts';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
 import {LIMITS} from '@ledger/limits';
 import {RetryingTask} from '@utils/RetryingTask';
 import type {SessionContext} from '../session/SessionContext';

@@ -1,8 +1,12 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {toEntryContents, toOwnContent} from '@ledger/draftEffects';
-import {getReversedSeq} from '@ledger/drafts';
-import {findEntry, type Entry, type EntryContent} from '@ledger/entries';
-import {indexReversals} from '@ledger/totals';
+import {toEntryContents, toOwnContent} from '@ledger/recording/draftEffects';
+import {getReversedSeq} from '@ledger/recording/drafts';
+import {
+  findEntry,
+  type Entry,
+  type EntryContent,
+} from '@ledger/documents/entries';
+import {indexReversals} from '@ledger/queries/totals';
 import {selectEntries} from '../funds/fundSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';

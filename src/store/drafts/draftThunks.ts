@@ -1,5 +1,5 @@
-import type {NewDraft} from '@ledger/drafts';
-import type {Fund} from '@ledger/funds';
+import type {NewDraft} from '@ledger/recording/drafts';
+import type {Fund} from '@ledger/documents/funds';
 import type {AppThunk} from '../types';
 
 /** Resolves once the drafts are on disk. On rejection, none of them is queued. */

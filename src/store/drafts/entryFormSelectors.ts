@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {listUsedCategories} from '@ledger/categories';
-import type {DraftContext} from '@ledger/draftChecks';
-import type {Fund} from '@ledger/funds';
+import {listUsedCategories} from '@ledger/queries/categories';
+import type {DraftContext} from '@ledger/recording/draftChecks';
+import type {Fund} from '@ledger/documents/funds';
 import {selectEntries, selectFund} from '../funds/fundSelectors';
 import {selectOwnRole, selectPeople} from '../funds/peopleSelectors';
 import {

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {isLastOrganizer} from '@ledger/roles';
+import {isLastOrganizer} from '@ledger/recording/roles';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
 

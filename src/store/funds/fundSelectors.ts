@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
-import type {Replica} from '@ledger/replica';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
+import type {Replica} from '@ledger/integrity/replica';
 import {selectLastSeenSeq, selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
 import {IDLE_ACTIVITY, type FundState, type SyncActivity} from './fundsSlice';

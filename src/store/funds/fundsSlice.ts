@@ -5,8 +5,8 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {FundSummary} from '@db/local/FundCache';
-import type {Membership} from '@ledger/people';
-import type {Replica} from '@ledger/replica';
+import type {Membership} from '@ledger/documents/people';
+import type {Replica} from '@ledger/integrity/replica';
 import {setUser} from '../session/sessionSlice';
 
 /** A cached fund is a summary until its entries have been read from disk. */

@@ -1,5 +1,5 @@
-import type {Fault} from '@ledger/faults';
-import {getFault, isVerified} from '@ledger/replica';
+import type {Fault} from '@ledger/integrity/faults';
+import {getFault, isVerified} from '@ledger/integrity/replica';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
 import type {RootState} from '../types';
 import {selectFundState, selectSyncActivity} from './fundSelectors';

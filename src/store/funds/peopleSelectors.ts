@@ -1,12 +1,12 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getChangedGuest} from '@ledger/draftEffects';
+import {getChangedGuest} from '@ledger/recording/draftEffects';
 import {
   listPeople,
   type Guest,
   type Membership,
   type Person,
   type Role,
-} from '@ledger/people';
+} from '@ledger/documents/people';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';

@@ -4,7 +4,7 @@ import {
   getUnattributedTotals,
   type LinkedTotals,
   type TotalsPair,
-} from '@ledger/roster';
+} from '@ledger/queries/roster';
 import {selectPeople} from './peopleSelectors';
 import {
   selectLinks,

@@ -1,4 +1,4 @@
-import {isLastOrganizer} from '@ledger/roles';
+import {isLastOrganizer} from '@ledger/recording/roles';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';

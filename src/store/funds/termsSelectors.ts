@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Fund} from '@ledger/funds';
-import {listSettingsChanges} from '@ledger/payloads';
+import type {Fund} from '@ledger/documents/funds';
+import {listSettingsChanges} from '@ledger/documents/payloads';
 import {applySettingsChange} from '@ledger/terms';
 import {selectPendingContents} from '../drafts/draftSelectors';
 import type {RootState} from '../types';

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {replayLinks} from '@ledger/links';
+import {replayLinks} from '@ledger/queries/links';
 import {
   addToSums,
   computeRunningBalances,
@@ -8,7 +8,7 @@ import {
   indexReversals,
   sumEntries,
   type Totals,
-} from '@ledger/totals';
+} from '@ledger/queries/totals';
 import {selectPendingContents} from '../drafts/draftSelectors';
 import type {RootState} from '../types';
 import {

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getFindings} from '@ledger/diagnosis';
-import {createLinkStatusLookup, type LinkStatus} from '@ledger/trail';
+import {getFindings} from '@ledger/integrity/diagnosis';
+import {createLinkStatusLookup, type LinkStatus} from '@ledger/queries/trail';
 import {selectReplica} from './fundSelectors';
 
 export const selectLinkStatusLookup = createSelector(

@@ -1,6 +1,6 @@
 import type {Store} from '@reduxjs/toolkit';
 import type {UserStorage} from '@db/local/userStorage';
-import type {Profile} from '@ledger/people';
+import type {Profile} from '@ledger/documents/people';
 import {RequestError} from '@utils/RequestError';
 import {RetryingTask} from '@utils/RetryingTask';
 import {subscribeWithRetry} from '@utils/subscribeWithRetry';

@@ -3,7 +3,7 @@ import {
   DEFAULT_USER_PREFERENCES,
   type UserPreferences,
 } from '@db/local/preferences';
-import type {Profile} from '@ledger/people';
+import type {Profile} from '@ledger/documents/people';
 
 interface SessionState {
   /** `loading` lasts until device storage has been read. */

@@ -1,5 +1,5 @@
 import {millisecondsInWeek} from 'date-fns/constants';
-import {isVerified, type FundSnapshot} from '@ledger/replica';
+import {isVerified, type FundSnapshot} from '@ledger/integrity/replica';
 import {RetryingTask} from '@utils/RetryingTask';
 import {updateActivity, type SyncActivity} from '../funds/fundsSlice';
 import type {SessionContext} from '../session/SessionContext';

@@ -1,5 +1,5 @@
 import type {FundSummary} from '@db/local/FundCache';
-import type {Membership} from '@ledger/people';
+import type {Membership} from '@ledger/documents/people';
 import {subscribeWithRetry} from '@utils/subscribeWithRetry';
 import type {Unsubscribe} from '@utils/unsubscribe';
 import type {DraftQueue} from '../drafts/DraftQueue';

@@ -1,5 +1,5 @@
 import type {Database, FundView} from '@db/Backend';
-import type {FundSnapshot} from '@ledger/replica';
+import type {FundSnapshot} from '@ledger/integrity/replica';
 import {subscribeWithRetry} from '@utils/subscribeWithRetry';
 import type {Unsubscribe} from '@utils/unsubscribe';
 

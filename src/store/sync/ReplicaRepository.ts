@@ -1,8 +1,8 @@
 import type {FundSummary} from '@db/local/FundCache';
-import type {Checkpoint} from '@ledger/faults';
-import {getHeadCheckpoint, type Fund} from '@ledger/funds';
-import {getFault, isVerified, type Replica} from '@ledger/replica';
-import {verifyFundInSlices} from '@ledger/verify';
+import type {Checkpoint} from '@ledger/integrity/faults';
+import {getHeadCheckpoint, type Fund} from '@ledger/documents/funds';
+import {getFault, isVerified, type Replica} from '@ledger/integrity/replica';
+import {verifyFundInSlices} from '@ledger/integrity/verify';
 import {RetryingTask} from '@utils/RetryingTask';
 import {createPause} from '@utils/timeSlicing';
 import type {DraftQueue} from '../drafts/DraftQueue';

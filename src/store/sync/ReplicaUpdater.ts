@@ -1,5 +1,5 @@
 import type {ServerApi} from '@db/Backend';
-import {getHeadCheckpoint} from '@ledger/funds';
+import {getHeadCheckpoint} from '@ledger/documents/funds';
 import {LIMITS} from '@ledger/limits';
 import {
   hasVerdictChanged,
@@ -8,7 +8,7 @@ import {
   verifySnapshot,
   type FundSnapshot,
   type Replica,
-} from '@ledger/replica';
+} from '@ledger/integrity/replica';
 import {createPause} from '@utils/timeSlicing';
 import type {ReplicaRepository} from './ReplicaRepository';
 

@@ -1,6 +1,6 @@
 import type {Database} from '@db/Backend';
-import type {Fund} from '@ledger/funds';
-import type {FundSnapshot} from '@ledger/replica';
+import type {Fund} from '@ledger/documents/funds';
+import type {FundSnapshot} from '@ledger/integrity/replica';
 import {RequestError} from '@utils/RequestError';
 
 async function fetchExistingFund(

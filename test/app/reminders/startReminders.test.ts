@@ -1,7 +1,7 @@
 /** @jest-environment <rootDir>/test/app/reminders/TimeZoneEnvironment.ts */
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {DEFAULT_USER_PREFERENCES} from '@db/local/preferences';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import type {LocalNotification} from '@services/notifications/Notifications';
 import {enterForeground, setLanguage} from '@store/app/appSlice';
 import {createAppStore} from '@store/createAppStore';

@@ -1,4 +1,4 @@
-import {formatFingerprint} from '@ledger/hash';
+import {formatFingerprint} from '@ledger/integrity/hash';
 import {composeUpdate} from '@reports/composeUpdate';
 import {createReport} from './createReport';
 

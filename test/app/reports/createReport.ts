@@ -1,5 +1,5 @@
-import type {EntryContent} from '@ledger/entries';
-import type {Founding} from '@ledger/funds';
+import type {EntryContent} from '@ledger/documents/entries';
+import type {Founding} from '@ledger/documents/funds';
 import {prepareReport, type ReportData} from '@reports/prepareReport';
 import {createFormatters} from '@utils/formatters';
 import {createI18n, type Language} from '@utils/i18n';

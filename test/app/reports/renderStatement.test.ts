@@ -1,4 +1,4 @@
-import {parseEntry} from '@ledger/entries';
+import {parseEntry} from '@ledger/documents/entries';
 import {renderStatement} from '@reports/statement/renderStatement';
 import {extractText} from '../../support/extractText';
 import {createReport} from './createReport';

@@ -1,5 +1,5 @@
-import {parseRecord} from '@ledger/record';
-import {verifyFund} from '@ledger/verify';
+import {parseRecord} from '@ledger/integrity/record';
+import {verifyFund} from '@ledger/integrity/verify';
 import {buildFileName} from '@reports/buildFileName';
 import {
   buildCsvFile,

@@ -1,4 +1,4 @@
-import type {NewDraft} from '@ledger/drafts';
+import type {NewDraft} from '@ledger/recording/drafts';
 import {createUuid} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
 import {deleteFailedDrafts, saveDrafts} from '@store/drafts/draftThunks';

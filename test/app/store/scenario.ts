@@ -1,6 +1,6 @@
-import type {NewDraft} from '@ledger/drafts';
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
+import type {NewDraft} from '@ledger/recording/drafts';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
 import {createUuid} from '@ledger/ids';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {buildChain, START_TIME} from '../../ledger/buildChain';

@@ -1,4 +1,4 @@
-import {INVALID_SEQ} from '@ledger/entries';
+import {INVALID_SEQ} from '@ledger/documents/entries';
 import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
 import {openFund, recheckFund} from '@store/funds/fundThunks';
 import {

@@ -1,5 +1,5 @@
-import {getFindings} from '@ledger/diagnosis';
-import {updateVerdict} from '@ledger/replica';
+import {getFindings} from '@ledger/integrity/diagnosis';
+import {updateVerdict} from '@ledger/integrity/replica';
 import {chooseAdvice} from '@screens/IntegrityReport/chooseAdvice';
 import {buildChain} from '../../ledger/buildChain';
 import {alterFund, createReplica} from '../../ledger/trail/replicas';

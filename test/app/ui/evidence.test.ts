@@ -1,5 +1,5 @@
-import {getFindings} from '@ledger/diagnosis';
-import type {FundCopy} from '@ledger/replica';
+import {getFindings} from '@ledger/integrity/diagnosis';
+import type {FundCopy} from '@ledger/integrity/replica';
 import {buildReport} from '@screens/IntegrityReport/buildReport';
 import {composeEvidence} from '@screens/IntegrityReport/composeEvidence';
 import {buildChain} from '../../ledger/buildChain';

@@ -1,4 +1,4 @@
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {buildListItems} from '@screens/FundList/buildListItems';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 import {createI18n} from '@utils/i18n';

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import * as v from 'valibot';
 import {LANGUAGES, TRANSLATIONS} from '@constants/languages';
-import {toEntryContents} from '@ledger/draftEffects';
-import {draftSchema} from '@ledger/drafts';
-import {isMoneyType, MONEY_TYPES, type Entry} from '@ledger/entries';
+import {toEntryContents} from '@ledger/recording/draftEffects';
+import {draftSchema} from '@ledger/recording/drafts';
+import {isMoneyType, MONEY_TYPES, type Entry} from '@ledger/documents/entries';
 import {deriveUuid} from '@ledger/ids';
 import {identifyRows} from '@ledger/sheets/identifyRows';
 import {planImport} from '@ledger/sheets/planImport';
 import {writeCsv, type CsvOptions} from '@ledger/sheets/writeCsv';
-import {computeTotals, indexReversals} from '@ledger/totals';
+import {computeTotals, indexReversals} from '@ledger/queries/totals';
 import {readText} from './readText';
 
 const NAMES: Record<string, string> = {

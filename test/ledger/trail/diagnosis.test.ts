@@ -1,6 +1,6 @@
-import {getFindings} from '@ledger/diagnosis';
-import {HEAD_FAULT} from '@ledger/faults';
-import {updateVerdict} from '@ledger/replica';
+import {getFindings} from '@ledger/integrity/diagnosis';
+import {HEAD_FAULT} from '@ledger/integrity/faults';
+import {updateVerdict} from '@ledger/integrity/replica';
 import {buildChain} from '../buildChain';
 import {alterFund, createReplica} from './replicas';
 import {original, tampered} from './tamperedCopies';

@@ -1,4 +1,4 @@
-import {listDifferences} from '@ledger/differences';
+import {listDifferences} from '@ledger/integrity/differences';
 import {buildChain} from '../buildChain';
 import {
   alterEntry,

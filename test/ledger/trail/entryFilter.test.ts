@@ -2,8 +2,8 @@ import {
   createEntryPredicate,
   EMPTY_FILTER,
   type EntryFilter,
-} from '@ledger/entryFilter';
-import type {Person} from '@ledger/people';
+} from '@ledger/queries/entryFilter';
+import type {Person} from '@ledger/documents/people';
 import {buildChain} from '../buildChain';
 import {createContent} from './replicas';
 

@@ -1,7 +1,15 @@
-import {EMPTY_CONTENT, type Entry, type EntryContent} from '@ledger/entries';
-import {getHeadCheckpoint, type Fund} from '@ledger/funds';
-import type {Membership} from '@ledger/people';
-import {verifySnapshot, type FundCopy, type Replica} from '@ledger/replica';
+import {
+  EMPTY_CONTENT,
+  type Entry,
+  type EntryContent,
+} from '@ledger/documents/entries';
+import {getHeadCheckpoint, type Fund} from '@ledger/documents/funds';
+import type {Membership} from '@ledger/documents/people';
+import {
+  verifySnapshot,
+  type FundCopy,
+  type Replica,
+} from '@ledger/integrity/replica';
 
 export function createContent(fields: Partial<EntryContent>): EntryContent {
   return {

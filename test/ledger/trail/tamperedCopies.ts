@@ -1,4 +1,4 @@
-import {HEAD_FAULT} from '@ledger/faults';
+import {HEAD_FAULT} from '@ledger/integrity/faults';
 import {buildChain} from '../buildChain';
 import {
   alterEntry,

@@ -1,10 +1,10 @@
-import {listRelatedEntries} from '@ledger/relatedEntries';
+import {listRelatedEntries} from '@ledger/queries/relatedEntries';
 import {
   checkEntryHashes,
   createLinkStatusLookup,
   getEntryIndex,
   getSignedAmount,
-} from '@ledger/trail';
+} from '@ledger/queries/trail';
 import {buildChain} from '../buildChain';
 import {
   contribution,

@@ -1,5 +1,5 @@
-import type {Entry} from '@ledger/entries';
-import type {Fund} from '@ledger/funds';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fund} from '@ledger/documents/funds';
 import {createUuid} from '@ledger/ids';
 import {commitDrafts} from '../../../dev/client/commitDrafts';
 import type {Session} from '../../../dev/client/sessions';

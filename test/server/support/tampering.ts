@@ -1,5 +1,5 @@
-import {appendEntry} from '@ledger/chain';
-import {EMPTY_CONTENT} from '@ledger/entries';
+import {appendEntry} from '@ledger/integrity/chain';
+import {EMPTY_CONTENT} from '@ledger/documents/entries';
 import {createDraft, type TestFund} from './funds';
 import {clock} from './host';
 

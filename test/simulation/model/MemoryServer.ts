@@ -1,15 +1,19 @@
 import type {CallableRequest, DraftResult} from '@ledger/api';
-import {appendEntry} from '@ledger/chain';
-import {planCommit, type CommitInput, type CommitPlan} from '@ledger/commit';
-import {EMPTY_CONTENT, type Entry} from '@ledger/entries';
-import {HEAD_FAULT, type Checkpoint} from '@ledger/faults';
-import type {Fund} from '@ledger/funds';
+import {appendEntry} from '@ledger/integrity/chain';
+import {
+  planCommit,
+  type CommitInput,
+  type CommitPlan,
+} from '@ledger/recording/commit';
+import {EMPTY_CONTENT, type Entry} from '@ledger/documents/entries';
+import {HEAD_FAULT, type Checkpoint} from '@ledger/integrity/faults';
+import type {Fund} from '@ledger/documents/funds';
 import {deriveUuid} from '@ledger/ids';
-import type {SettingsChange} from '@ledger/payloads';
-import type {FundPeople, Membership, Profile} from '@ledger/people';
-import type {FundCopy} from '@ledger/replica';
-import {listOrganizerIds} from '@ledger/roles';
-import {verifyFund} from '@ledger/verify';
+import type {SettingsChange} from '@ledger/documents/payloads';
+import type {FundPeople, Membership, Profile} from '@ledger/documents/people';
+import type {FundCopy} from '@ledger/integrity/replica';
+import {listOrganizerIds} from '@ledger/recording/roles';
+import {verifyFund} from '@ledger/integrity/verify';
 import {RequestError} from '@utils/RequestError';
 import {createEmitter} from '../../../dev/createEmitter';
 import {listAlarmCheckpoints} from '../../../functions/src/integrity/checkpoints';

@@ -1,4 +1,4 @@
-import {hashText} from '@ledger/hash';
+import {hashText} from '@ledger/integrity/hash';
 
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48_271;

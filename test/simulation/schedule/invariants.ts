@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import {getReversedSeq} from '@ledger/drafts';
-import {isSameEntry, MONEY_TYPES, type Entry} from '@ledger/entries';
+import {getReversedSeq} from '@ledger/recording/drafts';
+import {isSameEntry, MONEY_TYPES, type Entry} from '@ledger/documents/entries';
 import {
   selectFundDrafts,
   selectPendingDrafts,

@@ -1,4 +1,4 @@
-import {isLastOrganizer} from '@ledger/roles';
+import {isLastOrganizer} from '@ledger/recording/roles';
 import {USER_IDS, type Action, type Simulation} from './Simulation';
 
 function pickActiveFundId({random, server}: Simulation) {

@@ -1,6 +1,6 @@
-import {appendEntry} from '@ledger/chain';
-import type {Entry} from '@ledger/entries';
-import {getHeadCheckpoint} from '@ledger/funds';
+import {appendEntry} from '@ledger/integrity/chain';
+import type {Entry} from '@ledger/documents/entries';
+import {getHeadCheckpoint} from '@ledger/documents/funds';
 import {buildChain} from '../../ledger/buildChain';
 import type {FundDocuments} from '../model/MemoryServer';
 import type {Simulation} from './Simulation';

@@ -1,5 +1,5 @@
-import type {NewDraft} from '@ledger/drafts';
-import {isMoneyType, type Entry} from '@ledger/entries';
+import type {NewDraft} from '@ledger/recording/drafts';
+import {isMoneyType, type Entry} from '@ledger/documents/entries';
 import {deleteFailedDrafts, saveDrafts} from '@store/drafts/draftThunks';
 import {selectEntries, selectFunds} from '@store/funds/fundSelectors';
 import {leaveFund, openFund, recheckFund} from '@store/funds/fundThunks';

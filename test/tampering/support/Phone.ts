@@ -1,5 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
-import type {Fault} from '@ledger/faults';
+import type {Fault} from '@ledger/integrity/faults';
 import {startApp} from '@store/app/startApp';
 import {createAppStore, type AppStore} from '@store/createAppStore';
 import {selectReplica, selectSyncActivity} from '@store/funds/fundSelectors';

@@ -1,10 +1,10 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {appendEntry} from '@ledger/chain';
-import {COLLECTIONS} from '@ledger/collections';
-import type {Entry} from '@ledger/entries';
-import type {Fault} from '@ledger/faults';
-import type {Fund} from '@ledger/funds';
-import {GENESIS_HASH} from '@ledger/hash';
+import {appendEntry} from '@ledger/integrity/chain';
+import {COLLECTIONS} from '@ledger/documents/collections';
+import type {Entry} from '@ledger/documents/entries';
+import type {Fault} from '@ledger/integrity/faults';
+import type {Fund} from '@ledger/documents/funds';
+import {GENESIS_HASH} from '@ledger/integrity/hash';
 import {createUuid} from '@ledger/ids';
 import type {Account} from '../../support/accounts';
 import {adminFirestore} from '../../support/admin';

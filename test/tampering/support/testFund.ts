@@ -1,4 +1,4 @@
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import type {DraftInput} from '../../../dev/client/commitDrafts';
 import {createAccount, type Account} from '../../support/accounts';
 import {commitDrafts, createFund, getFundReference} from '../../support/funds';

@@ -9,10 +9,10 @@ import {ListRow} from '@components/molecules/ListRow';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {SPACING} from '@constants/theme';
 import type {DraftRefusal} from '@ledger/api';
-import {toOwnContent} from '@ledger/draftEffects';
-import type {Draft} from '@ledger/drafts';
-import type {Entry} from '@ledger/entries';
-import {getSignedDraftAmount} from '@ledger/trail';
+import {toOwnContent} from '@ledger/recording/draftEffects';
+import type {Draft} from '@ledger/recording/drafts';
+import type {Entry} from '@ledger/documents/entries';
+import {getSignedDraftAmount} from '@ledger/queries/trail';
 import {
   describeEntry,
   describeOrigin,

@@ -1,4 +1,4 @@
-import type {Draft} from '@ledger/drafts';
+import type {Draft} from '@ledger/recording/drafts';
 import {joinParts, type EntryTextContext} from '@utils/describeEntry';
 
 /** A guest that only a failed draft adds is not among the fund's people. */

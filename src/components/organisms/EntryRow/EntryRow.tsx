@@ -10,8 +10,8 @@ import {
   APPEARANCE_BY_LINK_STATUS,
 } from '@constants/entryAppearance';
 import {SPACING} from '@constants/theme';
-import {getEntryTime, type Entry} from '@ledger/entries';
-import type {LinkStatus} from '@ledger/trail';
+import {getEntryTime, type Entry} from '@ledger/documents/entries';
+import type {LinkStatus} from '@ledger/queries/trail';
 import {
   describeEntry,
   describeOrigin,

@@ -4,7 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '@components/atoms/Chip';
 import {useFundSelector} from '@hooks/useFund';
-import {suggestCategories} from '@ledger/categories';
+import {suggestCategories} from '@ledger/queries/categories';
 import {selectUsedCategories} from '@store/drafts/entryFormSelectors';
 import {styles} from '../styles';
 import type {EntryFormProps} from '../types';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Text} from '@components/atoms/Text';
 import {Banner} from '@components/molecules/Banner';
 import {useFund} from '@hooks/useFund';
-import type {EntryFormValues} from '@ledger/entryForm';
+import type {EntryFormValues} from '@ledger/forms/entryForm';
 import {FundScreen} from '../../shared/FundScreen';
 import {styles} from '../styles';
 import {useAddEntry} from '../useAddEntry';

@@ -5,7 +5,7 @@ import {Chip} from '@components/atoms/Chip';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
-import {resolvePersonId} from '@ledger/links';
+import {resolvePersonId} from '@ledger/queries/links';
 import {formatAmountInput} from '@ledger/money/formatMoney';
 import {
   selectLinksWithPending,

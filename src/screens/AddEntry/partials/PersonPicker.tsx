@@ -8,7 +8,7 @@ import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useFieldError} from '@hooks/useFieldError';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
-import {canAddPerson} from '@ledger/capacity';
+import {canAddPerson} from '@ledger/recording/capacity';
 import {displayNameSchema} from '@ledger/fields';
 import {LIMITS} from '@ledger/limits';
 import {selectPeople} from '@store/funds/peopleSelectors';

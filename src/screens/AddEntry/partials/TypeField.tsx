@@ -3,9 +3,9 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {useFund} from '@hooks/useFund';
-import {MONEY_TYPES, type MoneyType} from '@ledger/entries';
-import {NOBODY_ID} from '@ledger/entryForm';
-import {listRecordableTypes} from '@ledger/roles';
+import {MONEY_TYPES, type MoneyType} from '@ledger/documents/entries';
+import {NOBODY_ID} from '@ledger/forms/entryForm';
+import {listRecordableTypes} from '@ledger/recording/roles';
 import type {EntryFormProps} from '../types';
 
 export function TypeField({form}: EntryFormProps): ReactElement {

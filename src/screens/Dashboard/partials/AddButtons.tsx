@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {useFund} from '@hooks/useFund';
-import {listRecordableTypes} from '@ledger/roles';
+import {listRecordableTypes} from '@ledger/recording/roles';
 
 export function AddButtons(): ReactElement {
   const {t} = useTranslation();

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Icon} from '@components/atoms/Icon';
 import type {ColorName} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
-import type {CategoryTotal} from '@ledger/categories';
-import {sumAmounts} from '@ledger/chartData';
+import type {CategoryTotal} from '@ledger/queries/categories';
+import {sumAmounts} from '@ledger/queries/chartData';
 import {DonutWithLegend, type LabeledSlice} from './DonutWithLegend';
 import {EmptyChart} from './EmptyChart';
 

@@ -8,7 +8,7 @@ import {
   getCollectedHistory,
   sumAmounts,
   type ChartData,
-} from '@ledger/chartData';
+} from '@ledger/queries/chartData';
 import {EmptyChart} from './EmptyChart';
 
 interface HistoryChartProps extends Pick<ChartData, 'collectedByDate'> {

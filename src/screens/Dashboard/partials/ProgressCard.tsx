@@ -8,7 +8,7 @@ import {Text} from '@components/atoms/Text';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {useFund} from '@hooks/useFund';
-import {getProgressShares} from '@ledger/chartData';
+import {getProgressShares} from '@ledger/queries/chartData';
 import {selectTotals} from '@store/funds/totalsSelectors';
 import {styles} from '../styles';
 import {DonutWithLegend} from './DonutWithLegend';

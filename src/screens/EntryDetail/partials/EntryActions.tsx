@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {useFund} from '@hooks/useFund';
-import type {Entry} from '@ledger/entries';
+import type {Entry} from '@ledger/documents/entries';
 
 interface EntryActionsProps {
   entry: Entry;

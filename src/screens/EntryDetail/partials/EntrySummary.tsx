@@ -7,7 +7,7 @@ import {Money} from '@components/atoms/Money';
 import {Text} from '@components/atoms/Text';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
-import {getSignedAmount} from '@ledger/trail';
+import {getSignedAmount} from '@ledger/queries/trail';
 import {describeEntry} from '@utils/describeEntry';
 import type {EntryProps, ReversalState} from '../useEntryDetail';
 

@@ -5,7 +5,7 @@ import {Chip} from '@components/atoms/Chip';
 import {Row} from '@components/atoms/Row';
 import {Text} from '@components/atoms/Text';
 import {SPACING} from '@constants/theme';
-import {formatFingerprint} from '@ledger/hash';
+import {formatFingerprint} from '@ledger/integrity/hash';
 import {joinParts} from '@utils/describeEntry';
 
 const APPEARANCE_BY_RESULT = {

@@ -6,7 +6,7 @@ import {SectionHeading} from '@components/atoms/SectionHeading';
 import {Text} from '@components/atoms/Text';
 import {SPACING} from '@constants/theme';
 import {useFund} from '@hooks/useFund';
-import {checkEntryHashes} from '@ledger/trail';
+import {checkEntryHashes} from '@ledger/queries/trail';
 import type {EntryProps} from '../useEntryDetail';
 import {HashRow} from './HashRow';
 

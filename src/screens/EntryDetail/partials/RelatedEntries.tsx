@@ -4,7 +4,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useOpenEntry} from '@hooks/useOpenEntry';
-import {listRelatedEntries} from '@ledger/relatedEntries';
+import {listRelatedEntries} from '@ledger/queries/relatedEntries';
 import {describeEntry, joinParts} from '@utils/describeEntry';
 import {formatEntryField} from '@utils/entryFields';
 import type {EntryProps} from '../useEntryDetail';

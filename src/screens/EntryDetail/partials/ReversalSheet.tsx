@@ -9,7 +9,7 @@ import {BottomSheet} from '@components/organisms/BottomSheet';
 import {SPACING} from '@constants/theme';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useFieldError} from '@hooks/useFieldError';
-import type {Entry} from '@ledger/entries';
+import type {Entry} from '@ledger/documents/entries';
 import {MAX_LENGTH} from '@ledger/limits';
 import type {ReversalState} from '../useEntryDetail';
 import {useReversalForm} from '../useReversalForm';

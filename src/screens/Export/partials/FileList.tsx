@@ -7,7 +7,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {RowError} from '@components/molecules/RowError';
 import {useTheme} from '@hooks/useTheme';
 import type {IconName} from '@icons/icons';
-import type {FundCopy} from '@ledger/replica';
+import type {FundCopy} from '@ledger/integrity/replica';
 import type {FileKind} from '@reports/buildFileName';
 import type {ReportData} from '@reports/prepareReport';
 import {useFileExports} from '../useFileExports';

@@ -6,7 +6,7 @@ import {Text} from '@components/atoms/Text';
 import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
 import {useOpenFund} from '@hooks/useOpenFund';
 import {useToday} from '@hooks/useToday';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 import {useAppSelector} from '@store/hooks';
 import {describeDeadline} from '@utils/describeDeadline';

@@ -5,7 +5,7 @@ import {Money} from '@components/atoms/Money';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Text} from '@components/atoms/Text';
 import {useFormatters} from '@hooks/useFormatters';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 import {
   selectTotals,
   selectTotalsWithPending,

@@ -7,7 +7,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
-import type {Terms} from '@ledger/funds';
+import type {Terms} from '@ledger/documents/funds';
 import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {useAppSelector} from '@store/hooks';
 import {describeDeadline} from '@utils/describeDeadline';

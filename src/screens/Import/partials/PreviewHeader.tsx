@@ -6,7 +6,7 @@ import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {DetailCard} from '@components/organisms/DetailCard';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useStyles} from '@hooks/useStyles';
-import {MONEY_TYPES} from '@ledger/entries';
+import {MONEY_TYPES} from '@ledger/documents/entries';
 import type {ImportSummary} from '@ledger/sheets/planImport';
 import {describeSheetProblem} from '@utils/describeSheetProblem';
 import {themedStyles} from '../styles';

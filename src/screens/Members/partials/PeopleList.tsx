@@ -7,7 +7,7 @@ import {
   KEEP_SCROLL_OFFSET,
   LIST_CONTENT_STYLE,
 } from '@components/templates/ScreenTemplate';
-import type {RosterOrder, RosterRow} from '@ledger/roster';
+import type {RosterOrder, RosterRow} from '@ledger/queries/roster';
 import {groupRows, type GroupedRow} from '../groupRows';
 import {GroupHeading} from './GroupHeading';
 import {PersonRow} from './PersonRow';

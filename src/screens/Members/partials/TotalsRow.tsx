@@ -6,8 +6,8 @@ import {Text} from '@components/atoms/Text';
 import {ListRow} from '@components/molecules/ListRow';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
-import {PERSON_TOTAL_NAMES, type TotalsPair} from '@ledger/roster';
-import type {PersonTotals} from '@ledger/totals';
+import {PERSON_TOTAL_NAMES, type TotalsPair} from '@ledger/queries/roster';
+import type {PersonTotals} from '@ledger/queries/totals';
 import {joinParts} from '@utils/describeEntry';
 
 interface TotalsRowProps

@@ -7,7 +7,7 @@ import {useAction} from '@hooks/useAction';
 import {useConfirm} from '@hooks/useConfirm';
 import {useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
-import {listLinkTargets} from '@ledger/roster';
+import {listLinkTargets} from '@ledger/queries/roster';
 import {selectRoster} from '@store/funds/rosterSelectors';
 import {selectLinksWithPending} from '@store/funds/totalsSelectors';
 import type {GuestActionProps} from '../types';

@@ -5,7 +5,7 @@ import {DetailRow} from '@components/molecules/DetailRow';
 import {ListRow} from '@components/molecules/ListRow';
 import {useOpenPerson} from '@hooks/useOpenPerson';
 import {usePersonName} from '@hooks/usePersonName';
-import type {RosterRow} from '@ledger/roster';
+import type {RosterRow} from '@ledger/queries/roster';
 
 export function OtherNames({
   person: {formerNames},

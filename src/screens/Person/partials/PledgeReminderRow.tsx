@@ -7,7 +7,7 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {useServices} from '@hooks/useServices';
 import {useToday} from '@hooks/useToday';
-import type {PersonTotals} from '@ledger/totals';
+import type {PersonTotals} from '@ledger/queries/totals';
 import {composePledgeReminder} from '../composePledgeReminder';
 
 interface PledgeReminderRowProps {

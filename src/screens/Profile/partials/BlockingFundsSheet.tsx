@@ -6,7 +6,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {SPACING} from '@constants/theme';
 import {useOpenFund} from '@hooks/useOpenFund';
-import type {Fund} from '@ledger/funds';
+import type {Fund} from '@ledger/documents/funds';
 
 interface BlockingFundsSheetProps {
   visible: boolean;

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {EntryRow} from '@components/organisms/EntryRow';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useOpenEntry} from '@hooks/useOpenEntry';
-import type {Entry} from '@ledger/entries';
-import {getEntryIndex, getSignedAmount} from '@ledger/trail';
+import type {Entry} from '@ledger/documents/entries';
+import {getEntryIndex, getSignedAmount} from '@ledger/queries/trail';
 import {selectEntries} from '@store/funds/fundSelectors';
 import {
   selectReversals,

@@ -15,7 +15,7 @@ import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
 import {parseCalendarDate} from '@ledger/calendar';
-import type {Entry} from '@ledger/entries';
+import type {Entry} from '@ledger/documents/entries';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 import {selectEntries} from '@store/funds/fundSelectors';
 import {DeleteFailedDraftsButton} from '../DeleteFailedDraftsButton';

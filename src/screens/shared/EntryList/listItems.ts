@@ -1,5 +1,5 @@
 import {isSameDay} from 'date-fns/isSameDay';
-import {getEntryTime, type Entry} from '@ledger/entries';
+import {getEntryTime, type Entry} from '@ledger/documents/entries';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 
 export type ListItem = Entry | QueuedDraft;

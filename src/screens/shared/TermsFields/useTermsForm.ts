@@ -1,8 +1,8 @@
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useForm, type Control, type UseFormReturn} from 'react-hook-form';
 import {useFormatters} from '@hooks/useFormatters';
-import type {Terms} from '@ledger/funds';
-import {createTermsFormSchema, type TermsInput} from '@ledger/termsForm';
+import type {Terms} from '@ledger/documents/funds';
+import {createTermsFormSchema, type TermsInput} from '@ledger/forms/termsForm';
 
 export type TermsControl = Control<TermsInput, unknown, Terms>;
 

@@ -1,5 +1,5 @@
 import {expect, type Page} from '@playwright/test';
-import type {MoneyType} from '@ledger/entries';
+import type {MoneyType} from '@ledger/documents/entries';
 
 interface EntryInput {
   amount?: string;

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {useFieldError} from '@hooks/useFieldError';
 import {useFormatters} from '@hooks/useFormatters';
-import {createTargetSchema} from '@ledger/termsForm';
+import {createTargetSchema} from '@ledger/forms/termsForm';
 import type {TermsControl} from '../useTermsForm';
 
 export function TargetField({control}: {control: TermsControl}): ReactElement {
