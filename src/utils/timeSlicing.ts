@@ -1,5 +1,9 @@
 const SLICE_DURATION_MS = 12;
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 /**
  * Returns a function for long computations to await between steps. It yields to
  * the event loop only when the current time slice is used up.
@@ -8,7 +12,7 @@ export function createPause(): () => Promise<void> {
   let sliceStart = Date.now();
   return async () => {
     if (Math.abs(Date.now() - sliceStart) >= SLICE_DURATION_MS) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStart = Date.now();
     }
   };

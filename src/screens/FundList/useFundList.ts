@@ -11,7 +11,7 @@ import {buildListItems, type FundListItem} from './buildListItems';
 
 export function useFundList(): FundListItem[] {
   const {t} = useTranslation();
-  const funds = useAppSelector(selectFunds, shallowEqual);
+  const funds = useAppSelector(selectFunds);
   const downloadingFundIds = useAppSelector(
     selectDownloadingFundIds,
     shallowEqual,

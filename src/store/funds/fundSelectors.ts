@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {Entry} from '@ledger/documents/entries';
 import type {Fund} from '@ledger/documents/funds';
 import type {Replica} from '@ledger/integrity/replica';
@@ -65,6 +66,8 @@ export const selectFunds = createSelector(
     Object.values(fundsById)
       .map(({fund}) => fund)
       .sort((first, second) => second.createdAt - first.createdAt),
+  // Loading a fund's entries must not redraw the drawer or replan the reminders.
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 /** Whether the server has listed the user's funds since the app started. */

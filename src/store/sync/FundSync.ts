@@ -18,6 +18,8 @@ export class FundSync {
   private readonly watcher: FundWatcher;
   private readonly updater: ReplicaUpdater;
   private liveSnapshot: FundSnapshot | null = null;
+  private loadAttempt = Promise.resolve();
+  private isStarted = false;
   private isLoaded = false;
   private isOpen = false;
   private isStopped = false;
@@ -46,8 +48,18 @@ export class FundSync {
     });
   }
 
-  /** Widens the listener to the newest known entries, and audits if the last audit is old. */
+  /** Requests made earlier wait for this call. Resolves once the cache has loaded or failed to. */
+  async start(): Promise<void> {
+    if (!this.isStarted) {
+      this.isStarted = true;
+      this.task.run();
+    }
+    await Promise.allSettled([this.loadAttempt]);
+  }
+
+  /** Starts at once, widens the listener to the newest known entries, and audits if the last audit is old. */
   open(): void {
+    this.isStarted = true;
     this.isOpen = true;
     this.task.run();
   }
@@ -82,6 +94,9 @@ export class FundSync {
   }
 
   private async sync(): Promise<void> {
+    if (!this.isStarted) {
+      return;
+    }
     await this.loadOnce();
     try {
       // Live updates continue even while an audit cannot finish.
@@ -97,7 +112,8 @@ export class FundSync {
     if (this.isLoaded) {
       return;
     }
-    await this.repository.load();
+    this.loadAttempt = this.repository.load();
+    await this.loadAttempt;
     this.isLoaded = true;
     const {replica} = this.repository;
     if (!replica || !isVerified(replica.verdict)) {

@@ -1,8 +1,10 @@
 import type {FundSummary} from '@db/local/FundCache';
 import type {Membership} from '@ledger/documents/people';
 import {subscribeWithRetry} from '@utils/subscribeWithRetry';
+import {yieldToEventLoop} from '@utils/timeSlicing';
 import type {Unsubscribe} from '@utils/unsubscribe';
 import type {DraftQueue} from '../drafts/DraftQueue';
+import {selectFunds} from '../funds/fundSelectors';
 import {
   removeFundState,
   setFundState,
@@ -30,8 +32,9 @@ export class FundSyncManager {
   start(summaries: FundSummary[], checkpointFundIds: string[]): void {
     for (const summary of summaries) {
       this.context.dispatch(setFundState(summary));
-      this.startSync(summary.fund.id, summary);
+      this.createSync(summary.fund.id, summary);
     }
+    void this.startCachedSyncs();
     this.uncachedFundIds = checkpointFundIds.filter(id => !this.syncs.has(id));
     this.watchMemberships();
   }
@@ -54,7 +57,7 @@ export class FundSyncManager {
     dispatch(updateAccess(access));
     for (const [fundId, status] of Object.entries(access)) {
       if (status === 'active') {
-        this.startSync(fundId, null);
+        this.startUncachedSync(fundId);
       } else if (previousAccess[fundId] !== 'removed' && !this.isStopped) {
         this.removeFund(fundId).catch(error =>
           reportError(error, {operation: 'storage', fundId}),
@@ -114,17 +117,28 @@ export class FundSyncManager {
     // A known fund that has no membership at all may have been deleted.
     for (const fundId of [...this.syncs.keys(), ...this.uncachedFundIds]) {
       if (access[fundId] === undefined) {
-        this.startSync(fundId, null);
+        this.startUncachedSync(fundId);
         this.syncs.get(fundId)?.requestRead();
       }
     }
     this.uncachedFundIds = [];
   }
 
-  private startSync(fundId: string, summary: FundSummary | null): void {
-    if (this.isStopped || this.syncs.has(fundId)) {
-      return;
+  /** One at a time in list order, so that reading and rehashing the caches lets the screen draw. */
+  private async startCachedSyncs(): Promise<void> {
+    for (const {id} of selectFunds(this.context.getState())) {
+      await yieldToEventLoop();
+      await this.syncs.get(id)?.start();
     }
+  }
+
+  private startUncachedSync(fundId: string): void {
+    if (!this.isStopped && !this.syncs.has(fundId)) {
+      void this.createSync(fundId, null).start();
+    }
+  }
+
+  private createSync(fundId: string, summary: FundSummary | null): FundSync {
     const repository = new ReplicaRepository(
       fundId,
       summary,
@@ -137,9 +151,8 @@ export class FundSyncManager {
     this.syncs.set(fundId, sync);
     if (fundId === this.openFundId) {
       sync.open();
-    } else {
-      sync.resume();
     }
+    return sync;
   }
 
   private stopSync(fundId: string): void {
