@@ -136,7 +136,9 @@ test('The record goes out and comes in', async ({openDevice}) => {
   await test.step('archive the fund', async () => {
     await goBack(page);
     await confirmAction(page, 'Archive fund');
-    await expect(page.getByText('but not changed')).toBeVisible();
+    await expect(
+      page.getByRole('status').filter({hasText: 'This fund is archived'}),
+    ).toBeVisible();
     await openExport(page);
   });
 
