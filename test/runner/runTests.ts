@@ -28,6 +28,9 @@ interface TestRun {
   extraArguments: string[];
 }
 
+// This file switches triggers off for the whole stack, so it runs alone.
+const NO_TRIGGERS_PATTERN = 'withoutTriggers';
+
 function getTestEnvironment({ports}: TestStack) {
   return {
     ...getEmulatorEnvironment(ports),
@@ -90,11 +93,19 @@ async function runAllSuites(run: TestRun) {
     prepareBackendAndApp(run),
   ]);
   const concurrentResults = await Promise.all([
-    runEmulatorProject(run, 'server'),
+    runJest(
+      run,
+      ['server', 'tampering'],
+      ['--runInBand', `--testPathIgnorePatterns=${NO_TRIGGERS_PATTERN}`],
+    ),
     runPlaywright(run, 'browser*'),
   ]);
-  const tamperingResult = await runEmulatorProject(run, 'tampering');
-  return [unitResult, ...concurrentResults, tamperingResult].every(Boolean);
+  const noTriggersResult = await runJest(
+    run,
+    ['tampering'],
+    [`--testPathPattern=${NO_TRIGGERS_PATTERN}`],
+  );
+  return [unitResult, ...concurrentResults, noTriggersResult].every(Boolean);
 }
 
 const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {
