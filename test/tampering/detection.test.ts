@@ -2,7 +2,6 @@ import {Timestamp} from 'firebase-admin/firestore';
 import {HEAD_FAULT, TERMS_FAULT, type Fault} from '@ledger/integrity/faults';
 import {hashEntry, type HashedEntryField} from '@ledger/integrity/hash';
 import {selectReplica} from '@store/funds/fundSelectors';
-import {adminFirestore} from '../support/admin';
 import {getFundReference} from '../support/funds';
 import {
   startOfflinePhone,
@@ -16,6 +15,7 @@ import {
   appendForgedEntry,
   deleteAlarm,
   deleteEntry,
+  deleteFundRecursively,
   forgeEntry,
   LAST_ENTRY_FAULT,
   recomputeChain,
@@ -262,10 +262,7 @@ describe('a watching, an offline and a new phone end Broken after', () => {
 
 describe.each<[string, Tampering]>([
   ['the fund document', ({fundId}) => getFundReference(fundId).delete()],
-  [
-    'the fund with its entries and memberships',
-    ({fundId}) => adminFirestore.recursiveDelete(getFundReference(fundId)),
-  ],
+  ['the fund with its entries and memberships', deleteFundRecursively],
 ])('after deleting %s', (_, deleteFund) => {
   test.each([
     ['a watching phone', startVerifiedPhone],

@@ -27,6 +27,8 @@ interface PhoneOptions {
   storageItems?: Map<string, string>;
 }
 
+const STREAM_STALL_TIMEOUT_MS = 15_000;
+
 const runningPhones = new Set<Phone>();
 
 /** The app's store on the Firebase client SDK, observed for one fund. */
@@ -111,9 +113,25 @@ export class Phone {
 
   /** Also waits for new listeners, so that the test's next write reaches them. */
   private async waitForState(readState: () => unknown, expected: unknown) {
-    await waitForValue(readState, expected);
+    const stallTimer = setTimeout(
+      () => this.reconnectStalledStream(),
+      STREAM_STALL_TIMEOUT_MS,
+    );
+    await waitForValue(readState, expected).finally(() =>
+      clearTimeout(stallTimer),
+    );
     if (this.isOnline) {
       await waitForValue(this.connection.areListenersAttached, true);
+    }
+  }
+
+  /** The emulator can corrupt a listener stream when two writes notify it at once. */
+  private async reconnectStalledStream() {
+    if (this.isOnline) {
+      console.warn(
+        `Reconnecting the listeners of fund ${this.fundId} after ${STREAM_STALL_TIMEOUT_MS} ms.`,
+      );
+      await this.database.reconnectListeners();
     }
   }
 

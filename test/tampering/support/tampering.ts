@@ -159,3 +159,14 @@ export async function deleteAlarm(fund: TestFund) {
   await waitForAlarm(fund);
   await updateFund(fund, {alarm: FieldValue.delete()});
 }
+
+/** Uses one batch: the parallel writes of `recursiveDelete` corrupt the emulator's listener streams. */
+export async function deleteFundRecursively({fundId}: TestFund) {
+  const fundReference = getFundReference(fundId);
+  const batch = adminFirestore.batch().delete(fundReference);
+  for (const collection of await fundReference.listCollections()) {
+    const references = await collection.listDocuments();
+    references.forEach(reference => batch.delete(reference));
+  }
+  await batch.commit();
+}
