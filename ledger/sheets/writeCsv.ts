@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import {findEntry, type Entry, type EntryType} from '../documents/entries';
+import {mapInSlices} from '../mapInSlices';
 import {getEntryDate} from '../queries/entryDates';
 import {replayLinks, resolvePersonId} from '../queries/links';
 import {formatDecimal, getDecimalMark} from '../money/formatMoney';
@@ -58,6 +59,7 @@ export interface CsvOptions {
   describeSettings: (entry: Entry) => string;
   /** A row above the header, for a Broken fund. */
   notice?: string;
+  pause: () => Promise<void>;
 }
 
 function toTextCell(text: string): string {
@@ -66,7 +68,7 @@ function toTextCell(text: string): string {
 }
 
 /** One row for each entry. A reversal is negative, so each amount column sums to its total. */
-export function writeCsv({
+export async function writeCsv({
   entries,
   currency,
   locale,
@@ -74,15 +76,22 @@ export function writeCsv({
   getPersonName,
   describeSettings,
   notice,
-}: CsvOptions): string {
+  pause,
+}: CsvOptions): Promise<string> {
   const decimalMark = getDecimalMark(locale);
   const links = replayLinks(entries);
   const reversals = indexReversals(entries);
   const balances = computeRunningBalances(entries);
   const formatAmount = (amountMinor: number): string =>
     formatDecimal(amountMinor, currency).replace('.', decimalMark);
+  const formatLine = (cells: string[]): string =>
+    Papa.unparse([cells], {
+      delimiter: decimalMark === ',' ? ';' : ',',
+      // Some spreadsheets split at commas and semicolons alike.
+      quotes: (value: string) => /[,;]/.test(value),
+    });
 
-  const rows = entries.map((entry, index) => {
+  const entryLines = await mapInSlices(entries, pause, (entry, index) => {
     const {category} = getMoneyDetails(entry);
     const effect = getMoneyEffect(entry, entries);
     const personId = entry.memberId && resolvePersonId(links, entry.memberId);
@@ -109,18 +118,16 @@ export function writeCsv({
       entryId: entry.clientId,
       personId,
     };
-    return COLUMNS.map(column => {
-      const value = values[column] ?? '';
-      return NON_TEXT_COLUMNS.includes(column) ? value : toTextCell(value);
-    });
+    return formatLine(
+      COLUMNS.map(column => {
+        const value = values[column] ?? '';
+        return NON_TEXT_COLUMNS.includes(column) ? value : toTextCell(value);
+      }),
+    );
   });
 
-  const noticeRows = notice ? [[toTextCell(notice)]] : [];
-  const header = COLUMNS.map(column => labels.columns[column]);
-  const table = Papa.unparse([...noticeRows, header, ...rows], {
-    delimiter: decimalMark === ',' ? ';' : ',',
-    // Some spreadsheets split at commas and semicolons alike.
-    quotes: (value: string) => /[,;]/.test(value),
-  });
+  const noticeLines = notice ? [formatLine([toTextCell(notice)])] : [];
+  const headerLine = formatLine(COLUMNS.map(column => labels.columns[column]));
+  const table = [...noticeLines, headerLine, ...entryLines].join('\r\n');
   return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;
 }

@@ -3,15 +3,16 @@ import type {FundCopy} from '@ledger/integrity/replica';
 import {writeCsv} from '@ledger/sheets/writeCsv';
 import type {TextFile} from '@services/sharing/Sharing';
 import {describeEntry} from '@utils/describeEntry';
+import {createPause} from '@utils/timeSlicing';
 import {buildFileName} from './buildFileName';
 import type {ReportData} from './prepareReport';
 
-export function buildCsvFile(report: ReportData): TextFile {
+export async function buildCsvFile(report: ReportData): Promise<TextFile> {
   const {t, formatters, entries, currency, getPersonName, warning} = report;
   return {
     fileName: buildFileName('csv', report),
     mimeType: 'text/csv',
-    text: writeCsv({
+    text: await writeCsv({
       entries,
       currency,
       locale: formatters.locale,
@@ -19,6 +20,7 @@ export function buildCsvFile(report: ReportData): TextFile {
       getPersonName,
       describeSettings: entry => describeEntry(entry, report),
       notice: warning,
+      pause: createPause(),
     }),
   };
 }

@@ -109,7 +109,7 @@ function renderSignatures({t}: ReportData): Html {
 }
 
 /** A self-contained HTML document for the PDF renderer. */
-export function renderStatement(report: ReportData): string {
+export async function renderStatement(report: ReportData): Promise<string> {
   return html`<!doctype html>
     <html lang="${report.formatters.language}">
       <head>
@@ -121,9 +121,9 @@ export function renderStatement(report: ReportData): string {
         ${renderHeader(report)}
         <section>${renderTerms(report)}</section>
         <section>${renderTotals(report)}</section>
-        <section>${renderPeopleTable(report)}</section>
-        <section>${renderCategoryTable(report)}</section>
-        <section>${renderTrailTable(report)}</section>
+        <section>${await renderPeopleTable(report)}</section>
+        <section>${await renderCategoryTable(report)}</section>
+        <section>${await renderTrailTable(report)}</section>
         <footer>${renderIntegrity(report)} ${renderSignatures(report)}</footer>
       </body>
     </html>`.markup;

@@ -1,3 +1,5 @@
+import {mapInSlices} from '@ledger/mapInSlices';
+import {createPause} from '@utils/timeSlicing';
 import {html, type Html, type HtmlContent} from './html';
 
 interface Table {
@@ -10,13 +12,13 @@ interface Table {
   emptyMessage?: string;
 }
 
-export function renderTable({
+export async function renderTable({
   title,
   columns,
   rows,
   totalRow,
   emptyMessage,
-}: Table): Html {
+}: Table): Promise<Html> {
   const heading = html`<h2>${title}</h2>`;
   if (rows.length === 0) {
     return html`${heading}
@@ -29,6 +31,14 @@ export function renderTable({
     columns.map(
       ({kind}, index) => html`<td class="${kind}">${cells[index]}</td>`,
     );
+  const bodyRows = await mapInSlices(
+    rows,
+    createPause(),
+    cells =>
+      html`<tr>
+        ${renderCells(cells)}
+      </tr>`,
+  );
 
   // The total is in the body because a `tfoot` is printed on every page.
   return html`${heading}
@@ -39,12 +49,7 @@ export function renderTable({
         </tr>
       </thead>
       <tbody>
-        ${rows.map(
-          cells =>
-            html`<tr>
-              ${renderCells(cells)}
-            </tr>`,
-        )}
+        ${bodyRows}
         ${
           totalRow &&
           html`<tr class="total">

@@ -1,5 +1,6 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Entry} from '@ledger/documents/entries';
+import {mapInSlices} from '@ledger/mapInSlices';
 import {getEntryDate} from '@ledger/queries/entryDates';
 import {getMoneyDetails} from '@ledger/documents/payloads';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@ledger/queries/totals';
 import {getSignedAmount} from '@ledger/queries/trail';
 import {describeEntry} from '@utils/describeEntry';
+import {createPause} from '@utils/timeSlicing';
 import type {ReportData} from '../prepareReport';
 import {html, isolateText, type Html, type HtmlContent} from './html';
 import {renderTable} from './renderTable';
@@ -59,7 +61,7 @@ function renderAmount(
   return isReversed ? html`<s>${amount}</s>` : amount;
 }
 
-export function renderTrailTable(report: ReportData): Html {
+export async function renderTrailTable(report: ReportData): Promise<Html> {
   const {t, formatters, currency, entries, getPersonName} = report;
   const balances = computeRunningBalances(entries);
   const reversals = indexReversals(entries);
@@ -68,7 +70,7 @@ export function renderTrailTable(report: ReportData): Html {
   const describeActor = weakMapMemoize((actorId: string) =>
     t('reports.statement.recordedBy', {name: getPersonName(actorId)}),
   );
-  const rows = entries.map((entry, index) => {
+  const rows = await mapInSlices(entries, createPause(), (entry, index) => {
     const reversalSeq = reversals.get(entry.seq);
     return [
       String(entry.seq),

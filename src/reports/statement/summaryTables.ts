@@ -25,7 +25,7 @@ function renderPerson(
     <small>${details}</small>`;
 }
 
-export function renderPeopleTable(report: ReportData): Html {
+export function renderPeopleTable(report: ReportData): Promise<Html> {
   const {t, formatters, currency, people, links, totals, totalsById} = report;
   const formatTotals = (amounts: PersonTotals): string[] =>
     PERSON_TOTAL_NAMES.map(name =>
@@ -54,7 +54,7 @@ export function renderPeopleTable(report: ReportData): Html {
   });
 }
 
-export function renderCategoryTable(report: ReportData): Html {
+export function renderCategoryTable(report: ReportData): Promise<Html> {
   const {t, formatters, currency, entries, totals} = report;
   return renderTable({
     title: t('dashboard.categories.title'),

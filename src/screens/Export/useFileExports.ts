@@ -35,7 +35,7 @@ export function useFileExports(
 
   async function shareStatement(): Promise<void> {
     const file = await pdf.renderPdf(
-      renderStatement(report),
+      await renderStatement(report),
       buildFileName('statement', report),
     );
     await sharing.sharePdfFile(file);
@@ -45,7 +45,8 @@ export function useFileExports(
     {kind: 'statement', buildAndShare: shareStatement},
     {
       kind: 'csv',
-      buildAndShare: () => sharing.shareTextFile(buildCsvFile(report)),
+      buildAndShare: async () =>
+        sharing.shareTextFile(await buildCsvFile(report)),
     },
     {
       kind: 'record',

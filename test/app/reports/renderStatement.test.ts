@@ -3,8 +3,8 @@ import {renderStatement} from '@reports/statement/renderStatement';
 import {extractText} from '../../support/extractText';
 import {createReport} from './createReport';
 
-function renderText(options?: Parameters<typeof createReport>[0]) {
-  return extractText(renderStatement(createReport(options)));
+async function renderText(options?: Parameters<typeof createReport>[0]) {
+  return extractText(await renderStatement(createReport(options)));
 }
 
 test.each([
@@ -30,24 +30,26 @@ test.each([
     'Hardware shop Spending · Materials · Invoice 12 · recorded by Ana −€100.00 €590.50',
   ],
   ['lines to sign', 'Prepared by Signature Date Checked by Signature Date'],
-])('shows %s', (_subject, expected) => {
-  expect(renderText()).toContain(expected);
+])('shows %s', async (_subject, expected) => {
+  expect(await renderText()).toContain(expected);
 });
 
-test('shows the full head hash', () => {
+test('shows the full head hash', async () => {
   const report = createReport();
 
-  expect(renderStatement(report)).toContain(report.fund.headHash);
+  expect(await renderStatement(report)).toContain(report.fund.headHash);
 });
 
-test('is written in Spanish', () => {
-  expect(renderText({language: 'es'})).toContain(
+test('is written in Spanish', async () => {
+  expect(await renderText({language: 'es'})).toContain(
     'Totales Recaudado 690,50 € Gastado 100,00 €',
   );
 });
 
-test('says that an empty fund has no entries', () => {
-  expect(renderText({contents: []})).toContain('Money trail No entries yet');
+test('says that an empty fund has no entries', async () => {
+  expect(await renderText({contents: []})).toContain(
+    'Money trail No entries yet',
+  );
 });
 
 test.each([
@@ -55,14 +57,14 @@ test.each([
   ['es', /Alterado: el registro.*Totales.*Estado Alterado/],
 ] as const)(
   'warns of a Broken fund above the totals in %s',
-  (language, expected) => {
-    expect(renderText({language, status: 'broken'})).toMatch(expected);
+  async (language, expected) => {
+    expect(await renderText({language, status: 'broken'})).toMatch(expected);
   },
 );
 
-test('escapes markup in every field that a user can write', () => {
+test('escapes markup in every field that a user can write', async () => {
   const text = '</title><script>&';
-  const statement = renderStatement(
+  const statement = await renderStatement(
     createReport({
       terms: {name: text, description: text},
       namesById: {ana: text, dora: text},
@@ -88,11 +90,11 @@ test('escapes markup in every field that a user can write', () => {
   expect(statement).toContain('&lt;/title&gt;&lt;script&gt;&amp;');
 });
 
-test('renders a Broken chain with a malformed and a missing entry', () => {
+test('renders a Broken chain with a malformed and a missing entry', async () => {
   const report = createReport({status: 'broken'});
   const entries = [parseEntry({seq: 'x'}), ...report.entries.slice(5)];
 
-  expect(extractText(renderStatement({...report, entries}))).toContain(
+  expect(extractText(await renderStatement({...report, entries}))).toContain(
     'Reverses #5',
   );
 });

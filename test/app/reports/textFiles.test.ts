@@ -25,14 +25,17 @@ describe('buildCsvFile', () => {
   it.each([
     ['en', /^\uFEFFSeq,Date,Type,Name,/],
     ['es', /^\uFEFFNúmero;Fecha;Tipo;Nombre;/],
-  ] as const)('starts with the headers in %s', (language, expected) => {
-    expect(buildCsvFile(createReport({language})).text).toMatch(expected);
+  ] as const)('starts with the headers in %s', async (language, expected) => {
+    const {text} = await buildCsvFile(createReport({language}));
+    expect(text).toMatch(expected);
   });
 
   it.each(WARNING_PREFIXES)(
     'starts with the Broken warning in %s',
-    (language, expected) => {
-      const {text} = buildCsvFile(createReport({language, status: 'broken'}));
+    async (language, expected) => {
+      const {text} = await buildCsvFile(
+        createReport({language, status: 'broken'}),
+      );
       expect(text.split('\r\n')[0]).toContain(expected);
     },
   );

@@ -72,6 +72,7 @@ function exportCsv(drafts: object[], overrides: Partial<CsvOptions> = {}) {
     labels: TRANSLATIONS.en.sheetImport.csv,
     getPersonName: personId => NAMES[personId] ?? '',
     describeSettings: ({seq}) => `Settings change ${seq}`,
+    pause: () => Promise.resolve(),
     ...overrides,
   });
 }
@@ -81,40 +82,44 @@ function parseCsv(csv: string) {
 }
 
 describe('writeCsv', () => {
-  it('starts with a byte order mark', () => {
-    expect(exportCsv([])).toMatch(/^\uFEFFSeq,Date,/);
+  it('starts with a byte order mark', async () => {
+    expect(await exportCsv([])).toMatch(/^\uFEFFSeq,Date,/);
   });
 
-  it('writes a reversal as a negative number', () => {
+  it('writes a reversal as a negative number', async () => {
     expect(
-      parseCsv(exportCsv([CONTRIBUTION, {type: 'reversal', reversesSeq: 1}])),
+      parseCsv(
+        await exportCsv([CONTRIBUTION, {type: 'reversal', reversesSeq: 1}]),
+      ),
     ).toMatchObject([
       {Collected: '1250.50', Balance: '1250.50', Status: 'Reversed'},
       {Collected: '-1250.50', Balance: '0.00', Reverses: '1'},
     ]);
   });
 
-  it('does not escape the date', () => {
+  it('does not escape the date', async () => {
     expect(
-      parseCsv(exportCsv([{...CONTRIBUTION, paidOn: '2026-11-30'}])),
+      parseCsv(await exportCsv([{...CONTRIBUTION, paidOn: '2026-11-30'}])),
     ).toMatchObject([{Date: '2026-11-30'}]);
   });
 
-  it('describes a settings entry in the Memo column', () => {
+  it('describes a settings entry in the Memo column', async () => {
     const change = {kind: 'terms', targetMinor: 2000_00};
-    expect(parseCsv(exportCsv([{type: 'settings', change}]))).toMatchObject([
-      {Memo: 'Settings change 1'},
-    ]);
+    expect(
+      parseCsv(await exportCsv([{type: 'settings', change}])),
+    ).toMatchObject([{Memo: 'Settings change 1'}]);
   });
 
-  it('uses semicolons where the decimal mark is a comma', () => {
-    expect(exportCsv([CONTRIBUTION], {locale: 'es-ES'})).toContain(
+  it('uses semicolons where the decimal mark is a comma', async () => {
+    expect(await exportCsv([CONTRIBUTION], {locale: 'es-ES'})).toContain(
       ';Ana;;"1250,50";',
     );
   });
 
-  it('puts the notice above the header', () => {
-    expect(exportCsv([], {notice: 'Broken'})).toMatch(/^\uFEFFBroken\r\nSeq,/);
+  it('puts the notice above the header', async () => {
+    expect(await exportCsv([], {notice: 'Broken'})).toMatch(
+      /^\uFEFFBroken\r\nSeq,/,
+    );
   });
 
   describe.each([
@@ -128,14 +133,16 @@ describe('writeCsv', () => {
     '3/4',
     '1234567890123456',
   ])('the memo %s', memo => {
-    const csv = exportCsv([{...CONTRIBUTION, memo}]);
+    const drafts = [{...CONTRIBUTION, memo}];
 
-    it('is escaped', () => {
-      expect(parseCsv(csv)).toMatchObject([{Memo: `'${memo}`}]);
+    it('is escaped', async () => {
+      expect(parseCsv(await exportCsv(drafts))).toMatchObject([
+        {Memo: `'${memo}`},
+      ]);
     });
 
-    it('is read back unchanged', () => {
-      expect(readText(csv).rows).toMatchObject([{memo}]);
+    it('is read back unchanged', async () => {
+      expect(readText(await exportCsv(drafts)).rows).toMatchObject([{memo}]);
     });
   });
 });
@@ -188,22 +195,31 @@ describe('importing an exported CSV', () => {
         'Broken: entry 2, its amount; "totals" are unverified',
       ),
     })
-    .map(({drafts, currency, language, exportLocale, importLocale, notice}) => {
-      const labels = TRANSLATIONS[language].sheetImport.csv;
-      const csv = exportCsv(drafts, {
+    .map(
+      async ({
+        drafts,
         currency,
-        locale: exportLocale,
-        labels,
+        language,
+        exportLocale,
+        importLocale,
         notice,
-      });
-      return {
-        entries: buildEntries(drafts),
-        rows: identifyRows(
-          readText(csv, {currency, locale: importLocale}).rows,
-          'target',
-        ),
-      };
-    });
+      }) => {
+        const labels = TRANSLATIONS[language].sheetImport.csv;
+        const csv = await exportCsv(drafts, {
+          currency,
+          locale: exportLocale,
+          labels,
+          notice,
+        });
+        return {
+          entries: buildEntries(drafts),
+          rows: identifyRows(
+            readText(csv, {currency, locale: importLocale}).rows,
+            'target',
+          ),
+        };
+      },
+    );
   const target = {
     fundId: 'target',
     people: [],
@@ -212,9 +228,10 @@ describe('importing an exported CSV', () => {
   };
   const propertyOptions = {seed: 4180, numRuns: 150};
 
-  it('gives a new fund the same totals', () => {
-    fc.assert(
-      fc.property(scenario, ({entries, rows}) => {
+  it('gives a new fund the same totals', async () => {
+    await fc.assert(
+      fc.asyncProperty(scenario, async roundTrip => {
+        const {entries, rows} = await roundTrip;
         const {newRows} = planImport(rows, {...target, clientIds: new Set()});
         const importedEntries = buildEntries(newRows.map(row => row.draft));
         expect(computeTotals(importedEntries, 1)).toEqual(
@@ -225,9 +242,10 @@ describe('importing an exported CSV', () => {
     );
   });
 
-  it('adds nothing to the fund that it came from', () => {
-    fc.assert(
-      fc.property(scenario, ({entries, rows}) => {
+  it('adds nothing to the fund that it came from', async () => {
+    await fc.assert(
+      fc.asyncProperty(scenario, async roundTrip => {
+        const {entries, rows} = await roundTrip;
         const clientIds = new Set(entries.map(({clientId}) => clientId));
         expect(planImport(rows, {...target, clientIds}).newRows).toEqual([]);
       }),
