@@ -9,12 +9,12 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Logo} from '@components/atoms/Logo';
 import {Text} from '@components/atoms/Text';
-import {useOpenFund} from '@hooks/useOpenFund';
 import {useSignOut} from '@hooks/useSignOut';
 import {useStyles} from '@hooks/useStyles';
 import {selectFunds} from '@store/funds/fundSelectors';
 import {useAppSelector} from '@store/hooks';
 import {themedStyles} from '../styles';
+import {DrawerFundItem} from './DrawerFundItem';
 import {DrawerItem} from './DrawerItem';
 
 export function DrawerContent({
@@ -25,7 +25,6 @@ export function DrawerContent({
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const openFund = useOpenFund();
   const signOut = useSignOut();
   const isOpen = useDrawerStatus() === 'open';
 
@@ -68,12 +67,13 @@ export function DrawerContent({
           }
         />
         {funds.map(({id, name, status}) => (
-          <DrawerItem
+          <DrawerFundItem
             key={id}
-            icon={status === 'active' ? 'coins' : 'boxArchive'}
-            label={name}
+            id={id}
+            name={name}
+            status={status}
             selected={id === openFundId}
-            onPress={() => closeAndRun(() => openFund(id))}
+            closeDrawer={drawerNavigation.closeDrawer}
           />
         ))}
       </ScrollView>
