@@ -54,6 +54,9 @@ export type Founding = v.InferOutput<typeof foundingSchema>;
 export type FundHeader = Parsed<v.InferOutput<typeof fundHeaderSchema>>;
 export type Fund = Parsed<v.InferOutput<typeof fundSchema>>;
 
+/** The fields of a fund that only a settings change or a new invite code alters. */
+export type FundDetails = Terms & Pick<Fund, 'id' | 'status' | 'inviteCode'>;
+
 const TERMS_DEFAULTS: Terms = {
   name: '?',
   description: '',

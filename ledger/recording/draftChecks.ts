@@ -9,7 +9,7 @@ import {
   type EntryContent,
 } from '../documents/entries';
 import {getEntryDate} from '../queries/entryDates';
-import type {Fund} from '../documents/funds';
+import type {FundDetails} from '../documents/funds';
 import {resolvePersonId, type PersonLinks} from '../queries/links';
 import type {Membership, Person} from '../documents/people';
 import {canCommitDraft} from './roles';
@@ -18,7 +18,7 @@ import {getBalanceChange} from '../queries/totals';
 
 /** What the device knows of a fund, pending drafts included, when a draft is saved. */
 export interface DraftContext {
-  fund: Fund;
+  fund: FundDetails & Pick<FundUsage, 'headSeq' | 'amountSumMinor'>;
   actor: Pick<Membership, 'userId' | 'role'>;
   entries: readonly Entry[];
   /** See `indexReversals`. */

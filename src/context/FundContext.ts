@@ -1,9 +1,10 @@
 import {createContext} from 'react';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import type {Role} from '@ledger/documents/people';
 
 export interface OpenFund {
-  fund: Fund;
+  /** Has no head, so that a new entry does not redraw every consumer. */
+  fund: FundDetails;
   userId: string;
   role: Role;
   isArchived: boolean;

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useAction} from '@hooks/useAction';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
-import {useFund, useFundSelector} from '@hooks/useFund';
+import {useFundSelector} from '@hooks/useFund';
 import {useServices} from '@hooks/useServices';
 import {selectPendingDrafts} from '@store/drafts/draftSelectors';
 import {selectReplica} from '@store/funds/fundSelectors';
@@ -24,8 +24,7 @@ export function useIntegrityReport(): IntegrityReportState {
   const textContext = useEntryTextContext();
   const {sharing} = useServices();
   const {run, errorMessage} = useAction('share');
-  const {fund} = useFund();
-  const checkedAt = useFundSelector(selectReplica)?.verdict.checkedAt;
+  const replica = useFundSelector(selectReplica);
   const status = useFundSelector(selectIntegrityStatus);
   const chainStatus = useFundSelector(selectChainStatus);
   const findings = useFundSelector(selectFindings);
@@ -33,18 +32,25 @@ export function useIntegrityReport(): IntegrityReportState {
 
   const report = useMemo(
     () =>
-      checkedAt === undefined
+      replica === undefined
         ? null
         : buildReport(
-            {fund, status, chainStatus, findings, pendingCount, checkedAt},
+            {
+              fund: replica.fund,
+              checkedAt: replica.verdict.checkedAt,
+              status,
+              chainStatus,
+              findings,
+              pendingCount,
+            },
             textContext,
           ),
-    [fund, status, chainStatus, findings, pendingCount, checkedAt, textContext],
+    [replica, status, chainStatus, findings, pendingCount, textContext],
   );
 
   function shareEvidence(): void {
-    if (report) {
-      const evidence = composeEvidence(fund, report, textContext.t);
+    if (replica && report) {
+      const evidence = composeEvidence(replica.fund, report, textContext.t);
       void run(() => sharing.shareText(evidence));
     }
   }

@@ -8,6 +8,7 @@ import {LoadingState} from '@components/molecules/LoadingState';
 import {SearchField} from '@components/molecules/SearchField';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {SPACING} from '@constants/theme';
+import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {selectReplica} from '@store/funds/fundSelectors';
 import {selectFundTotalsPair} from '@store/funds/rosterSelectors';
@@ -22,7 +23,7 @@ export function Members(): ReactElement {
   const navigation = useNavigation();
   const {fund, isArchived} = useFund();
   const isLoading = useFundSelector(selectReplica) === undefined;
-  const fundTotals = useFundSelector(selectFundTotalsPair);
+  const fundTotals = useFocusedFundSelector(selectFundTotalsPair);
   const {rows, isOnlyPerson, query, setQuery, isSearching, order, setOrder} =
     useMembers();
   const openInvite = (): void =>

@@ -1,6 +1,7 @@
 import {useCallback, useState} from 'react';
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useFund} from '@hooks/useFund';
+import {useFundSelector} from '@hooks/useFund';
+import {selectFund} from '@store/funds/fundSelectors';
 import {useAppStore} from '@store/hooks';
 import {markFundSeen} from '@store/session/preferenceThunks';
 import {selectLastSeenSeq} from '@store/session/sessionSlice';
@@ -12,12 +13,17 @@ import {selectLastSeenSeq} from '@store/session/sessionSlice';
 export function useTrailVisit(): number | null {
   const navigation = useNavigation();
   const store = useAppStore();
-  const {fund} = useFund();
-  const [baselineSeq, setBaselineSeq] = useState<number | null>(null);
+  const fund = useFundSelector(selectFund);
+  const [baselineSeq, setBaselineSeq] = useState(() =>
+    fund ? selectLastSeenSeq(store.getState(), fund.id) : null,
+  );
 
   // Depends on `fund` so that it runs again when the head moves.
   useFocusEffect(
     useCallback(() => {
+      if (!fund) {
+        return;
+      }
       const lastSeenSeq = selectLastSeenSeq(store.getState(), fund.id);
       setBaselineSeq(current => current ?? lastSeenSeq);
       store.dispatch(markFundSeen(fund.id));

@@ -1,6 +1,7 @@
 import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
+import {shallowEqual} from 'react-redux';
 import {FundContext, type OpenFund} from '@context/FundContext';
-import {selectFund} from '@store/funds/fundSelectors';
+import {selectFundDetails} from '@store/funds/fundSelectors';
 import {openFund} from '@store/funds/fundThunks';
 import {selectOwnRole} from '@store/funds/peopleSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
@@ -19,7 +20,10 @@ export function FundProvider({
   children,
 }: FundProviderProps): ReactElement {
   const dispatch = useAppDispatch();
-  const fund = useAppSelector(state => selectFund(state, fundId));
+  const fund = useAppSelector(
+    state => selectFundDetails(state, fundId),
+    shallowEqual,
+  );
   const role = useAppSelector(state => selectOwnRole(state, fundId));
   const userId = useAppSelector(selectUserId);
   const isFirstVisit = useAppSelector(

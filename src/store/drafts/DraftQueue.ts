@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type {StoredDraft} from '@db/local/DraftStorage';
 import {draftSchema, type NewDraft} from '@ledger/recording/drafts';
 import type {Entry} from '@ledger/documents/entries';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import {LIMITS} from '@ledger/limits';
 import {RetryingTask} from '@utils/RetryingTask';
 import type {SessionContext} from '../session/SessionContext';
@@ -49,7 +49,7 @@ export class DraftQueue {
   }
 
   /** Resolves once all of `drafts` are on disk. Skips a clientId that is already recorded. */
-  add(fund: Fund, drafts: readonly NewDraft[]): Promise<void> {
+  add(fund: FundDetails, drafts: readonly NewDraft[]): Promise<void> {
     return this.writeLock.runExclusive(async () => {
       const {dispatch, getState} = this.context;
       const isRecorded = selectIsRecorded(getState(), fund.id);

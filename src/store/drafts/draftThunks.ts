@@ -1,10 +1,10 @@
 import type {NewDraft} from '@ledger/recording/drafts';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import type {AppThunk} from '../types';
 
 /** Resolves once the drafts are on disk. On rejection, none of them is queued. */
 export function saveDrafts(
-  fund: Fund,
+  fund: FundDetails,
   drafts: readonly NewDraft[],
 ): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, {sessions}) =>

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {listUsedCategories} from '@ledger/queries/categories';
 import type {DraftContext} from '@ledger/recording/draftChecks';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import {selectEntries, selectFund} from '../funds/fundSelectors';
 import {selectOwnRole, selectPeople} from '../funds/peopleSelectors';
 import {
@@ -20,11 +20,16 @@ export const selectUsedCategories = createSelector(
 /** Not memoised: read it when saving, not while rendering. */
 export function selectDraftContext(
   state: RootState,
-  fund: Fund,
+  fund: FundDetails,
   userId: string,
 ): DraftContext {
   return {
-    fund: selectFund(state, fund.id) ?? fund,
+    // A fund that has left the store reads as empty, as its entries do.
+    fund: selectFund(state, fund.id) ?? {
+      ...fund,
+      headSeq: 0,
+      amountSumMinor: 0,
+    },
     actor: {userId, role: selectOwnRole(state, fund.id)},
     entries: selectEntries(state, fund.id),
     reversals: selectReversals(state, fund.id),

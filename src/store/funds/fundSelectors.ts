@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {Entry} from '@ledger/documents/entries';
-import type {Fund} from '@ledger/documents/funds';
+import type {Fund, FundDetails} from '@ledger/documents/funds';
 import type {Replica} from '@ledger/integrity/replica';
 import {selectLastSeenSeq, selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
@@ -19,6 +19,21 @@ export function selectFundState(
 export function selectFund(state: RootState, fundId: string): Fund | undefined {
   return selectFundState(state, fundId)?.fund;
 }
+
+export const selectFundDetails = createSelector(
+  [selectFund],
+  (fund): FundDetails | undefined =>
+    fund && {
+      id: fund.id,
+      name: fund.name,
+      description: fund.description,
+      targetMinor: fund.targetMinor,
+      currency: fund.currency,
+      deadline: fund.deadline,
+      status: fund.status,
+      inviteCode: fund.inviteCode,
+    },
+);
 
 /** Undefined until the fund's entries are in memory. */
 export function selectReplica(

@@ -1,4 +1,4 @@
-import {selectFund} from '@store/funds/fundSelectors';
+import {selectFund, selectFundDetails} from '@store/funds/fundSelectors';
 import {recheckFund} from '@store/funds/fundThunks';
 import {selectPeople} from '@store/funds/peopleSelectors';
 import {createContribution, finishPendingWork, startScenario} from './scenario';
@@ -16,6 +16,16 @@ test.each([
   await finishPendingWork();
 
   expect(select(device.state, fundId)).toBe(cachedValue);
+});
+
+test('a new entry changes no field of the fund details', async () => {
+  const {device, fundId, commitAsOrganizer} = await startScenario();
+  const details = selectFundDetails(device.state, fundId);
+
+  await commitAsOrganizer([createContribution()]);
+
+  expect(selectFund(device.state, fundId)?.headSeq).toBe(4);
+  expect(selectFundDetails(device.state, fundId)).toEqual(details);
 });
 
 test('a draft that adds no guest keeps the people object', async () => {

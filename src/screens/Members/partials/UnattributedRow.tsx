@@ -2,14 +2,16 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/atoms/Card';
 import {IconTile} from '@components/atoms/IconTile';
-import {useFundSelector} from '@hooks/useFund';
+import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {selectUnattributedTotals} from '@store/funds/rosterSelectors';
 import {TotalsRow} from './TotalsRow';
 
 /** Makes the collected column add up to the fund's total. */
 export function UnattributedRow(): ReactElement | null {
   const {t} = useTranslation();
-  const {totals, totalsWithPending} = useFundSelector(selectUnattributedTotals);
+  const {totals, totalsWithPending} = useFocusedFundSelector(
+    selectUnattributedTotals,
+  );
   if (totals.collected === 0 && totalsWithPending.collected === 0) {
     return null;
   }
