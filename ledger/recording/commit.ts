@@ -165,7 +165,7 @@ function commitDraft(
   input: CommitInput,
 ): DraftResult {
   const {clientId} = unparsed;
-  const refuse = (reason: DraftRefusal): DraftResult => ({
+  const createRefusal = (reason: DraftRefusal): DraftResult => ({
     clientId,
     status: 'refused',
     reason,
@@ -176,12 +176,12 @@ function commitDraft(
   if (existing) {
     return existing.actorId === input.actorId
       ? {clientId, status: 'committed', entry: existing}
-      : refuse('invalid');
+      : createRefusal('invalid');
   }
 
   const draft = parseDraft(unparsed);
   if (!draft) {
-    return refuse('invalid');
+    return createRefusal('invalid');
   }
   const refusal =
     checkAccess(draft, state, input) ??
@@ -190,7 +190,7 @@ function commitDraft(
     checkReversal(draft, state) ??
     checkCapacity(draft, state);
   if (refusal) {
-    return refuse(refusal);
+    return createRefusal(refusal);
   }
   applyDraft(draft, state, input);
   // The entry now exists, so this returns it by the retry path above.

@@ -14,7 +14,7 @@ export function subscribeWithRetry<Value>(
   let failureCount = 0;
   let cancel: Unsubscribe;
 
-  function attach(): void {
+  function attachListener(): void {
     cancel = subscribe({
       next(value) {
         failureCount = 0;
@@ -23,13 +23,13 @@ export function subscribeWithRetry<Value>(
       error(error) {
         cancel();
         failureCount += 1;
-        const timer = setTimeout(attach, getRetryDelayMs(failureCount));
+        const timer = setTimeout(attachListener, getRetryDelayMs(failureCount));
         cancel = () => clearTimeout(timer);
         observer.error(error);
       },
     });
   }
 
-  attach();
+  attachListener();
   return () => cancel();
 }

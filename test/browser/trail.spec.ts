@@ -155,7 +155,7 @@ test('an altered entry shows a failing link and a hash mismatch', async ({
   const {page} = await openDevice({account: member});
   await openVerifiedTrail(page);
 
-  await getEntryReference(entries[1]).update({amountMinor: 'junk'});
+  await getEntryReference(entries[1]).update({amountMinor: 'malformed'});
 
   await expect(getEntryRow(page, 2)).toHaveAccessibleName(/Link failing/);
   await getEntryRow(page, 2).click();

@@ -60,10 +60,10 @@ function applyEdit(
   );
 }
 
-test('an honest chain verifies', () => {
+test('an unaltered chain verifies', () => {
   fc.assert(
-    fc.property(chainArbitrary, honest => {
-      expect(verifyWith(honest)).toBeNull();
+    fc.property(chainArbitrary, original => {
+      expect(verifyWith(original)).toBeNull();
     }),
     PROPERTY_OPTIONS,
   );
@@ -75,12 +75,12 @@ test('reusing computed hashes gives the verdict of recomputing every hash', () =
       chainArbitrary,
       fc.array(editArbitrary, {maxLength: 2}),
       fc.constantFrom('EUR', 'EUR', 'USD'),
-      (honest, edits, currency) => {
+      (original, edits, currency) => {
         const tampered = {
-          fund: {...honest.fund, currency},
-          entries: edits.reduce(applyEdit, honest.entries),
+          fund: {...original.fund, currency},
+          entries: edits.reduce(applyEdit, original.entries),
         };
-        const alreadyHashed = {currency: 'EUR', entries: honest.entries};
+        const alreadyHashed = {currency: 'EUR', entries: original.entries};
 
         expect(verifyWith({...tampered, alreadyHashed})).toEqual(
           verifyWith(tampered),

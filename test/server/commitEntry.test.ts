@@ -154,11 +154,11 @@ test('text with a lone surrogate still verifies once stored', async () => {
 });
 
 test('a commit leaves tampered fund fields as they are', async () => {
-  await fund.fundRef.update({targetMinor: 'junk'});
+  await fund.fundRef.update({targetMinor: 'malformed'});
   await fund.sendDrafts(fund.organizer, createDraft());
   expect(await fund.readFund()).toMatchObject({
     headSeq: 2,
-    targetMinor: 'junk',
+    targetMinor: 'malformed',
   });
 });
 

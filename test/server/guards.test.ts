@@ -160,7 +160,7 @@ test.each([
   ['::ffff:203.0.113.7', '203.0.113.7'],
   ['2001:db8:0:1:aaaa::1', '2001:db8:0:1::/64'],
   ['2001:0DB8::1:bbbb:0:0:2', '2001:db8:0:1::/64'],
-  ['203.0.113.7, junk', 'unknown'],
+  ['203.0.113.7, malformed', 'unknown'],
   [undefined, 'unknown'],
 ])('X-Forwarded-For %j is counted as %s', (header, expected) => {
   expect(parseForwardedFor(header)).toBe(expected);

@@ -161,7 +161,7 @@ describe('funds', () => {
 
   test.each([
     ['deleted', {alarm: FieldValue.delete()}],
-    ['replaced with junk', {alarm: 'junk'}],
+    ['replaced with a malformed value', {alarm: 'malformed'}],
     ['stripped of its checkpoints', {'alarm.checkpoints': []}],
   ])("a rollback's alarm returns when it is %s", async (_, update) => {
     await changeFund((await prepareRollback(fund)).rollBack);
@@ -224,7 +224,7 @@ describe('memberships', () => {
   test.each<[string, Write]>([
     ['a promotion', ref => ref.update({role: 'organizer'})],
     ['a removal', ref => ref.update({status: 'removed'})],
-    ['a junk status', ref => ref.update({status: 7})],
+    ['a malformed status', ref => ref.update({status: 7})],
     ['a changed userId', ref => ref.update({userId: 'other'})],
     ['a deletion', ref => ref.delete()],
   ])(
@@ -255,7 +255,7 @@ describe('memberships', () => {
     expect(await readAlarm()).toMatchObject(TERMS_FAULT);
   });
 
-  test('an honest promotion raises no alarm', async () => {
+  test('a valid promotion raises no alarm', async () => {
     await changeMembership(fund.member, fund.promoteMember);
     expect(await readAlarm()).toBeNull();
   });
@@ -268,7 +268,7 @@ describe('memberships', () => {
   });
 });
 
-test('honest events that change no role start no audit when delivered late, twice and in reverse', async () => {
+test('valid events that change no role start no audit when delivered late, twice and in reverse', async () => {
   const actions = [
     () =>
       commitDraft({

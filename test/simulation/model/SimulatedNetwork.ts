@@ -66,7 +66,7 @@ export class SimulatedNetwork {
     let latest: {value: Value} | null = null;
     let deliveries = Promise.resolve();
 
-    const enqueue = (deliver: () => void) => {
+    const enqueueDelivery = (deliver: () => void) => {
       const arrival = sleep(this.faults.getNetworkDelayMs());
       deliveries = Promise.all([deliveries, arrival]).then(() => {
         if (isActive) {
@@ -77,11 +77,11 @@ export class SimulatedNetwork {
     const redeliverAfterNewer = (stale: {value: Value}) => {
       const newest = latest;
       if (newest && newest !== stale) {
-        enqueue(() => {
+        enqueueDelivery(() => {
           this.faults.record('reorderedSnapshot', name);
           observer.next(stale.value);
         });
-        enqueue(() => observer.next(newest.value));
+        enqueueDelivery(() => observer.next(newest.value));
       }
     };
     const sendSnapshot = () => {
@@ -93,28 +93,28 @@ export class SimulatedNetwork {
         throw new RequestError('permission-denied');
       }
       latest = current;
-      enqueue(() => observer.next(current.value));
+      enqueueDelivery(() => observer.next(current.value));
       if (this.faults.shouldInject('reorderedSnapshot')) {
         setTimeout(() => redeliverAfterNewer(current), this.getLateDelayMs());
       }
     };
-    const refresh = () => {
+    const refreshSnapshot = () => {
       try {
         if (isActive && this.isOnline) {
           sendSnapshot();
         }
       } catch (error) {
-        enqueue(() => {
+        enqueueDelivery(() => {
           isActive = false;
           observer.error(error);
         });
       }
     };
 
-    setTimeout(refresh, this.faults.getNetworkDelayMs());
+    setTimeout(refreshSnapshot, this.faults.getNetworkDelayMs());
     const subscriptions = [
-      this.server.changes.subscribe(refresh),
-      this.reconnections.subscribe(refresh),
+      this.server.changes.subscribe(refreshSnapshot),
+      this.reconnections.subscribe(refreshSnapshot),
     ];
     return () => {
       isActive = false;
