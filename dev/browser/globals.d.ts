@@ -6,6 +6,7 @@ declare global {
     /** What browser tests, and developers in the console, observe and trigger. */
     tallypotDev: BrowserServices & {
       signInWithToken(customToken: string): Promise<void>;
+      stopApp(): void;
     };
   }
 }

@@ -18,13 +18,6 @@ const deviceServices = createBrowserServices(
   parameters.get('link'),
 );
 
-window.tallypotDev = {
-  ...deviceServices,
-  async signInWithToken(customToken) {
-    await signInWithCustomToken(clients.auth, customToken);
-  },
-};
-
 // On a phone every focus target has `measureLayout`. react-native-web omits it
 // from the checkbox inside a Switch, on which FormScrollView would call it.
 Object.assign(HTMLInputElement.prototype, {measureLayout: () => undefined});
@@ -37,6 +30,14 @@ const root = createRoot(container);
 root.render(
   <App services={{...deviceServices, ...createFirebaseBackend(clients)}} />,
 );
+
+window.tallypotDev = {
+  ...deviceServices,
+  async signInWithToken(customToken) {
+    await signInWithCustomToken(clients.auth, customToken);
+  },
+  stopApp: () => root.unmount(),
+};
 
 // The next server may run with --fresh, and this page would report its funds
 // as vanished. Vite reloads the page, with the new dataSetId, on reconnection.
