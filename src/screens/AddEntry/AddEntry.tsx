@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {LoadingState} from '@components/molecules/LoadingState';
-import {FundScreen} from '../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {EntryForm} from './partials/EntryForm';
 import {useInitialValues} from './useInitialValues';
 

@@ -8,7 +8,10 @@ import {ScreenTemplate} from '@components/templates/ScreenTemplate';
 import {useSignOut} from '@hooks/useSignOut';
 import {useAppSelector} from '@store/hooks';
 import {selectProfile} from '@store/session/sessionSlice';
-import {DisplayNameField, useDisplayNameForm} from '../shared/DisplayNameField';
+import {
+  DisplayNameField,
+  useDisplayNameForm,
+} from '@screens/shared/DisplayNameField';
 import {ProfileLoading} from './partials/ProfileLoading';
 
 export function ChooseName(): ReactElement {

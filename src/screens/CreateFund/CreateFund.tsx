@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {Banner} from '@components/molecules/Banner';
-import {AppScreen} from '../shared/AppScreen';
-import {TermsFields} from '../shared/TermsFields';
+import {AppScreen} from '@screens/shared/AppScreen';
+import {TermsFields} from '@screens/shared/TermsFields';
 import {useCreateFund} from './useCreateFund';
 
 export function CreateFund(): ReactElement {

@@ -7,7 +7,7 @@ import {usePreferredCurrencies} from '@hooks/usePreferredCurrencies';
 import {createUuid} from '@ledger/ids';
 import {createFund} from '@store/funds/fundThunks';
 import {useAppDispatch} from '@store/hooks';
-import {useTermsForm, type TermsControl} from '../shared/TermsFields';
+import {useTermsForm, type TermsControl} from '@screens/shared/TermsFields';
 import {useSecondFundQuestion} from './useSecondFundQuestion';
 
 interface CreateFundState {

@@ -4,8 +4,8 @@ import {Button} from '@components/atoms/Button';
 import {Text} from '@components/atoms/Text';
 import {Banner} from '@components/molecules/Banner';
 import {useFund} from '@hooks/useFund';
-import {FundScreen} from '../shared/FundScreen';
-import {TermsFields} from '../shared/TermsFields';
+import {FundScreen} from '@screens/shared/FundScreen';
+import {TermsFields} from '@screens/shared/TermsFields';
 import {useEditTerms} from './useEditTerms';
 
 export function EditTerms(): ReactElement {

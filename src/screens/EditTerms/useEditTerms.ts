@@ -11,7 +11,7 @@ import {diffTerms, toTermsInput} from '@ledger/forms/termsForm';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
-import {useTermsForm, type TermsControl} from '../shared/TermsFields';
+import {useTermsForm, type TermsControl} from '@screens/shared/TermsFields';
 
 interface EditTermsState {
   control: TermsControl;

@@ -4,7 +4,7 @@ import {LoadingState} from '@components/molecules/LoadingState';
 import {DetailCard} from '@components/organisms/DetailCard';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {listEntryFields} from '@utils/entryFields';
-import {FundScreen} from '../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {EntryActions} from './partials/EntryActions';
 import {EntrySummary} from './partials/EntrySummary';
 import {HashSection} from './partials/HashSection';

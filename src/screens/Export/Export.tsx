@@ -5,7 +5,7 @@ import {SectionHeading} from '@components/atoms/SectionHeading';
 import {Text} from '@components/atoms/Text';
 import {Banner} from '@components/molecules/Banner';
 import {LoadingState} from '@components/molecules/LoadingState';
-import {FundScreen} from '../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {FileList} from './partials/FileList';
 import {UpdateActions} from './partials/UpdateActions';
 import {useExport} from './useExport';

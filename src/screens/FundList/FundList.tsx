@@ -10,8 +10,8 @@ import {
   KEEP_SCROLL_OFFSET,
   LIST_CONTENT_STYLE,
 } from '@components/templates/ScreenTemplate';
-import {AppScreen} from '../shared/AppScreen';
-import {DeleteFailedDraftsButton} from '../shared/DeleteFailedDraftsButton';
+import {AppScreen} from '@screens/shared/AppScreen';
+import {DeleteFailedDraftsButton} from '@screens/shared/DeleteFailedDraftsButton';
 import type {FundListItem} from './buildListItems';
 import {DownloadCard} from './partials/DownloadCard';
 import {EmptyFundList} from './partials/EmptyFundList';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFund} from '@hooks/useFund';
-import {ArchivedNotice} from '../shared/ArchivedNotice';
-import {FundScreen} from '../shared/FundScreen';
+import {ArchivedNotice} from '@screens/shared/ArchivedNotice';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {RecordSection} from './partials/RecordSection';
 import {RemindersSection} from './partials/RemindersSection';
 import {RoleSection} from './partials/RoleSection';

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {useFund} from '@hooks/useFund';
-import {FundScreen} from '../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {PreviewStep} from './partials/PreviewStep';
 import {ProgressStep} from './partials/ProgressStep';
 import {SourceStep} from './partials/SourceStep';

@@ -5,7 +5,7 @@ import {Banner} from '@components/molecules/Banner';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {DetailCard} from '@components/organisms/DetailCard';
-import {AppScreen} from '../shared/AppScreen';
+import {AppScreen} from '@screens/shared/AppScreen';
 import {Advice} from './partials/Advice';
 import {DifferenceSection} from './partials/DifferenceSection';
 import {ForgetFundButton} from './partials/ForgetFundButton';

@@ -6,7 +6,7 @@ import {Banner} from '@components/molecules/Banner';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {useFund} from '@hooks/useFund';
-import {FundScreen} from '../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {InviteCard} from './partials/InviteCard';
 import {useInvite} from './useInvite';
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {CodeField} from '@components/molecules/CodeField';
-import {AppScreen} from '../shared/AppScreen';
+import {AppScreen} from '@screens/shared/AppScreen';
 import {JoinError} from './partials/JoinError';
 import {PreviewCard} from './partials/PreviewCard';
 import {useJoinFund} from './useJoinFund';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppScreen} from '../shared/AppScreen';
+import {AppScreen} from '@screens/shared/AppScreen';
 import {AccountSection} from './partials/AccountSection';
 import {LanguageSection} from './partials/LanguageSection';
 import {NameSection} from './partials/NameSection';

@@ -5,7 +5,7 @@ import {Text} from '@components/atoms/Text';
 import {Banner} from '@components/molecules/Banner';
 import {useFund} from '@hooks/useFund';
 import type {EntryFormValues} from '@ledger/forms/entryForm';
-import {FundScreen} from '../../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {styles} from '../styles';
 import {useAddEntry} from '../useAddEntry';
 import {AmountCard} from './AmountCard';

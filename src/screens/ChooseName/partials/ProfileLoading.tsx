@@ -5,7 +5,7 @@ import {EmptyState} from '@components/molecules/EmptyState';
 import {ScreenTemplate} from '@components/templates/ScreenTemplate';
 import {selectIsOnline} from '@store/app/appSlice';
 import {useAppSelector} from '@store/hooks';
-import {ServerLoadingState} from '../../shared/ServerLoadingState';
+import {ServerLoadingState} from '@screens/shared/ServerLoadingState';
 
 export function ProfileLoading({
   onSignOut,

@@ -4,7 +4,7 @@ import {EmptyState} from '@components/molecules/EmptyState';
 import {selectIsOnline} from '@store/app/appSlice';
 import {selectHasLoadedFundList} from '@store/funds/fundSelectors';
 import {useAppSelector} from '@store/hooks';
-import {ServerLoadingState} from '../../shared/ServerLoadingState';
+import {ServerLoadingState} from '@screens/shared/ServerLoadingState';
 
 export function EmptyFundList(): ReactElement {
   const {t} = useTranslation();

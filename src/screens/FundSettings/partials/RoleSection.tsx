@@ -11,7 +11,7 @@ import {
   selectUnansweredDraftCount,
 } from '@store/funds/settingsSelectors';
 import {useAppDispatch} from '@store/hooks';
-import {ConfirmedActionRow} from '../../shared/ConfirmedActionRow';
+import {ConfirmedActionRow} from '@screens/shared/ConfirmedActionRow';
 
 export function RoleSection(): ReactElement {
   const {t} = useTranslation();

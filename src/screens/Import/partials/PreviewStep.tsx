@@ -5,7 +5,7 @@ import {Button} from '@components/atoms/Button';
 import {Banner} from '@components/molecules/Banner';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {describeSheetProblem} from '@utils/describeSheetProblem';
-import {FundScreen} from '../../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import type {SheetSource} from '../types';
 import {useConfirmImport} from '../useConfirmImport';
 import {useImportPlan} from '../useImportPlan';

@@ -10,8 +10,8 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {useOpenFund} from '@hooks/useOpenFund';
 import {useStyles} from '@hooks/useStyles';
-import {EntryList} from '../../shared/EntryList';
-import {FundScreen} from '../../shared/FundScreen';
+import {EntryList} from '@screens/shared/EntryList';
+import {FundScreen} from '@screens/shared/FundScreen';
 import {themedStyles} from '../styles';
 import {useImportProgress} from '../useImportProgress';
 

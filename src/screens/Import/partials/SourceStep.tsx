@@ -8,7 +8,7 @@ import {ListRow} from '@components/molecules/ListRow';
 import {RowError} from '@components/molecules/RowError';
 import {TextField} from '@components/molecules/TextField';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
-import {FundScreen} from '../../shared/FundScreen';
+import {FundScreen} from '@screens/shared/FundScreen';
 import type {SheetSource} from '../types';
 import {useSheetSource} from '../useSheetSource';
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useFund} from '@hooks/useFund';
 import {callServer} from '@store/callServer';
 import {useAppDispatch} from '@store/hooks';
-import {ConfirmedActionRow} from '../../shared/ConfirmedActionRow';
+import {ConfirmedActionRow} from '@screens/shared/ConfirmedActionRow';
 
 interface MembershipRowsProps {
   userId: string;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ConfirmedActionRow} from '../../shared/ConfirmedActionRow';
+import {ConfirmedActionRow} from '@screens/shared/ConfirmedActionRow';
 import type {GuestActionProps} from '../types';
 import {useSaveChange} from '../useSaveChange';
 

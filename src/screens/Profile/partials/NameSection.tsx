@@ -6,7 +6,7 @@ import {useToast} from '@hooks/useToast';
 import {
   DisplayNameField,
   useDisplayNameForm,
-} from '../../shared/DisplayNameField';
+} from '@screens/shared/DisplayNameField';
 
 export function NameSection(): ReactElement {
   const {t} = useTranslation();
