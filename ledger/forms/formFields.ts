@@ -3,7 +3,7 @@ import {getDaysUntil} from '../calendar';
 import {calendarDateSchema, type FieldError} from '../fields';
 import {parseAmount, type AmountError} from '../money/parseAmount';
 
-export type FormError = FieldError | AmountError | 'deadline';
+export type FormError = FieldError | AmountError | 'deadline' | 'person';
 
 /** Turns typed text into minor units. */
 export function createAmountTextSchema(

@@ -1,13 +1,9 @@
 import {useCallback} from 'react';
 import {valibotResolver} from '@hookform/resolvers/valibot';
-import {
-  useController,
-  useForm,
-  type UseFormHandleSubmit,
-} from 'react-hook-form';
+import {useForm, type UseFormHandleSubmit} from 'react-hook-form';
 import * as v from 'valibot';
 import {codeSchema} from '@ledger/fields';
-import {useFieldError} from './useFieldError';
+import {useFormField} from './useFormField';
 
 const formSchema = v.object({code: codeSchema});
 
@@ -20,13 +16,11 @@ interface CodeForm {
 
 /** A form for one sign-in or invite code, validated on submit. */
 export function useCodeForm(): CodeForm {
-  const formatError = useFieldError();
   const {control, handleSubmit, setValue, clearErrors} = useForm({
     resolver: valibotResolver(formSchema),
     defaultValues: {code: ''},
   });
-  const {field, fieldState} = useController({control, name: 'code'});
-  const errorCode = fieldState.error?.message;
+  const {field, errorMessage} = useFormField({control, name: 'code'});
 
   const setCode = useCallback(
     (code: string) => {
@@ -38,7 +32,7 @@ export function useCodeForm(): CodeForm {
 
   return {
     code: field.value,
-    errorMessage: errorCode && formatError(errorCode),
+    errorMessage,
     setCode,
     handleSubmit,
   };

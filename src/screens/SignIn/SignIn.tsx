@@ -3,13 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {ScreenTemplate} from '@components/templates/ScreenTemplate';
-import {useFieldError} from '@hooks/useFieldError';
 import {Introduction} from './partials/Introduction';
 import {useSignIn} from './useSignIn';
 
 export function SignIn(): ReactElement {
   const {t} = useTranslation();
-  const formatError = useFieldError();
   const {control, request, sendCode, canUseExistingCode, enterExistingCode} =
     useSignIn();
   // The field is in the footer so that the keyboard never covers it.
@@ -23,7 +21,6 @@ export function SignIn(): ReactElement {
             label={t('signIn.emailLabel')}
             hint={t('signIn.emailHint')}
             error={request.errorMessage}
-            formatError={formatError}
             inputMode="email"
             autoComplete="email"
             autoCapitalize="none"

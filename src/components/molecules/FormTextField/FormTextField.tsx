@@ -1,10 +1,6 @@
 import type {ReactElement} from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+import {useFormField} from '@hooks/useFormField';
 import {TextField, type TextFieldProps} from '../TextField';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
@@ -13,21 +9,17 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Maps the resolver's message, such as an error code, to translated text. */
-  formatError?: (message: string) => string;
 }
 
 /** A `TextField` bound to react-hook-form. The `error` prop overrides the form's error. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  formatError,
   error,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const {field, fieldState} = useController({control, name});
-  const message = fieldState.error?.message;
-  const formError = message && formatError ? formatError(message) : message;
+  const {field, errorMessage} = useFormField({control, name});
+
   return (
     <TextField
       {...fieldProps}
@@ -35,7 +27,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={error ?? formError}
+      error={error ?? errorMessage}
     />
   );
 }

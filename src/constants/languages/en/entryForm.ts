@@ -24,7 +24,6 @@ export const entryForm = {
   useCategory: 'Use {{category}}',
   person: {
     placeholder: 'Choose a person',
-    required: 'Choose who this is from.',
     search: 'Search or add a name',
     you: 'You',
     linked: 'Recorded as {{name}}',

@@ -7,6 +7,7 @@ export const validation = {
   currency: 'Choose a currency.',
   date: 'Choose a date.',
   deadline: 'Choose a date after today.',
+  person: 'Choose who this is from.',
   recipient: 'Say who was paid, in up to {{recipient}} characters.',
   receiptNote: 'Use at most {{receiptNote}} characters.',
   memo: 'Use at most {{memo}} characters.',

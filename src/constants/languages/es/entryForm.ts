@@ -27,7 +27,6 @@ export const entryForm: Translation<typeof english> = {
   useCategory: 'Usar {{category}}',
   person: {
     placeholder: 'Elige a una persona',
-    required: 'Elige de quién es.',
     search: 'Busca o añade un nombre',
     you: 'Tú',
     linked: 'Se registra como {{name}}',

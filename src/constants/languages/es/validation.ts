@@ -10,6 +10,7 @@ export const validation: Translation<typeof english> = {
   currency: 'Elige una moneda.',
   date: 'Elige una fecha.',
   deadline: 'Elige una fecha posterior a hoy.',
+  person: 'Elige de quién es.',
   recipient: 'Indica a quién se pagó, en {{recipient}} caracteres como máximo.',
   receiptNote: 'Usa {{receiptNote}} caracteres como máximo.',
   memo: 'Usa {{memo}} caracteres como máximo.',

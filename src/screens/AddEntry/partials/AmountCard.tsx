@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/atoms/Card';
 import {FieldMessage} from '@components/atoms/FieldMessage';
 import {Input} from '@components/atoms/Input';
 import {Text} from '@components/atoms/Text';
 import {TYPOGRAPHY} from '@constants/theme';
-import {useFieldError} from '@hooks/useFieldError';
+import {useFormField} from '@hooks/useFormField';
 import {useFund} from '@hooks/useFund';
 import {useTheme} from '@hooks/useTheme';
 import {styles} from '../styles';
@@ -35,15 +34,12 @@ export function AmountCard({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {currency} = useFund().fund;
-  const formatError = useFieldError();
-  const {field, fieldState} = useController({
+  const {field, errorMessage} = useFormField({
     control: form.control,
     name: 'amount',
   });
   const amount = useAmountPreview(form);
   const label = t('entryForm.fields.amount', {currency});
-  const error =
-    fieldState.error?.message && formatError(fieldState.error.message);
   const hint = amount
     ? t('entryForm.amountPreview', {amount})
     : t('entryForm.amountHint');
@@ -56,8 +52,8 @@ export function AmountCard({
       <Input
         ref={field.ref}
         aria-label={label}
-        aria-invalid={Boolean(error)}
-        accessibilityHint={error ?? hint}
+        aria-invalid={Boolean(errorMessage)}
+        accessibilityHint={errorMessage ?? hint}
         variant="display"
         autoFocus
         inputMode="decimal"
@@ -73,7 +69,7 @@ export function AmountCard({
           {color: colors.primary, fontSize: getFontSize(field.value.length)},
         ]}
       />
-      <FieldMessage error={error} hint={hint} align="center" />
+      <FieldMessage error={errorMessage} hint={hint} align="center" />
       {offersOpenPledge && (
         <OpenPledgeChip form={form} onFill={field.onChange} />
       )}

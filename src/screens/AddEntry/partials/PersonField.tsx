@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {useController, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '@components/molecules/SelectField';
+import {useFormField} from '@hooks/useFormField';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {usePersonName} from '@hooks/usePersonName';
 import {NOBODY_ID} from '@ledger/forms/entryForm';
@@ -26,7 +27,7 @@ export function PersonField({
   const getPersonName = usePersonName();
   const links = useFundSelector(selectLinksWithPending);
   const {control} = form;
-  const {field, fieldState} = useController({control, name: 'personId'});
+  const {field, errorMessage} = useFormField({control, name: 'personId'});
   const [type, newGuestName] = useWatch({
     control,
     name: ['type', 'newGuestName'],
@@ -68,7 +69,7 @@ export function PersonField({
         {...describeSelection()}
         label={t('entryForm.fields.person')}
         placeholder={t('entryForm.person.placeholder')}
-        error={fieldState.error && t('entryForm.person.required')}
+        error={errorMessage}
         onPress={() => onPickerChange({isOpen: true})}
       />
       <PersonPicker

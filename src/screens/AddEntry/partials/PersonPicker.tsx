@@ -5,13 +5,13 @@ import * as v from 'valibot';
 import {Banner} from '@components/molecules/Banner';
 import {PickerSheet} from '@components/organisms/PickerSheet';
 import {useAnnouncement} from '@hooks/useAnnouncement';
-import {useFieldError} from '@hooks/useFieldError';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {canAddPerson} from '@ledger/recording/capacity';
 import {displayNameSchema} from '@ledger/fields';
 import {LIMITS} from '@ledger/limits';
 import {selectPeople} from '@store/funds/peopleSelectors';
+import {describeFormError} from '@utils/describeFormError';
 import {styles} from '../styles';
 import type {PersonPickerState} from '../types';
 import {usePersonOptions} from '../usePersonOptions';
@@ -36,7 +36,6 @@ export function PersonPicker({
   const {t} = useTranslation();
   const {role} = useFund();
   const {formatNumber} = useFormatters();
-  const formatError = useFieldError();
   const peopleCount = useFundSelector(selectPeople).size;
   const {options, describeOption} = usePersonOptions(allowsNobody);
   useAnnouncement(isOpen ? savedMessage : undefined);
@@ -49,7 +48,7 @@ export function PersonPicker({
     }
     return v.is(displayNameSchema, name)
       ? undefined
-      : formatError('displayName');
+      : describeFormError('displayName', t);
   }
 
   return (

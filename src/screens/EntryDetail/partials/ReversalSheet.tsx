@@ -8,7 +8,6 @@ import {FormTextField} from '@components/molecules/FormTextField';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {SPACING} from '@constants/theme';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
-import {useFieldError} from '@hooks/useFieldError';
 import type {Entry} from '@ledger/documents/entries';
 import {MAX_LENGTH} from '@ledger/limits';
 import type {ReversalState} from '../useEntryDetail';
@@ -28,7 +27,6 @@ export function ReversalSheet({
   ...sheetProps
 }: ReversalSheetProps): ReactElement {
   const {t, formatters, currency} = useEntryTextContext();
-  const formatError = useFieldError();
   const {control, canSave, isSaving, errorMessage, submitForm} =
     useReversalForm(seq, reversalState, sheetProps.onClose);
   return (
@@ -45,7 +43,6 @@ export function ReversalSheet({
           label={t('entryDetail.reason')}
           hint={t('entryDetail.reasonHint')}
           characterLimit={MAX_LENGTH.memo}
-          formatError={formatError}
         />
         {sheetProps.visible && errorMessage ? (
           <Banner variant="error" message={errorMessage} />

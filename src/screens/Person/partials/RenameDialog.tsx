@@ -6,7 +6,6 @@ import * as v from 'valibot';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {ConfirmDialog} from '@components/organisms/ConfirmDialog';
 import {useAction} from '@hooks/useAction';
-import {useFieldError} from '@hooks/useFieldError';
 import {displayNameSchema} from '@ledger/fields';
 import {MAX_LENGTH} from '@ledger/limits';
 import type {GuestActionProps} from '../types';
@@ -24,7 +23,6 @@ export function RenameDialog({
   onClose,
 }: RenameDialogProps): ReactElement {
   const {t} = useTranslation();
-  const formatError = useFieldError();
   const saveChange = useSaveChange();
   const {run, isBusy, errorMessage, clearError} = useAction();
   const {control, handleSubmit} = useForm({
@@ -57,7 +55,6 @@ export function RenameDialog({
         label={t('person.rename.field')}
         hint={t('person.rename.hint')}
         error={errorMessage}
-        formatError={formatError}
         characterLimit={MAX_LENGTH.displayName}
         autoFocus
         autoCapitalize="words"

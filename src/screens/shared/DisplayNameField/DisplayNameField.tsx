@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {useFieldError} from '@hooks/useFieldError';
 import {MAX_LENGTH} from '@ledger/limits';
 import type {DisplayNameForm} from './useDisplayNameForm';
 
@@ -15,7 +14,6 @@ export function DisplayNameField({
   autoFocus,
 }: DisplayNameFieldProps): ReactElement {
   const {t} = useTranslation();
-  const formatError = useFieldError();
   return (
     <FormTextField
       control={form.control}
@@ -23,7 +21,6 @@ export function DisplayNameField({
       label={t('profile.displayName')}
       hint={t('profile.displayNameHint')}
       error={form.request.errorMessage}
-      formatError={formatError}
       characterLimit={MAX_LENGTH.displayName}
       autoFocus={autoFocus}
       autoComplete="name"

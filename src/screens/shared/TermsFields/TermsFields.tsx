@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {useFieldError} from '@hooks/useFieldError';
 import {MAX_LENGTH} from '@ledger/limits';
 import {CurrencyField} from './partials/CurrencyField';
 import {DeadlineField} from './partials/DeadlineField';
@@ -18,14 +17,12 @@ export function TermsFields({
   currencyDisabled = false,
 }: TermsFieldsProps): ReactElement {
   const {t} = useTranslation();
-  const formatError = useFieldError();
   return (
     <>
       <FormTextField
         control={control}
         name="name"
         label={t('createFund.fields.name')}
-        formatError={formatError}
         characterLimit={MAX_LENGTH.fundName}
         autoComplete="off"
         enterKeyHint="done"
@@ -36,7 +33,6 @@ export function TermsFields({
         name="description"
         label={t('createFund.fields.description')}
         placeholder={t('createFund.fields.descriptionPlaceholder')}
-        formatError={formatError}
         characterLimit={MAX_LENGTH.description}
       />
       <TargetField control={control} />

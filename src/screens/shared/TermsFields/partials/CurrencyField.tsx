@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '@components/molecules/SelectField';
 import {
@@ -7,8 +6,8 @@ import {
   sortByLabel,
   type PickerOption,
 } from '@components/organisms/PickerSheet';
-import {useFieldError} from '@hooks/useFieldError';
 import {useFormatters} from '@hooks/useFormatters';
+import {useFormField} from '@hooks/useFormField';
 import {usePreferredCurrencies} from '@hooks/usePreferredCurrencies';
 import {CURRENCY_CODES} from '@ledger/money/currencies';
 import type {TermsControl} from '../useTermsForm';
@@ -24,15 +23,13 @@ export function CurrencyField({
 }: CurrencyFieldProps): ReactElement {
   const {t} = useTranslation();
   const {getCurrencyName} = useFormatters();
-  const formatError = useFieldError();
   const preferredCurrencies = usePreferredCurrencies();
   const [isOpen, setIsOpen] = useState(false);
-  const {field, fieldState} = useController({
+  const {field, errorMessage} = useFormField({
     control,
     name: 'currency',
     rules: {deps: 'target'},
   });
-  const errorCode = fieldState.error?.message;
 
   const options = useMemo(() => {
     function toOption(code: string): PickerOption {
@@ -54,7 +51,7 @@ export function CurrencyField({
           field.value && `${getCurrencyName(field.value)} (${field.value})`
         }
         hint={t('createFund.fields.currencyHint')}
-        error={errorCode && formatError(errorCode)}
+        error={errorMessage}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />

@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';
 import {FormTextField} from '@components/molecules/FormTextField';
-import {useFieldError} from '@hooks/useFieldError';
 import {useFormatters} from '@hooks/useFormatters';
 import {createTargetSchema} from '@ledger/forms/termsForm';
 import type {TermsControl} from '../useTermsForm';
@@ -11,7 +10,6 @@ import type {TermsControl} from '../useTermsForm';
 export function TargetField({control}: {control: TermsControl}): ReactElement {
   const {t} = useTranslation();
   const {locale, formatMoney} = useFormatters();
-  const formatError = useFieldError();
   const [target, currency] = useWatch({control, name: ['target', 'currency']});
   const parsed = v.safeParse(createTargetSchema(currency, locale), target);
   const hint = parsed.success
@@ -26,7 +24,6 @@ export function TargetField({control}: {control: TermsControl}): ReactElement {
       label={t('createFund.fields.target')}
       hint={hint}
       suffix={currency}
-      formatError={formatError}
       inputMode="decimal"
       autoComplete="off"
     />
