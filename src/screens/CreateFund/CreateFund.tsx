@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
-import {Banner} from '@components/molecules/Banner';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {AppScreen} from '@screens/shared/AppScreen';
 import {TermsFields} from '@screens/shared/TermsFields';
 import {useCreateFund} from './useCreateFund';
@@ -16,9 +16,7 @@ export function CreateFund(): ReactElement {
       subtitle={t('createFund.subtitle')}
       footer={
         <>
-          {request.errorMessage ? (
-            <Banner variant="error" message={request.errorMessage} />
-          ) : null}
+          <ErrorBanner message={request.errorMessage} />
           <Button
             label={t('createFund.submit')}
             busy={request.isBusy}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {Banner} from '@components/molecules/Banner';
 import {ButtonRow} from '@components/molecules/ButtonRow';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {DetailCard} from '@components/organisms/DetailCard';
 import {AppScreen} from '@screens/shared/AppScreen';
@@ -42,9 +43,7 @@ export function IntegrityReport(): ReactElement {
       {...heading}
       footer={
         <>
-          {shareErrorMessage ? (
-            <Banner variant="error" message={shareErrorMessage} />
-          ) : null}
+          <ErrorBanner message={shareErrorMessage} />
           <RecheckStatus state={state} progress={progress} />
           <ButtonRow>
             <Button

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
-import {Banner} from '@components/molecules/Banner';
 import {ButtonRow} from '@components/molecules/ButtonRow';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {useAction} from '@hooks/useAction';
 import {useServices} from '@hooks/useServices';
 import {useToast} from '@hooks/useToast';
@@ -20,7 +20,7 @@ export function UpdateActions({text}: {text: string}): ReactElement {
 
   return (
     <>
-      {errorMessage ? <Banner variant="error" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <ButtonRow>
         <Button
           variant="outline"

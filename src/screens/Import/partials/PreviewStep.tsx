@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
-import {Banner} from '@components/molecules/Banner';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {describeSheetProblem} from '@utils/describeSheetProblem';
 import {FundScreen} from '@screens/shared/FundScreen';
@@ -61,7 +61,7 @@ export function PreviewStep({
       scrollable={false}
       footer={
         <>
-          {error ? <Banner variant="error" message={error} /> : null}
+          <ErrorBanner message={error} />
           <Button
             label={buttonLabel}
             busy={planState.isStale}

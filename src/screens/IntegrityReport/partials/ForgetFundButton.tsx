@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
-import {Banner} from '@components/molecules/Banner';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {useAction} from '@hooks/useAction';
 import {useConfirm} from '@hooks/useConfirm';
 import {useFund, useFundSelector} from '@hooks/useFund';
@@ -38,7 +38,7 @@ export function ForgetFundButton(): ReactElement | null {
   }
   return (
     <>
-      {errorMessage ? <Banner variant="error" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button
         variant="text"
         icon="trash"

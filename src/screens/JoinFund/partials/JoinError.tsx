@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/molecules/Banner';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import type {Action} from '@hooks/useAction';
 
 export function JoinError({request}: {request: Action}): ReactElement | null {
@@ -18,8 +19,6 @@ export function JoinError({request}: {request: Action}): ReactElement | null {
         />
       );
     default:
-      return errorMessage ? (
-        <Banner variant="error" message={errorMessage} />
-      ) : null;
+      return <ErrorBanner message={errorMessage} />;
   }
 }

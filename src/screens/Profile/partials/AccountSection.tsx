@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/atoms/Card';
 import {SectionHeading} from '@components/atoms/SectionHeading';
-import {Banner} from '@components/molecules/Banner';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {ListRow} from '@components/molecules/ListRow';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {useSignOut} from '@hooks/useSignOut';
@@ -24,9 +24,7 @@ export function AccountSection(): ReactElement {
   return (
     <>
       <SectionHeading title={t('profile.account')} />
-      {request.errorMessage ? (
-        <Banner variant="error" message={request.errorMessage} />
-      ) : null}
+      <ErrorBanner message={request.errorMessage} />
       <Card padded={false}>
         <ListRow
           icon="envelope"
