@@ -1,9 +1,10 @@
+import type {Language} from '@constants/languages';
 import {
   selectForegroundCount,
   selectLanguagePreference,
 } from '@store/app/appSlice';
 import {useAppSelector} from '@store/hooks';
-import {resolveLanguage, type Language} from '@utils/i18n';
+import {resolveLanguage} from '@utils/i18n';
 import {useServices} from './useServices';
 
 export function useLocale(): {language: Language; deviceLocale: string} {

@@ -5,7 +5,8 @@ import {getUnattributedTotals} from '@ledger/queries/roster';
 import {cleanCell} from '@ledger/sheets/cells';
 import {getCollectedPercent} from '@ledger/queries/totals';
 import {describeDeadline} from '@utils/describeDeadline';
-import {describeEntry, joinParts} from '@utils/describeEntry';
+import {describeEntry} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import type {ReportData} from './prepareReport';
 
 const MAX_GIVER_COUNT = 40;

@@ -6,20 +6,13 @@ import {
   type TermsChange,
 } from '@ledger/documents/payloads';
 import type {Formatters} from './formatters';
+import {joinParts} from './joinParts';
 
 export interface EntryTextContext {
   t: TFunction;
   formatters: Formatters;
   currency: string;
   getPersonName: (personId: string) => string;
-}
-
-/** Joins the non-empty `parts` into one line. */
-export function joinParts(
-  parts: readonly (string | false | null | undefined)[],
-  separator = ' · ',
-): string {
-  return parts.filter(Boolean).join(separator);
 }
 
 function describeTermsChange(

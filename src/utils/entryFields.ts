@@ -2,9 +2,10 @@ import type {EntryField} from '@ledger/integrity/differences';
 import type {Entry} from '@ledger/documents/entries';
 import {formatFingerprint} from '@ledger/integrity/hash';
 import {getMoneyDetails, getSettingsChange} from '@ledger/documents/payloads';
-import {describeEntry, joinParts, type EntryTextContext} from './describeEntry';
+import {describeEntry, type EntryTextContext} from './describeEntry';
+import {joinParts} from './joinParts';
 
-export interface LabelledValue {
+export interface LabeledValue {
   label: string;
   value: string;
 }
@@ -63,11 +64,11 @@ export function formatEntryField(
 export function listEntryFields(
   entry: Entry,
   context: EntryTextContext,
-): LabelledValue[] {
+): LabeledValue[] {
   const {t, formatters} = context;
   const {category = '', paidOn} = getMoneyDetails(entry);
   const change = getSettingsChange(entry);
-  const describeField = (field: EntryField | 'committedAt'): LabelledValue => ({
+  const describeField = (field: EntryField | 'committedAt'): LabeledValue => ({
     label: t(`entryDetail.fields.${field}`),
     value: formatEntryField(entry, field, context),
   });

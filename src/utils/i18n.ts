@@ -9,8 +9,6 @@ import {
 } from '@constants/languages';
 import {getLanguageSubtag} from './languageTags';
 
-export type {Language};
-
 function isLanguage(subtag: string): subtag is Language {
   return LANGUAGES.some(language => language === subtag);
 }

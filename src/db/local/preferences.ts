@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type {ScopedStorage} from './ScopedStorage';
+import {createStoredValue, type StoredValue} from './storedValue';
 
 const devicePreferencesSchema = v.object({
   language: v.picklist(['device', 'en', 'es']),
@@ -21,26 +22,6 @@ export const DEFAULT_USER_PREFERENCES: UserPreferences = {
   reminderOffsets: {},
   lastSeenSeqs: {},
 };
-
-export interface StoredValue<Value> {
-  read(): Promise<Value>;
-  write(value: Value): Promise<void>;
-}
-
-export function createStoredValue<Value>(
-  storage: ScopedStorage,
-  key: string,
-  schema: v.GenericSchema<unknown, Value>,
-  defaultValue: Value,
-): StoredValue<Value> {
-  return {
-    async read() {
-      const result = v.safeParse(schema, await storage.read(key));
-      return result.success ? result.output : defaultValue;
-    },
-    write: value => storage.write({[key]: value}),
-  };
-}
 
 export function createDevicePreferences(
   projectStorage: ScopedStorage,

@@ -2,13 +2,9 @@ import {profileSchema, type Profile} from '@ledger/documents/people';
 import {CheckpointStorage} from './CheckpointStorage';
 import {DraftStorage} from './DraftStorage';
 import {FundCache} from './FundCache';
-import {
-  createStoredValue,
-  createUserPreferences,
-  type StoredValue,
-  type UserPreferences,
-} from './preferences';
+import {createUserPreferences, type UserPreferences} from './preferences';
 import type {ScopedStorage} from './ScopedStorage';
+import {createStoredValue, type StoredValue} from './storedValue';
 
 const PROFILE_KEY = 'profile';
 

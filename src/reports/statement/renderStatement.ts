@@ -1,6 +1,6 @@
 import {formatFingerprint} from '@ledger/integrity/hash';
-import {joinParts} from '@utils/describeEntry';
-import type {LabelledValue} from '@utils/entryFields';
+import type {LabeledValue} from '@utils/entryFields';
+import {joinParts} from '@utils/joinParts';
 import type {ReportData} from '../prepareReport';
 import {html, isolateText, type Html} from './html';
 import {renderTrailTable} from './renderTrailTable';
@@ -16,7 +16,7 @@ const TOTAL_NAMES = [
   'stillToRaise',
 ] as const;
 
-function renderTiles(tiles: LabelledValue[]): Html {
+function renderTiles(tiles: LabeledValue[]): Html {
   const items = tiles.map(
     ({label, value}) =>
       html`<div>

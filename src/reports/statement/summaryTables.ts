@@ -7,7 +7,7 @@ import {
   type RosterRow,
 } from '@ledger/queries/roster';
 import type {PersonTotals} from '@ledger/queries/totals';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import type {ReportData} from '../prepareReport';
 import {html, isolateText, type Html, type HtmlContent} from './html';
 import {renderTable} from './renderTable';

@@ -13,7 +13,7 @@ import {
   selectLinksWithPending,
   selectPersonTotalsWithPending,
 } from '@store/funds/totalsSelectors';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 
 interface PersonOptions {
   /** The user, then "nobody", then everyone else by name. */

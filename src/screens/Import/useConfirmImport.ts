@@ -6,7 +6,7 @@ import {useFund} from '@hooks/useFund';
 import type {ImportSummary} from '@ledger/sheets/planImport';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {useAppDispatch} from '@store/hooks';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import {waitForPaint} from '@utils/timeSlicing';
 
 interface ImportConfirmation {

@@ -3,7 +3,7 @@ import type {Fund} from '@ledger/documents/funds';
 import {formatFingerprint} from '@ledger/integrity/hash';
 import type {IntegrityStatus} from '@store/funds/integritySelectors';
 import type {EntryTextContext} from '@utils/describeEntry';
-import type {LabelledValue} from '@utils/entryFields';
+import type {LabeledValue} from '@utils/entryFields';
 import {chooseAdvice} from './chooseAdvice';
 import {describeDifference, type DifferenceText} from './describeDifference';
 
@@ -24,7 +24,7 @@ interface ReportInput {
 export interface Report {
   status: IntegrityStatus;
   message: string;
-  summary: LabelledValue[];
+  summary: LabeledValue[];
   differences: DifferenceText[];
   /** Says why `differences` is incomplete. */
   differencesNote: string | null;
@@ -52,7 +52,7 @@ function describeStatus(
 function listSummaryRows(
   {fund, findings, checkedAt}: ReportInput,
   {t, formatters}: EntryTextContext,
-): LabelledValue[] {
+): LabeledValue[] {
   const rows = [
     {
       label: t('integrity.firstFailingEntry'),

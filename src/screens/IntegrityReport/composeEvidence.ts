@@ -1,11 +1,11 @@
 import type {TFunction} from 'i18next';
 import type {Fund} from '@ledger/documents/funds';
-import {joinParts} from '@utils/describeEntry';
-import type {LabelledValue} from '@utils/entryFields';
+import type {LabeledValue} from '@utils/entryFields';
+import {joinParts} from '@utils/joinParts';
 import type {Report} from './buildReport';
 import type {DifferenceText} from './describeDifference';
 
-function formatLine({label, value}: LabelledValue): string {
+function formatLine({label, value}: LabeledValue): string {
   return `${label}: ${value}`;
 }
 

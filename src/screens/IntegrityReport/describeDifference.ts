@@ -3,16 +3,13 @@ import type {Entry} from '@ledger/documents/entries';
 import type {Fund} from '@ledger/documents/funds';
 import {formatFingerprint} from '@ledger/integrity/hash';
 import type {FundSettings} from '@ledger/terms';
-import {
-  describeEntry,
-  joinParts,
-  type EntryTextContext,
-} from '@utils/describeEntry';
+import {describeEntry, type EntryTextContext} from '@utils/describeEntry';
 import {
   formatEntryField,
   listEntryFields,
-  type LabelledValue,
+  type LabeledValue,
 } from '@utils/entryFields';
+import {joinParts} from '@utils/joinParts';
 
 export interface Comparison {
   label: string;
@@ -25,7 +22,7 @@ export interface Comparison {
 /** A difference in words: two versions of some fields, or the only version of an entry. */
 export type DifferenceText =
   | {heading: string; comparisons: Comparison[]}
-  | {heading: string; fields: LabelledValue[]};
+  | {heading: string; fields: LabeledValue[]};
 
 function compareEntryField(
   original: Entry,

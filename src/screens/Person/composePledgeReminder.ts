@@ -2,8 +2,8 @@ import type {TFunction} from 'i18next';
 import type {CalendarDate} from '@ledger/calendar';
 import type {Terms} from '@ledger/documents/funds';
 import type {PersonTotals} from '@ledger/queries/totals';
-import {joinParts} from '@utils/describeEntry';
 import type {Formatters} from '@utils/formatters';
+import {joinParts} from '@utils/joinParts';
 
 interface PledgeReminderInput {
   name: string;

@@ -10,7 +10,7 @@ import {useToast} from '@hooks/useToast';
 import type {IconName} from '@icons/icons';
 import {selectIsOnline} from '@store/app/appSlice';
 import {useAppSelector} from '@store/hooks';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 
 interface ConfirmedActionRowProps {
   icon: IconName;

@@ -3,12 +3,12 @@ import {Mutex} from 'async-mutex';
 import {
   createDevicePreferences,
   type DevicePreferences,
-  type StoredValue,
 } from '@db/local/preferences';
 import {
   createProjectStorage,
   type ScopedStorage,
 } from '@db/local/ScopedStorage';
+import type {StoredValue} from '@db/local/storedValue';
 import {createUserStorage} from '@db/local/userStorage';
 import type {Unsubscribe} from '@utils/unsubscribe';
 import {setLanguage} from '../app/appSlice';

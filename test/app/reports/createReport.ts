@@ -1,8 +1,9 @@
+import type {Language} from '@constants/languages';
 import type {EntryContent} from '@ledger/documents/entries';
 import type {Founding} from '@ledger/documents/funds';
 import {prepareReport, type ReportData} from '@reports/prepareReport';
 import {createFormatters} from '@utils/formatters';
-import {createI18n, type Language} from '@utils/i18n';
+import {createI18n} from '@utils/i18n';
 import {buildChain} from '../../ledger/buildChain';
 
 interface ReportOptions {

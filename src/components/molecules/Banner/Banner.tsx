@@ -7,6 +7,7 @@ import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '@constants/theme';
 import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useTheme} from '@hooks/useTheme';
 import type {IconName} from '@icons/icons';
+import {joinParts} from '@utils/joinParts';
 
 const APPEARANCE_BY_VARIANT = {
   info: {icon: 'circleInfo', color: 'accent', background: 'accentTint'},
@@ -47,9 +48,7 @@ export function Banner({
   const {colors} = useTheme();
   const {icon: defaultIcon, color, background} = APPEARANCE_BY_VARIANT[variant];
   const isAlert = variant === 'error' || variant === 'alarm';
-  useAnnouncement(
-    isAlert ? [title, message].filter(Boolean).join('. ') : undefined,
-  );
+  useAnnouncement(isAlert ? joinParts([title, message], '. ') : undefined);
 
   const bannerStyle = [styles.banner, {backgroundColor: colors[background]}];
   const content = (

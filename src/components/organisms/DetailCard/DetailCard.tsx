@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {Card} from '@components/atoms/Card';
 import {DetailRow} from '@components/molecules/DetailRow';
-import type {LabelledValue} from '@utils/entryFields';
+import type {LabeledValue} from '@utils/entryFields';
 
 interface DetailCardProps {
-  rows: readonly LabelledValue[];
+  rows: readonly LabeledValue[];
 }
 
 export function DetailCard({rows}: DetailCardProps): ReactElement {

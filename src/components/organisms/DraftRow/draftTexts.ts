@@ -1,5 +1,6 @@
 import type {Draft} from '@ledger/recording/drafts';
-import {joinParts, type EntryTextContext} from '@utils/describeEntry';
+import type {EntryTextContext} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 
 /** A guest that only a failed draft adds is not among the fund's people. */
 export function addDraftNames(

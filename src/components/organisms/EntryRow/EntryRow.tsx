@@ -15,9 +15,9 @@ import type {LinkStatus} from '@ledger/queries/trail';
 import {
   describeEntry,
   describeOrigin,
-  joinParts,
   type EntryTextContext,
 } from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import {NewBadge} from './NewBadge';
 
 interface EntryRowProps extends Pick<RowProps, 'first' | 'last'> {

@@ -5,9 +5,10 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import type {Language} from '@constants/languages';
 import {FormattersContext} from '@context/FormattersContext';
 import {createFormatters} from '@utils/formatters';
-import {createI18n, type Language} from '@utils/i18n';
+import {createI18n} from '@utils/i18n';
 import {ConfirmProvider} from './ConfirmProvider';
 import {ThemeProvider} from './ThemeProvider';
 import {ToastProvider} from './ToastProvider';

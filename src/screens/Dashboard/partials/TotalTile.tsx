@@ -8,7 +8,7 @@ import {Text} from '@components/atoms/Text';
 import type {Tone} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import type {IconName} from '@icons/icons';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import {styles} from '../styles';
 
 interface TotalTileProps {

@@ -6,7 +6,7 @@ import {Row} from '@components/atoms/Row';
 import {Text} from '@components/atoms/Text';
 import {SPACING} from '@constants/theme';
 import {formatFingerprint} from '@ledger/integrity/hash';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 
 const APPEARANCE_BY_RESULT = {
   match: {icon: 'circleCheck', tone: 'moneyIn'},

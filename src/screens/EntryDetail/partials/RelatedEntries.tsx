@@ -5,8 +5,9 @@ import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useOpenEntry} from '@hooks/useOpenEntry';
 import {listRelatedEntries} from '@ledger/queries/relatedEntries';
-import {describeEntry, joinParts} from '@utils/describeEntry';
+import {describeEntry} from '@utils/describeEntry';
 import {formatEntryField} from '@utils/entryFields';
+import {joinParts} from '@utils/joinParts';
 import type {EntryProps} from '../useEntryDetail';
 
 export function RelatedEntries({

@@ -11,7 +11,7 @@ import type {Terms} from '@ledger/documents/funds';
 import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {useAppSelector} from '@store/hooks';
 import {describeDeadline} from '@utils/describeDeadline';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import {TermRow} from './TermRow';
 
 const FIELDS = ['name', 'description', 'targetMinor', 'deadline'] as const;

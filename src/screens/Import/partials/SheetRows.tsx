@@ -5,7 +5,8 @@ import {ListRow} from '@components/molecules/ListRow';
 import {APPEARANCE_BY_ENTRY_TYPE} from '@constants/entryAppearance';
 import type {PlannedRow} from '@ledger/sheets/planImport';
 import type {SheetRow} from '@ledger/sheets/types';
-import {joinParts, type EntryTextContext} from '@utils/describeEntry';
+import type {EntryTextContext} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 import {ChoiceRow} from './ChoiceRow';
 
 interface SheetRowProps {

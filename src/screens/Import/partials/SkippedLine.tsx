@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/molecules/ListRow';
 import type {SkippedRow} from '@ledger/sheets/types';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 
 /** More than two lines can show. A source line can be 2 MB long. */
 const MAX_TEXT_LENGTH = 300;

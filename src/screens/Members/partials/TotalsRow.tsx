@@ -8,7 +8,7 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {PERSON_TOTAL_NAMES, type TotalsPair} from '@ledger/queries/roster';
 import type {PersonTotals} from '@ledger/queries/totals';
-import {joinParts} from '@utils/describeEntry';
+import {joinParts} from '@utils/joinParts';
 
 interface TotalsRowProps
   extends TotalsPair, Pick<RowProps, 'first' | 'last' | 'onPress' | 'role'> {
