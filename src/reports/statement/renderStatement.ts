@@ -44,15 +44,15 @@ function renderHeader({t, formatters, fund, today, warning}: ReportData): Html {
 function renderTerms({t, formatters, fund, currency}: ReportData): Html {
   const tiles = renderTiles([
     {
-      label: t('settings.terms.targetMinor'),
+      label: t('common.terms.targetMinor'),
       value: formatters.formatMoney(fund.targetMinor, currency),
     },
     {
-      label: t('settings.terms.deadline'),
+      label: t('common.terms.deadline'),
       value: formatters.formatCalendarDate(fund.deadline),
     },
     {
-      label: t('reports.statement.currency'),
+      label: t('common.terms.currency'),
       value: `${formatters.getCurrencyName(currency)} (${currency})`,
     },
   ]);

@@ -88,7 +88,7 @@ function listComparisons(
     case 'organizers':
       return [
         {
-          label: t('integrity.fields.organizers'),
+          label: t('integrity.organizers'),
           source: 'chain',
           expected: difference.expectedIds.map(getPersonName).join(', '),
           current:
@@ -107,7 +107,7 @@ function listComparisons(
       ];
     default:
       return difference.fields.map(field => ({
-        label: t(`integrity.fields.${field}`),
+        label: t(`common.terms.${field}`),
         source: difference.source,
         expected: formatSetting(difference.expected, field, context),
         current: formatSetting(difference.current, field, context),

@@ -76,7 +76,7 @@ export function Members(): ReactElement {
         !isArchived && (
           <IconButton
             icon="userPlus"
-            label={t('members.invite')}
+            label={t('settings.record.invite')}
             onPress={openInvite}
           />
         )

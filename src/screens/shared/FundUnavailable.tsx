@@ -41,26 +41,29 @@ export function FundUnavailable({fundId}: {fundId: string}): ReactElement {
   const route = useRoute();
   const replacesForm = FORM_ROUTES.some(name => name === route.name);
   return (
-    <AppScreen title={t('navigation.fundGate.title')}>
+    <AppScreen title={t('navigation.fundUnavailable.title')}>
       {reason === 'removed' && replacesForm && (
-        <Banner variant="error" message={t('navigation.fundGate.formClosed')} />
+        <Banner
+          variant="error"
+          message={t('navigation.fundUnavailable.formClosed')}
+        />
       )}
       {reason === 'removed' && unsentCount > 0 && (
         <Banner
           variant="info"
-          message={t('navigation.fundGate.unsent', {count: unsentCount})}
+          message={t('navigation.fundUnavailable.unsent', {count: unsentCount})}
         />
       )}
       {reason === 'loading' ? (
         <LoadingState
-          message={t('navigation.fundGate.loading')}
+          message={t('navigation.fundUnavailable.loading')}
           progress={progress}
         />
       ) : (
         <EmptyState
           icon={ICON_BY_REASON[reason]}
-          title={t(`navigation.fundGate.${reason}Title`)}
-          message={t(`navigation.fundGate.${reason}Message`)}>
+          title={t(`navigation.fundUnavailable.${reason}Title`)}
+          message={t(`navigation.fundUnavailable.${reason}Message`)}>
           <Button
             label={t('navigation.backToFunds')}
             onPress={() =>

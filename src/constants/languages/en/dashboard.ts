@@ -48,5 +48,4 @@ export const dashboard = {
     more: '{{count}} more categories',
   },
   about: 'About this fund',
-  deadline: 'Deadline',
 } as const;

@@ -13,7 +13,6 @@ export const fundList = {
   offlineMessage: 'Connect to load your funds, or to create or join one.',
   archived: 'Archived',
   readOnly: 'Read-only',
-  collected: 'Collected',
   ofTarget: 'of {{amount}}',
   unverified: 'Unverified total',
   newEntries_one: '{{count}} new entry',

@@ -51,15 +51,7 @@ export const integrity = {
   expected: {device: 'This phone saw', chain: 'The trail says'},
   current: 'It now says',
   emptyValue: '(empty)',
-  fields: {
-    name: 'Name',
-    description: 'Description',
-    targetMinor: 'Target',
-    currency: 'Currency',
-    deadline: 'Deadline',
-    status: 'Status',
-    organizers: 'Organizers',
-  },
+  organizers: 'Organizers',
   fundStatus: {active: 'Active', archived: 'Archived'},
   truncated:
     'These are the first {{shownCount}} of {{totalCount}} differences.',

@@ -3,9 +3,6 @@ export const join = {
   subtitle: 'a fund',
   codeHint: 'Ask someone in the fund for its six-digit code.',
   find: 'Find fund',
-  target: 'Target',
-  deadline: 'Deadline',
-  organizer: 'Organizer',
   notice:
     'Everyone in the fund will see your name and what you record, but never your e-mail address.',
   refusals: {

@@ -1,7 +1,6 @@
 export const members = {
   title: 'Members',
   subtitle: 'and their totals',
-  invite: 'Invite people',
   aloneMessage:
     'Only you so far. Invite the others, or record for people without the app.',
   search: 'Search people',

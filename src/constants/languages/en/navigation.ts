@@ -24,7 +24,7 @@ export const navigation = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  fundGate: {
+  fundUnavailable: {
     title: 'Fund',
     loading: 'Downloading and checking the record…',
     removedTitle: 'You’re no longer in this fund',

@@ -55,7 +55,6 @@ export const reports = {
   },
   statement: {
     subtitle: 'Tallypot statement as of {{date}}',
-    currency: 'Currency',
     people: 'People',
     name: 'Name',
     total: 'Total',

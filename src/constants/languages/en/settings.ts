@@ -9,10 +9,6 @@ export const settings = {
     'You’re the only organizer. Make another member an organizer first.',
   terms: {
     heading: 'Terms',
-    name: 'Name',
-    description: 'Description',
-    targetMinor: 'Target',
-    deadline: 'Deadline',
     noDescription: 'None',
     pending: 'Pending: {{value}}',
     edit: 'Change deadline or terms',

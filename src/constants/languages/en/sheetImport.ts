@@ -1,3 +1,5 @@
+import {trail} from './trail';
+
 export const sheetImport = {
   title: 'Import',
   subtitles: {
@@ -190,13 +192,7 @@ export const sheetImport = {
       entryId: 'Entry ID',
       personId: 'Person ID',
     },
-    types: {
-      pledge: 'Pledge',
-      contribution: 'Contribution',
-      spending: 'Spending',
-      reversal: 'Reversal',
-      settings: 'Settings',
-    },
+    types: trail.types,
     reversed: 'Reversed',
   },
 } as const;

@@ -17,12 +17,10 @@ export const common: Translation<typeof english> = {
   daysLeft_other: 'Quedan {{count}} días',
   deadlinePassed: 'Plazo vencido',
   deadlineToday: 'Termina hoy',
-  done: 'Listo',
   loading: 'Cargando…',
   noMatches:
     'No hay coincidencias. Revisa la ortografía o prueba con menos letras.',
   openMenu: 'Abrir menú',
-  retry: 'Reintentar',
   save: 'Guardar',
   search: 'Buscar',
   select: 'Elegir',
@@ -35,6 +33,14 @@ export const common: Translation<typeof english> = {
     previousMonth: 'Mes anterior',
     nextMonth: 'Mes siguiente',
     nextYear: 'Año siguiente',
+  },
+  terms: {
+    name: 'Nombre',
+    description: 'Descripción',
+    targetMinor: 'Objetivo',
+    currency: 'Moneda',
+    deadline: 'Fecha límite',
+    status: 'Estado',
   },
   integrityStatus: {
     verified: 'Verificado',

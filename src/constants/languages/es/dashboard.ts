@@ -52,5 +52,4 @@ export const dashboard: Translation<typeof english> = {
     more: '{{count}} categorías más',
   },
   about: 'Sobre este fondo',
-  deadline: 'Fecha límite',
 };

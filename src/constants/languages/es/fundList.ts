@@ -18,7 +18,6 @@ export const fundList: Translation<typeof english> = {
     'Conéctate para cargar tus fondos, crear uno o unirte a otro.',
   archived: 'Archivados',
   readOnly: 'Solo lectura',
-  collected: 'Recaudado',
   ofTarget: 'de {{amount}}',
   unverified: 'Total sin verificar',
   newEntries_one: '{{count}} movimiento nuevo',

@@ -54,15 +54,7 @@ export const integrity: Translation<typeof english> = {
   expected: {device: 'Este teléfono vio', chain: 'El registro dice'},
   current: 'Ahora dice',
   emptyValue: '(vacío)',
-  fields: {
-    name: 'Nombre',
-    description: 'Descripción',
-    targetMinor: 'Objetivo',
-    currency: 'Moneda',
-    deadline: 'Fecha límite',
-    status: 'Estado',
-    organizers: 'Organizadores',
-  },
+  organizers: 'Organizadores',
   fundStatus: {active: 'Activo', archived: 'Archivado'},
   truncated:
     'Estas son las primeras {{shownCount}} de {{totalCount}} diferencias.',

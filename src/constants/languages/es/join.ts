@@ -6,9 +6,6 @@ export const join: Translation<typeof english> = {
   subtitle: 'a un fondo',
   codeHint: 'Pide el código de seis dígitos a alguien del fondo.',
   find: 'Buscar fondo',
-  target: 'Objetivo',
-  deadline: 'Fecha límite',
-  organizer: 'Organizador',
   notice:
     'Todos los miembros verán tu nombre y lo que registres, pero nunca tu correo.',
   refusals: {

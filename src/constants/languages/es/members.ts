@@ -4,7 +4,6 @@ import type {Translation} from '../Translation';
 export const members: Translation<typeof english> = {
   title: 'Miembros',
   subtitle: 'y sus totales',
-  invite: 'Invitar a más personas',
   aloneMessage:
     'Por ahora solo estás tú. Invita a los demás o registra en nombre de personas sin la app.',
   search: 'Buscar personas',

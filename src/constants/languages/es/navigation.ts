@@ -27,7 +27,7 @@ export const navigation: Translation<typeof english> = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
-  fundGate: {
+  fundUnavailable: {
     title: 'Fondo',
     loading: 'Descargando y comprobando el registro…',
     removedTitle: 'Ya no estás en este fondo',

@@ -58,7 +58,6 @@ export const reports: Translation<typeof english> = {
   },
   statement: {
     subtitle: 'Extracto de Tallypot a {{date}}',
-    currency: 'Moneda',
     people: 'Personas',
     name: 'Nombre',
     total: 'Total',

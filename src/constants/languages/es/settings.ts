@@ -13,10 +13,6 @@ export const settings: Translation<typeof english> = {
     'Eres el único organizador. Nombra antes organizador a otro miembro.',
   terms: {
     heading: 'Condiciones',
-    name: 'Nombre',
-    description: 'Descripción',
-    targetMinor: 'Objetivo',
-    deadline: 'Fecha límite',
     noDescription: 'Ninguna',
     pending: 'Pendiente: {{value}}',
     edit: 'Cambiar fecha o condiciones',

@@ -1,5 +1,6 @@
 import type {sheetImport as english} from '../en/sheetImport';
 import type {Translation} from '../Translation';
+import {trail} from './trail';
 
 export const sheetImport: Translation<typeof english> = {
   title: 'Importar',
@@ -192,13 +193,7 @@ export const sheetImport: Translation<typeof english> = {
       entryId: 'ID del movimiento',
       personId: 'ID de la persona',
     },
-    types: {
-      pledge: 'Promesa',
-      contribution: 'Aportación',
-      spending: 'Gasto',
-      reversal: 'Anulación',
-      settings: 'Ajustes',
-    },
+    types: trail.types,
     reversed: 'Anulado',
   },
 };

@@ -28,7 +28,7 @@ export function AboutFund(): ReactElement {
           </Row>
         )}
         <DetailRow
-          label={t('dashboard.deadline')}
+          label={t('common.terms.deadline')}
           value={formatCalendarDate(fund.deadline)}
         />
         {!isArchived && (

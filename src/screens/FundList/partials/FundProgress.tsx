@@ -65,7 +65,7 @@ export function FundProgress({
       <ProgressBar
         key={id}
         progress={progress}
-        label={t('fundList.collected')}
+        label={t('dashboard.totals.collected')}
       />
     </>
   );

@@ -50,7 +50,7 @@ export function TermsSection(): ReactElement {
         {FIELDS.map(field => (
           <TermRow
             key={field}
-            label={t(`settings.terms.${field}`)}
+            label={t(`common.terms.${field}`)}
             value={texts[field]}
             valueWithPending={textsWithPending[field]}
           />

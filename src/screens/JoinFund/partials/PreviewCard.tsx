@@ -32,16 +32,16 @@ export function PreviewCard({preview}: {preview: FundPreview}): ReactElement {
           </View>
         </Row>
         <DetailRow
-          label={t('join.target')}
+          label={t('common.terms.targetMinor')}
           value={formatMoney(targetMinor, currency)}
         />
         <DetailRow
-          label={t('join.deadline')}
+          label={t('common.terms.deadline')}
           value={formatCalendarDate(deadline)}
         />
         <DetailRow
           last
-          label={t('join.organizer')}
+          label={t('members.kinds.organizer')}
           value={organizerName ?? t('navigation.formerMember')}
         />
       </Card>
