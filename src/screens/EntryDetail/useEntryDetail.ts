@@ -1,9 +1,10 @@
 import {useFund, useFundSelector} from '@hooks/useFund';
+import {useIsLoadingEntries} from '@hooks/useIsLoadingEntries';
 import {useRouteParams} from '@hooks/useRouteParams';
 import {getReversedSeq} from '@ledger/recording/drafts';
 import {findEntry, isMoneyType, type Entry} from '@ledger/documents/entries';
 import {selectPendingDrafts} from '@store/drafts/draftSelectors';
-import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
+import {selectEntries} from '@store/funds/fundSelectors';
 import {selectReversals} from '@store/funds/totalsSelectors';
 
 export type ReversalState = 'none' | 'pending' | 'reversed';
@@ -38,7 +39,7 @@ function useReversalState(seq: number): ReversalState {
 export function useEntryDetail(): EntryDetailState {
   const {seq, clientId} = useRouteParams<'EntryDetail'>();
   const {canManage} = useFund();
-  const isLoading = useFundSelector(selectReplica) === undefined;
+  const isLoading = useIsLoadingEntries();
   const entries = useFundSelector(selectEntries);
   const reversalState = useReversalState(seq);
   const entry =

@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useFundSelector} from '@hooks/useFund';
+import {useIsLoadingEntries} from '@hooks/useIsLoadingEntries';
 import {identifyRows} from '@ledger/sheets/identifyRows';
 import {planImport, type ImportPlan} from '@ledger/sheets/planImport';
 import {readRows, type SheetReading} from '@ledger/sheets/readRows';
 import type {Sheet} from '@ledger/sheets/types';
-import {selectReplica} from '@store/funds/fundSelectors';
 import {selectImportTarget} from '@store/funds/importSelectors';
 import {waitForPaint} from '@utils/timeSlicing';
 import type {ReadChoices} from './types';
@@ -32,7 +32,7 @@ const EMPTY_READING: SheetReading = {
 export function useImportPlan(sheet: Sheet): ImportPlanState {
   const context = useSheetContext();
   const target = useFundSelector(selectImportTarget);
-  const hasEntries = useFundSelector(selectReplica) !== undefined;
+  const isLoadingEntries = useIsLoadingEntries();
   const [choices, setChoices] = useState<ReadChoices>({
     meanings: sheet.columns.map(({meaning}) => meaning),
     defaultType: 'contribution',
@@ -61,7 +61,7 @@ export function useImportPlan(sheet: Sheet): ImportPlanState {
     changeChoices: changes => setChoices(current => ({...current, ...changes})),
     reading,
     plan,
-    isLoading: appliedChoices === undefined || !hasEntries,
+    isLoading: appliedChoices === undefined || isLoadingEntries,
     isStale: appliedChoices !== choices,
   };
 }

@@ -9,8 +9,8 @@ import {SearchField} from '@components/molecules/SearchField';
 import {SegmentedControl} from '@components/molecules/SegmentedControl';
 import {SPACING} from '@constants/theme';
 import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
-import {useFund, useFundSelector} from '@hooks/useFund';
-import {selectReplica} from '@store/funds/fundSelectors';
+import {useFund} from '@hooks/useFund';
+import {useIsLoadingEntries} from '@hooks/useIsLoadingEntries';
 import {selectFundTotalsPair} from '@store/funds/rosterSelectors';
 import {FundScreen} from '@screens/shared/FundScreen';
 import {PledgeTotalsCard} from '@screens/shared/PledgeTotalsCard';
@@ -22,7 +22,7 @@ export function Members(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {fund, isArchived} = useFund();
-  const isLoading = useFundSelector(selectReplica) === undefined;
+  const isLoading = useIsLoadingEntries();
   const fundTotals = useFocusedFundSelector(selectFundTotalsPair);
   const {rows, isOnlyPerson, query, setQuery, isSearching, order, setOrder} =
     useMembers();

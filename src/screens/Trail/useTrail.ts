@@ -1,6 +1,7 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
+import {useIsLoadingEntries} from '@hooks/useIsLoadingEntries';
 import {toOwnContent} from '@ledger/recording/draftEffects';
 import type {Entry} from '@ledger/documents/entries';
 import {
@@ -11,7 +12,7 @@ import {
 } from '@ledger/queries/entryFilter';
 import {selectFundDrafts} from '@store/drafts/draftSelectors';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
-import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
+import {selectEntries} from '@store/funds/fundSelectors';
 import {selectPeople} from '@store/funds/peopleSelectors';
 import {selectLinksWithPending} from '@store/funds/totalsSelectors';
 
@@ -70,9 +71,7 @@ function useMatches(filter: EntryFilter): Matches {
 }
 
 export function useTrail(): TrailState {
-  const isLoading = useFundSelector(
-    (state, fundId) => selectReplica(state, fundId) === undefined,
-  );
+  const isLoading = useIsLoadingEntries();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const appliedFilter = useDeferredValue(filter);
