@@ -24,7 +24,7 @@ export function getSignedDraftAmount(
   draft: Draft,
   entries: readonly Entry[],
 ): number | null {
-  const contents = toEntryContents(draft, '', seq => findEntry(entries, seq));
+  const contents = toEntryContents(draft, '', entries);
   const content = contents.at(-1);
   return content ? getSignedAmount(content, entries) : null;
 }

@@ -4,7 +4,12 @@ import {hasCapacity} from './capacity';
 import {appendEntry} from '../integrity/chain';
 import {getChangedGuest, toEntryContents} from './draftEffects';
 import {draftSchema, getReversedSeq, listPersonIds, type Draft} from './drafts';
-import {isMoneyType, type Entry} from '../documents/entries';
+import {
+  findEntry,
+  isMoneyType,
+  type Entry,
+  type EntryContent,
+} from '../documents/entries';
 import type {Fund} from '../documents/funds';
 import {hashEntry} from '../integrity/hash';
 import type {Guest, Membership} from '../documents/people';
@@ -116,7 +121,7 @@ function checkReversal(draft: Draft, state: CommitState): DraftRefusal | null {
   if (reversedSeq === null) {
     return null;
   }
-  const original = state.entries.find(({seq}) => seq === reversedSeq);
+  const original = findEntry(state.entries, reversedSeq);
   if (!original || !isMoneyType(original.type)) {
     return 'invalid';
   }
@@ -138,11 +143,23 @@ function checkCapacity(
   return hasCapacity(fund, draft, addsPerson) ? null : 'fund-full';
 }
 
+function appendContent(
+  content: EntryContent,
+  state: CommitState,
+  serverTime: number,
+): Entry {
+  const {fund, entry} = appendEntry(state.fund, content, serverTime);
+  state.fund = fund;
+  state.entries.push(entry);
+  return entry;
+}
+
+/** Returns the entry that has the draft's clientId. */
 function applyDraft(
   draft: Draft,
   state: CommitState,
-  input: CommitInput,
-): void {
+  {actorId, serverTime}: CommitInput,
+): Entry {
   const guest = getChangedGuest(draft, state.guests);
   if (guest) {
     if (!state.guests.has(guest.id)) {
@@ -150,13 +167,9 @@ function applyDraft(
     }
     state.guests.set(guest.id, guest);
   }
-  const getEntry = (seq: number): Entry | undefined =>
-    state.entries.find(entry => entry.seq === seq);
-  for (const content of toEntryContents(draft, input.actorId, getEntry)) {
-    const {fund, entry} = appendEntry(state.fund, content, input.serverTime);
-    state.fund = fund;
-    state.entries.push(entry);
-  }
+  const [content, replacement] = toEntryContents(draft, actorId, state.entries);
+  const entry = appendContent(content, state, serverTime);
+  return replacement ? appendContent(replacement, state, serverTime) : entry;
 }
 
 function commitDraft(
@@ -192,9 +205,8 @@ function commitDraft(
   if (refusal) {
     return createRefusal(refusal);
   }
-  applyDraft(draft, state, input);
-  // The entry now exists, so this returns it by the retry path above.
-  return commitDraft(unparsed, state, input);
+  const entry = applyDraft(draft, state, input);
+  return {clientId, status: 'committed', entry};
 }
 
 /** Decides each draft in order. A refused draft changes nothing and blocks no other. */

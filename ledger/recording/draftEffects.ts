@@ -6,6 +6,7 @@ import {
 } from './drafts';
 import {
   EMPTY_CONTENT,
+  findEntry,
   type Entry,
   type EntryContent,
 } from '../documents/entries';
@@ -58,11 +59,12 @@ export function toOwnContent(draft: Draft, actorId: string): EntryContent {
 export function toEntryContents(
   draft: Draft,
   actorId: string,
-  getEntry: (seq: number) => Entry | undefined,
-): EntryContent[] {
+  entries: readonly Entry[],
+): [EntryContent] | [reversal: EntryContent, replacement: EntryContent] {
   const content = toOwnContent(draft, actorId);
   const reversedSeq = getReversedSeq(draft);
-  const original = reversedSeq === null ? undefined : getEntry(reversedSeq);
+  const original =
+    reversedSeq === null ? undefined : findEntry(entries, reversedSeq);
   if (!original) {
     return [content];
   }

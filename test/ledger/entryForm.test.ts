@@ -113,9 +113,7 @@ test.each<Partial<EntryContent>>([
   const draft = buildDraft(
     toCorrectionValues(entry!, AMOUNT_OPTIONS, START_DATE),
   );
-  expect(toEntryContents(draft, 'ana', () => undefined)).toMatchObject([
-    content,
-  ]);
+  expect(toEntryContents(draft, 'ana', [])).toMatchObject([content]);
 });
 
 describe('getNextEntryValues', () => {

@@ -2,11 +2,7 @@ import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {toEntryContents} from '@ledger/recording/draftEffects';
-import {
-  findEntry,
-  type Entry,
-  type EntryContent,
-} from '@ledger/documents/entries';
+import type {Entry, EntryContent} from '@ledger/documents/entries';
 import {getSubjectId} from '@ledger/queries/roster';
 import {selectFundDrafts} from '@store/drafts/draftSelectors';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
@@ -43,8 +39,8 @@ export function usePersonEntries(personId: string): {
   const drafts = useMemo(
     () =>
       fundDrafts.filter(({draft}) =>
-        toEntryContents(draft, userId, seq => findEntry(fundEntries, seq)).some(
-          content => isAboutAny(content, personIds),
+        toEntryContents(draft, userId, fundEntries).some(content =>
+          isAboutAny(content, personIds),
         ),
       ),
     [fundDrafts, fundEntries, personIds, userId],

@@ -1,11 +1,7 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {toEntryContents, toOwnContent} from '@ledger/recording/draftEffects';
 import {getReversedSeq} from '@ledger/recording/drafts';
-import {
-  findEntry,
-  type Entry,
-  type EntryContent,
-} from '@ledger/documents/entries';
+import type {Entry, EntryContent} from '@ledger/documents/entries';
 import {indexReversals} from '@ledger/queries/totals';
 import {selectEntries} from '../funds/fundSelectors';
 import {selectUserId} from '../session/sessionSlice';
@@ -73,9 +69,7 @@ export const selectPendingContents = createSelector(
       : omitRepeatedReversals(drafts, entries).flatMap(({draft}) =>
           getReversedSeq(draft) === null
             ? getOwnContent(draft, userId ?? '')
-            : toEntryContents(draft, userId ?? '', seq =>
-                findEntry(entries, seq),
-              ),
+            : toEntryContents(draft, userId ?? '', entries),
         ),
 );
 

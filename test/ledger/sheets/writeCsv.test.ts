@@ -46,11 +46,7 @@ function buildEntries(drafts: object[]) {
         continue;
       }
     }
-    for (const content of toEntryContents(
-      draft,
-      'user-1',
-      seq => entries[seq - 1],
-    )) {
+    for (const content of toEntryContents(draft, 'user-1', entries)) {
       entries.push({
         ...content,
         fundId: 'source',
