@@ -1,8 +1,8 @@
 import {REQUEST_SCHEMAS, type CallableName} from '@ledger/api';
 import {GENESIS_HASH} from '@ledger/integrity/hash';
 import type {Session} from '../../dev/client/sessions';
-import {parseForwardedFor} from '../../functions/src/calls/caller';
 import {parseKeys} from '../../functions/src/keys';
+import {parseForwardedFor} from '../../functions/src/requests/caller';
 import {
   createDraft,
   createFundRequest,

@@ -1,10 +1,10 @@
 import type {CallableResponse} from '@ledger/api';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
 import type {Dependencies} from '../dependencies';
 import {requireOrganizer} from '../funds/access';
 import {runFundTransaction} from '../funds/fundTransaction';
 import {writeSettingsEntry} from '../funds/writeEntries';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
 
 /** Does nothing if the fund is already archived. */
 export async function archiveFund(

@@ -1,10 +1,6 @@
 import type {CallableResponse} from '@ledger/api';
 import type {Checkpoint} from '@ledger/integrity/faults';
 import {toEntry} from '@ledger/documents/snapshots';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
-import {reserveAttempt} from '../calls/reserveAttempt';
 import {getEntriesRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {requireMember} from '../funds/access';
@@ -15,6 +11,10 @@ import {
   listAuthenticCheckpoints,
 } from '../integrity/checkpoints';
 import {isHeadSealed, type SealKeys} from '../integrity/seal';
+import {reserveAttempt} from '../rateLimits/reserveAttempt';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 
 /** Reads only the entries at the head and at `reportedCheckpoints`. */
 async function passesQuickCheck(

@@ -11,9 +11,6 @@ import {
 } from '@ledger/recording/commit';
 import {isGuestId} from '@ledger/ids';
 import {toEntry, toGuest, toMembership} from '@ledger/documents/snapshots';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
 import {readExistingDocuments} from '../firestore/readExistingDocuments';
 import {
   getEntriesRef,
@@ -23,6 +20,9 @@ import {
 import type {Dependencies} from '../dependencies';
 import {runFundTransaction, type FundContext} from '../funds/fundTransaction';
 import {writeEntries} from '../funds/writeEntries';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 
 async function readCommitDocuments(
   {transaction, fundRef}: FundContext,

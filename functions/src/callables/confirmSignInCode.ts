@@ -1,8 +1,8 @@
 import type {CallableResponse} from '@ledger/api';
-import type {Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
 import type {Dependencies} from '../dependencies';
+import type {Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 import {findOrCreateAccount} from '../signIn/accounts';
 import {redeemSignInCode} from '../signIn/signInCodes';
 

@@ -2,9 +2,6 @@ import type {CallableResponse} from '@ledger/api';
 import type {Founding, Fund} from '@ledger/documents/funds';
 import {computeFundId, GENESIS_HASH} from '@ledger/integrity/hash';
 import {areTermsAcceptable} from '@ledger/terms';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
 import {getFundRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {requireMember} from '../funds/access';
@@ -13,6 +10,9 @@ import {claimInviteCode} from '../funds/inviteCodes';
 import {requireEligibleUser} from '../funds/userFunds';
 import {writeActiveMembership} from '../funds/writeMemberships';
 import {sealHead} from '../integrity/seal';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 
 /** A retry with the same terms and nonce returns the existing fund. */
 export async function createFund(

@@ -1,10 +1,10 @@
 import type {CallableResponse} from '@ledger/api';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
 import type {Dependencies} from '../dependencies';
 import {requireOtherOrganizer} from '../funds/access';
 import {readFundConsistently} from '../funds/fundTransaction';
 import {readActiveFundIds, readUserWithMemberships} from '../funds/userFunds';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
 import {deleteAuthUser} from '../signIn/accounts';
 import {leaveFund} from './leaveFund';
 

@@ -1,6 +1,6 @@
 import type {CallableName, CallableResponse} from '@ledger/api';
-import type {Caller} from '../calls/caller';
 import type {Dependencies} from '../dependencies';
+import type {Caller} from '../requests/caller';
 import {archiveFund} from './archiveFund';
 import {checkFund} from './checkFund';
 import {commitEntry} from './commitEntry';

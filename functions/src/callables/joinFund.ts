@@ -1,9 +1,5 @@
 import type {CallableResponse, FundPreview} from '@ledger/api';
 import {canAddPerson} from '@ledger/recording/capacity';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
-import {reserveAttempt} from '../calls/reserveAttempt';
 import type {Dependencies} from '../dependencies';
 import {
   readMembership,
@@ -18,6 +14,10 @@ import {
 import {findFundByCode} from '../funds/inviteCodes';
 import {requireEligibleUser} from '../funds/userFunds';
 import {writeActiveMembership} from '../funds/writeMemberships';
+import {reserveAttempt} from '../rateLimits/reserveAttempt';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 
 /** Returns the id of the active fund that holds `code`, or counts a failed attempt. */
 async function resolveInviteCode(

@@ -1,7 +1,4 @@
 import type {CallableResponse} from '@ledger/api';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
 import type {Dependencies} from '../dependencies';
 import {
   readMembership,
@@ -10,6 +7,9 @@ import {
 } from '../funds/access';
 import {runFundTransaction} from '../funds/fundTransaction';
 import {writeMembershipChange} from '../funds/writeMemberships';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 
 /** Does nothing if the caller has already left. */
 export async function leaveFund(

@@ -1,10 +1,10 @@
 import type {CallableResponse} from '@ledger/api';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
 import type {Dependencies} from '../dependencies';
 import {requireActiveFund, requireOrganizer} from '../funds/access';
 import {runFundTransaction} from '../funds/fundTransaction';
 import {replaceInviteCode} from '../funds/inviteCodes';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
 
 export async function regenerateCode(
   dependencies: Dependencies,

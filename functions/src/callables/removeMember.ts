@@ -1,7 +1,4 @@
 import type {CallableResponse} from '@ledger/api';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
 import type {Dependencies} from '../dependencies';
 import {
   readMembership,
@@ -12,6 +9,9 @@ import {
 import {runFundTransaction} from '../funds/fundTransaction';
 import {replaceInviteCode} from '../funds/inviteCodes';
 import {writeMembershipChange} from '../funds/writeMemberships';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 
 /** Also replaces the invite code. Does nothing if the member is already removed. */
 export async function removeMember(

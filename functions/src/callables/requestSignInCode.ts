@@ -1,11 +1,11 @@
 import * as logger from 'firebase-functions/logger';
 import type {CallableResponse} from '@ledger/api';
 import {isPlainObject} from '@ledger/documents/parseDocument';
-import type {Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
-import {createRefusal} from '../calls/refusals';
-import {reserveAttempt} from '../calls/reserveAttempt';
 import type {Dependencies} from '../dependencies';
+import {reserveAttempt} from '../rateLimits/reserveAttempt';
+import type {Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
+import {createRefusal} from '../requests/refusals';
 import {composeSignInMail} from '../signIn/composeSignInMail';
 import {storeSignInCode} from '../signIn/signInCodes';
 import {generateCode} from '../common/generateCode';

@@ -1,6 +1,4 @@
 import type {CallableResponse} from '@ledger/api';
-import {requireUserId, type Caller} from '../calls/caller';
-import {parseRequest} from '../calls/parseRequest';
 import type {Dependencies} from '../dependencies';
 import {
   requireActiveFund,
@@ -9,6 +7,8 @@ import {
 } from '../funds/access';
 import {runFundTransaction} from '../funds/fundTransaction';
 import {writeMembershipChange} from '../funds/writeMemberships';
+import {requireUserId, type Caller} from '../requests/caller';
+import {parseRequest} from '../requests/parseRequest';
 
 /** Does nothing if the caller is already an ordinary member. */
 export async function stepDown(

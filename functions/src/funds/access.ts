@@ -2,8 +2,8 @@ import type {Fund} from '@ledger/documents/funds';
 import type {Membership} from '@ledger/documents/people';
 import {isLastOrganizer} from '@ledger/recording/roles';
 import {toMembership} from '@ledger/documents/snapshots';
-import {createRefusal} from '../calls/refusals';
 import {getMembershipsRef} from '../firestore/references';
+import {createRefusal} from '../requests/refusals';
 import type {FundContext} from './fundTransaction';
 
 export async function readMembership(

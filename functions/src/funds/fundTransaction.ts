@@ -6,9 +6,9 @@ import type {
 import type {Fund} from '@ledger/documents/funds';
 import {computeFundId} from '@ledger/integrity/hash';
 import {toFund} from '@ledger/documents/snapshots';
-import {createRefusal} from '../calls/refusals';
 import {getFundRef} from '../firestore/references';
 import {KeyedMutex} from '../common/KeyedMutex';
+import {createRefusal} from '../requests/refusals';
 
 /** An open transaction, and the fund as that transaction read it. */
 export interface FundContext {

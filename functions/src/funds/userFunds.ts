@@ -6,9 +6,9 @@ import {
 } from 'firebase-admin/firestore';
 import {COLLECTIONS} from '@ledger/documents/collections';
 import {LIMITS} from '@ledger/limits';
-import {createRefusal} from '../calls/refusals';
 import {readExistingDocuments} from '../firestore/readExistingDocuments';
 import {getUsersRef} from '../firestore/references';
+import {createRefusal} from '../requests/refusals';
 
 /**
  * The query runs outside `transaction`, so it takes no lock on the collection

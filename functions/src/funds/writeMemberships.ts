@@ -1,8 +1,8 @@
 import {LIMITS} from '@ledger/limits';
 import type {Membership} from '@ledger/documents/people';
-import {createRefusal} from '../calls/refusals';
 import {getMembershipsRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
+import {createRefusal} from '../requests/refusals';
 import type {FundContext} from './fundTransaction';
 import {incrementJoinCount} from './userFunds';
 import {writeSettingsEntry} from './writeEntries';

@@ -1,7 +1,7 @@
 import {createUuid} from '@ledger/ids';
-import type {RateLimitName} from '../../../functions/src/calls/rateLimits';
 import {computeHmac} from '../../../functions/src/common/hmac';
 import {getRateLimitRef} from '../../../functions/src/firestore/references';
+import type {RateLimitName} from '../../../functions/src/rateLimits/rateLimits';
 import {clock, dependencies} from './host';
 import {createArray} from './outcomes';
 

@@ -6,10 +6,10 @@ import type {CallableName} from '@ledger/api';
 import {DEVELOPMENT_KEYS} from '../../../dev/backend/settings';
 import type {Session} from '../../../dev/client/sessions';
 import {CALLABLE_HANDLERS} from '../../../functions/src/callables';
-import type {Caller} from '../../../functions/src/calls/caller';
 import type {Dependencies} from '../../../functions/src/dependencies';
 import {parseKeys} from '../../../functions/src/keys';
 import type {MailMessage} from '../../../functions/src/mail/Mailer';
+import type {Caller} from '../../../functions/src/requests/caller';
 // Throws unless the test runner has pointed this process at the emulators.
 import '../../support/ports';
 

@@ -7,12 +7,12 @@ import {
 import {getRateLimitRef} from '../firestore/references';
 import type {Dependencies} from '../dependencies';
 import {computeHmac} from '../common/hmac';
+import {createRefusal} from '../requests/refusals';
 import {
   getRetentionMs,
   getRetryAfterSeconds,
   type RateLimitName,
 } from './rateLimits';
-import {createRefusal} from './refusals';
 
 interface Attempt {
   id: string;
