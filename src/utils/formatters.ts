@@ -28,7 +28,6 @@ export interface Formatters {
   formatPercent(ratio: number): string;
   /** Takes `YYYY-MM-DD` and shows the same date in every time zone. */
   formatCalendarDate(calendarDate: string): string;
-  formatDate(timestamp: number): string;
   /** "Today", "Yesterday", or the weekday and date, with the year if it differs. */
   formatDayHeading(timestamp: number, now?: number): string;
   formatTime(timestamp: number): string;
@@ -42,9 +41,6 @@ const DAY_OPTIONS = {weekday: 'long', day: 'numeric', month: 'long'} as const;
 
 // A tampered record can hold an invalid date, on which Intl throws.
 const INVALID_DATE_TEXT = '—';
-
-// Offsets binary rounding error: 0.29 * 100 is 28.999999999999996.
-const PERCENT_TOLERANCE = 1e-13;
 
 function getDateLocale({language, deviceLocale}: FormatterOptions): string {
   const region = getRegionSubtag(deviceLocale);
@@ -73,11 +69,9 @@ function createLocalFormatter(
     formatUtc(subMinutes(timestamp, new Date(timestamp).getTimezoneOffset()));
 }
 
-function getSignPrefix(amountMinor: number): string {
-  if (amountMinor === 0) {
-    return '';
-  }
-  return amountMinor > 0 ? '+' : '−';
+function toWholePercent(ratio: number): number {
+  // 15 digits exclude binary rounding error: 0.29 * 100 is 28.999999999999996.
+  return Math.floor(Number((ratio * 100).toPrecision(15)));
 }
 
 export function createFormatters(options: FormatterOptions): Formatters {
@@ -116,14 +110,11 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatMoney: (amountMinor, currency) =>
       formatMoney(amountMinor, currency, locale),
     formatSignedMoney: (amountMinor, currency) =>
-      getSignPrefix(amountMinor) +
-      formatMoney(Math.abs(amountMinor), currency, locale),
+      (amountMinor > 0 ? '+' : '') + formatMoney(amountMinor, currency, locale),
     formatNumber: value => numberFormat.format(value),
-    formatPercent: ratio =>
-      percentFormat.format(Math.floor(ratio * 100 + PERCENT_TOLERANCE) / 100),
+    formatPercent: ratio => percentFormat.format(toWholePercent(ratio) / 100),
     formatCalendarDate: calendarDate =>
       formatUtcDate(new Date(`${calendarDate}T00:00:00Z`)),
-    formatDate: createLocalFormatter(dateLocale, DATE_OPTIONS),
     formatDayHeading,
     formatTime: createLocalFormatter(dateLocale, TIME_OPTIONS),
     formatDateTime: createLocalFormatter(dateLocale, {

@@ -23,6 +23,7 @@ test.each([
   [1 - 1e-14, '99%'],
   [1, '100%'],
   [1.5, '150%'],
+  [16.08, '1,608%'],
 ])('formatPercent formats %d as %s', (ratio, expected) => {
   expect(english.formatPercent(ratio)).toBe(expected);
 });
