@@ -9,9 +9,6 @@ import type {SheetContext} from './types';
 const TERMINAL_COLOR_CODES = /\p{Cc}\[[\d;]*m/gu;
 const INVISIBLE_MARKS = /[\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
-const FORMULA = /^[=+\-@＝＋－＠]/;
-/** A spreadsheet drops the zeros of "0012", rounds long numbers and makes "2-1" a date. */
-const CONVERTIBLE_TEXT = /^(?:0\d+|\d{12,}|\d+(?:[-/:.,e]\d+)+)$/i;
 /** Larger exponents are refused: spreadsheets drop digits when they write them. */
 const SCIENTIFIC_NOTATION = /^(-?\d)(?:[.,](\d+))?e\+0?(\d)$/i;
 const PHONE_OR_ACCOUNT_NUMBER = /^(?:0\d{5,}|\+\d{9,}|\d{11,})$/;
@@ -24,21 +21,6 @@ export function cleanCell(text: string): string {
       .replace(INVISIBLE_MARKS, '')
       .replace(SPACES_AND_CONTROLS, ' '),
   ).normalize('NFC');
-}
-
-/** Ignores leading apostrophes, so that `unescapeText` is an exact inverse. */
-function needsEscaping(text: string): boolean {
-  const bareText = text.replace(/^'+/, '');
-  return FORMULA.test(bareText) || CONVERTIBLE_TEXT.test(bareText);
-}
-
-/** Prefixes an apostrophe to text that a spreadsheet would evaluate or convert. */
-export function escapeText(text: string): string {
-  return needsEscaping(text) ? `'${text}` : text;
-}
-
-export function unescapeText(text: string): string {
-  return needsEscaping(text) ? text.replace(/^'/, '') : text;
 }
 
 function expandScientificNotation(text: string): string {

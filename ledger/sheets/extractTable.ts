@@ -1,6 +1,7 @@
 import type {MoneyType} from '../documents/entries';
+import {isAmountColumn} from './amountColumns';
 import {isAmountLike} from './cells';
-import {detectColumns, isAmountColumn} from './detectColumns';
+import {detectColumns} from './detectColumns';
 import type {Sheet, SheetContext, SheetRecord, SkippedRow} from './types';
 import {
   isExactHeader,

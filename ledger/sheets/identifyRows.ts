@@ -31,7 +31,7 @@ function getContentKey(row: SheetRow): string {
 }
 
 /**
- * Pass every row of the sheet, ticked or not: identical rows are told apart by
+ * Pass every row of the sheet, selected or not: identical rows are told apart by
  * their occurrence number, which must not depend on the selection.
  */
 export function identifyRows(

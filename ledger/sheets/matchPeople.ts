@@ -8,7 +8,7 @@ export interface NamedPerson {
   displayName: string;
 }
 
-export interface FundPeople {
+export interface KnownPeople {
   fundId: string;
   /** Members and guests, including linked guests and those only in the queue. */
   people: readonly NamedPerson[];
@@ -32,7 +32,7 @@ function groupIdsByName(people: readonly NamedPerson[]): Map<string, string[]> {
 /** Returns a function that finds a row's giver in the fund, or derives a new guest. */
 export function createPersonMatcher(
   rows: readonly SheetRow[],
-  {fundId, people, links}: FundPeople,
+  {fundId, people, links}: KnownPeople,
 ): (row: SheetRow) => MatchedPerson | 'ambiguousName' {
   const namesById = new Map(
     people.map(({id, displayName}) => [id, displayName]),

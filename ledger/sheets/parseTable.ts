@@ -1,5 +1,5 @@
+import {isAmountColumn} from './amountColumns';
 import {isAmountLike, isTrueForMost} from './cells';
-import {isAmountColumn} from './detectColumns';
 import {extractTable, findHeader} from './extractTable';
 import {splitRecords} from './splitRecords';
 import type {Sheet, SheetContext, SheetRecord} from './types';

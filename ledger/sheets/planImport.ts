@@ -5,13 +5,13 @@ import {LIMITS} from '../limits';
 import type {IdentifiedRow} from './identifyRows';
 import {
   createPersonMatcher,
-  type FundPeople,
+  type KnownPeople,
   type MatchedPerson,
   type NamedPerson,
 } from './matchPeople';
 import type {SheetProblem, SheetRow, SkippedRow} from './types';
 
-export interface ImportTarget extends FundPeople {
+export interface ImportTarget extends KnownPeople {
   /** Of every entry in the fund's ledger and every draft in its queue. */
   clientIds: ReadonlySet<string>;
   /** Includes pending drafts. */
@@ -88,7 +88,7 @@ export function planImport(
   return plan;
 }
 
-/** What Confirm records for the ticked rows. Cheap enough to run on every tick. */
+/** What Confirm records for `selectedRows`. Cheap enough to run on each change of selection. */
 export function summarizeImport(
   selectedRows: readonly PlannedRow[],
   target: ImportTarget,

@@ -2,8 +2,8 @@ import {MONEY_TYPES, type MoneyType} from '../documents/entries';
 import {getDecimalCount} from '../money/currencies';
 import type {DecimalMark} from '../money/formatMoney';
 import type {AmountError} from '../money/parseAmount';
+import {hasOtherCurrency, isAmountColumn} from './amountColumns';
 import {isTrueForMost, parseAmountCell} from './cells';
-import {hasOtherCurrency, isAmountColumn} from './detectColumns';
 import type {
   ColumnMeaning,
   Sheet,

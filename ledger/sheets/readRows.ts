@@ -1,8 +1,8 @@
 import type {CalendarDate} from '../calendar';
 import type {MoneyType} from '../documents/entries';
 import {matchCurrencySign} from '../money/currencySigns';
+import {isAmountColumn} from './amountColumns';
 import {buildRow, type Fields} from './buildRow';
-import {isAmountColumn} from './detectColumns';
 import {parseDate, type DateCandidates} from './parseDate';
 import {createAmountReader, type CellAmount} from './readAmounts';
 import {

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import {cleanCell, unescapeText} from './cells';
+import {cleanCell} from './cells';
+import {unescapeText} from './escaping';
 import type {SheetRecord} from './types';
 
 interface SplitText {

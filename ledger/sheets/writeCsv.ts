@@ -10,7 +10,8 @@ import {
   getMoneyEffect,
   indexReversals,
 } from '../queries/totals';
-import {cleanCell, escapeText} from './cells';
+import {cleanCell} from './cells';
+import {escapeText} from './escaping';
 
 const COLUMNS = [
   'seq',
