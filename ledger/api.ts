@@ -16,6 +16,9 @@ import {
 import type {Terms} from './documents/funds';
 import {LIMITS} from './limits';
 
+/** The default region of Cloud Functions, which the server does not override. */
+export const FUNCTIONS_REGION = 'us-central1';
+
 export const RESEND_DELAY_SECONDS = 30;
 
 /** A refused call carries one of these in `details.reason`. */

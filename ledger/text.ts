@@ -1,6 +1,7 @@
 const SURROGATE_PAIR_OR_HALF =
   /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const INVISIBLE_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const NON_ASCII = /[\u0080-\uffff]/g;
 
 // The code point of zero in each script that phone keyboards type digits in.
@@ -44,6 +45,13 @@ export function toAsciiDigits(text: string): string {
     );
     return zero === undefined ? character : String(codePoint - zero);
   });
+}
+
+/** NFKC text with ASCII digits, and without the direction marks that Intl adds. */
+export function normalizeAmountText(text: string): string {
+  return toAsciiDigits(text.normalize('NFKC'))
+    .replace(INVISIBLE_MARKS, '')
+    .trim();
 }
 
 /** Reduces a typed or pasted sign-in or invite code to its ASCII digits. */

@@ -1,9 +1,7 @@
 import {readFileSync, statSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
-import {createInstance} from 'i18next';
 import * as v from 'valibot';
-import {sheetImport} from '@constants/languages/en/sheetImport';
 import {toCalendarDate} from '@ledger/calendar';
 import {MONEY_TYPES} from '@ledger/documents/entries';
 import {LIMITS} from '@ledger/limits';
@@ -11,7 +9,11 @@ import {isCurrencyCode} from '@ledger/money/currencies';
 import {parseSheet} from '@ledger/sheets/parseSheet';
 import {readRows} from '@ledger/sheets/readRows';
 import {DATE_ORDERS, type SheetProblem} from '@ledger/sheets/types';
-import {describeSheetProblem} from '@utils/describeSheetProblem';
+import {
+  describeSheetProblem,
+  describeSkipReason,
+} from '@utils/describeSheetProblem';
+import {createI18n} from '@utils/i18n';
 
 const USAGE =
   'Usage: npm run -s import:preview -- FILE --currency EUR --locale en-US ' +
@@ -43,19 +45,14 @@ const optionsSchema = v.object(
   USAGE,
 );
 
-const i18n = createInstance();
-void i18n.init({
-  lng: 'en',
-  resources: {en: {translation: {sheetImport}}},
-  interpolation: {escapeValue: false},
-});
+const {t} = createI18n('en');
 
 function createProblemError(
   problem: SheetProblem,
   location: {line?: number; text?: string} = {},
   details: string[] = [],
 ): Error {
-  const message = describeSheetProblem(problem, i18n.t, location);
+  const message = describeSheetProblem(problem, t, location);
   return new Error([message, ...details].join('\n'));
 }
 
@@ -108,7 +105,7 @@ function printPreview(): void {
   }
   const skipped = reading.skipped.map(({line, reason}) => ({
     line,
-    reason: sheetImport.skipReasons[reason],
+    reason: describeSkipReason(reason, t),
   }));
   if (reading.problem) {
     const details = skipped

@@ -1,13 +1,12 @@
 import type * as v from 'valibot';
-import type {
-  CallableName,
-  CallableResponse,
-  Refusal,
-  REQUEST_SCHEMAS,
+import {
+  FUNCTIONS_REGION,
+  type CallableName,
+  type CallableResponse,
+  type Refusal,
+  type REQUEST_SCHEMAS,
 } from '@ledger/api';
 import {getLoopbackUrl, PROJECT_ID, type Ports} from '../ports';
-
-const REGION = 'us-central1';
 
 interface ErrorBody {
   status: string;
@@ -51,7 +50,7 @@ export function createCallableClient(
     headers,
   ) => {
     const response = await fetch(
-      `${getLoopbackUrl(ports.functions)}/${PROJECT_ID}/${REGION}/${name}`,
+      `${getLoopbackUrl(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`,
       {
         method: 'POST',
         headers: {

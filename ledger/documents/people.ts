@@ -69,8 +69,11 @@ export interface Person {
   formerNames: readonly string[];
 }
 
-export function listPeople({memberships, guests}: FundPeople): Person[] {
-  return [
+export function indexPeople({
+  memberships,
+  guests,
+}: FundPeople): ReadonlyMap<string, Person> {
+  const people = [
     ...memberships.map(({userId, displayName, role, status}): Person => ({
       id: userId,
       displayName,
@@ -79,4 +82,5 @@ export function listPeople({memberships, guests}: FundPeople): Person[] {
     })),
     ...guests.map((guest): Person => ({...guest, kind: 'guest'})),
   ];
+  return new Map(people.map(person => [person.id, person]));
 }

@@ -1,4 +1,4 @@
-import {toAsciiDigits} from '../text';
+import {normalizeAmountText} from '../text';
 import {isCurrencyCode} from './currencies';
 import {formatMoney} from './formatMoney';
 
@@ -72,8 +72,8 @@ const CODES_BY_SIGN = new Map(
 );
 
 function normalizeSign(text: string): string {
-  return toAsciiDigits(text.normalize('NFKC'))
-    .replace(/[\d\s.,\u066B\u061C\u200B-\u200F\u202A-\u202E]/g, '')
+  return normalizeAmountText(text)
+    .replace(/[\d\s.,\u066B]/g, '')
     .toLowerCase();
 }
 

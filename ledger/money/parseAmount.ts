@@ -1,5 +1,5 @@
 import {LIMITS} from '../limits';
-import {toAsciiDigits} from '../text';
+import {normalizeAmountText} from '../text';
 import {getDecimalCount} from './currencies';
 import {matchCurrencySign} from './currencySigns';
 import {getDecimalMark, type DecimalMark} from './formatMoney';
@@ -30,7 +30,6 @@ interface Digits {
 }
 
 const MAX_TEXT_LENGTH = 100;
-const INVISIBLE_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 /** "1,000/=", "500/-" and "40,-" all mean a whole amount. */
 const WHOLE_AMOUNT_SUFFIX = /(\d)(?:\s*\/[=-]|[.,][-–]{1,2})/;
 /** The point of "Rs.500" or "S/.500" is not a decimal mark. */
@@ -108,9 +107,7 @@ export function parseSignedAmount(
   text: string,
   options: AmountOptions,
 ): AmountResult {
-  const normalized = toAsciiDigits(text.normalize('NFKC'))
-    .replace(INVISIBLE_MARKS, '')
-    .trim();
+  const normalized = normalizeAmountText(text);
   if (normalized === '') {
     return refuseAmount('empty');
   }

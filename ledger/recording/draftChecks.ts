@@ -12,6 +12,7 @@ import {getEntryDate} from '../queries/entryDates';
 import type {FundDetails} from '../documents/funds';
 import {resolvePersonId, type PersonLinks} from '../queries/links';
 import type {Membership, Person} from '../documents/people';
+import {computeOverspentBalance} from './overspend';
 import {canCommitDraft} from './roles';
 import {foldText} from '../text';
 import {getBalanceChange} from '../queries/totals';
@@ -85,8 +86,10 @@ export function getOverspentBalance(
       ? undefined
       : findEntry(entries, draft.correctsSeq);
   const reversedChange = original ? getBalanceChange(original, entries) : 0;
-  const balance = remainingMinor - reversedChange - draft.amountMinor;
-  return balance < 0 && balance < remainingMinor ? balance : null;
+  return computeOverspentBalance(
+    remainingMinor,
+    -reversedChange - draft.amountMinor,
+  );
 }
 
 function hasSameParty(

@@ -2,6 +2,7 @@ import type {NewDraft} from '../recording/drafts';
 import type {MoneyType} from '../documents/entries';
 import {isGuestId} from '../ids';
 import {LIMITS} from '../limits';
+import {computeOverspentBalance} from '../recording/overspend';
 import type {IdentifiedRow} from './identifyRows';
 import {
   createPersonMatcher,
@@ -120,12 +121,14 @@ export function summarizeImport(
   }
   const changeMinor =
     totals.contribution.amountMinor - totals.spending.amountMinor;
-  const balance = target.remainingMinor + changeMinor;
   return {
     drafts: selectedRows.map(({draft}) => draft),
     newPeople: [...newPeople.values()],
     totals,
-    overspentBalance: changeMinor < 0 && balance < 0 ? balance : null,
+    overspentBalance: computeOverspentBalance(
+      target.remainingMinor,
+      changeMinor,
+    ),
     problem,
   };
 }

@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 import type {CalendarDate} from '@ledger/calendar';
 import {replayLinks, type PersonLinks} from '@ledger/queries/links';
 import {
-  listPeople,
+  indexPeople,
   type FundPeople,
   type Person,
 } from '@ledger/documents/people';
@@ -40,9 +40,7 @@ export function prepareReport(
   t: TFunction,
   formatters: Formatters,
 ): ReportData {
-  const peopleById = new Map(
-    listPeople(people).map(person => [person.id, person]),
-  );
+  const peopleById = indexPeople(people);
   const sums = sumEntries(entries);
   const links = replayLinks(entries);
   return {

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
-import type {SheetProblem} from '@ledger/sheets/types';
+import {MAX_LENGTH} from '@ledger/limits';
+import type {SheetProblem, SkipReason} from '@ledger/sheets/types';
 
 /** Only some messages quote the `line` and `text` at fault. */
 export function describeSheetProblem(
@@ -8,4 +9,8 @@ export function describeSheetProblem(
   {line = 0, text = ''}: {line?: number; text?: string} = {},
 ): string {
   return t(`sheetImport.problems.${problem}`, {line, text});
+}
+
+export function describeSkipReason(reason: SkipReason, t: TFunction): string {
+  return t(`sheetImport.skipReasons.${reason}`, MAX_LENGTH);
 }

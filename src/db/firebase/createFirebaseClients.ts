@@ -4,9 +4,8 @@ import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
 import {getFirestore} from 'firebase/firestore';
 import {getFirestore as getFirestoreLite} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
+import {FUNCTIONS_REGION} from '@ledger/api';
 import type {FirebaseClients} from './FirebaseClients';
-
-const FUNCTIONS_REGION = 'us-central1';
 
 export function createFirebaseClients(settings: {
   firebase: FirebaseOptions & {projectId: string};

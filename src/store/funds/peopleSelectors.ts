@@ -1,10 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getChangedGuest} from '@ledger/recording/draftEffects';
 import {
-  listPeople,
+  indexPeople,
   type Guest,
   type Membership,
-  type Person,
   type Role,
 } from '@ledger/documents/people';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
@@ -52,8 +51,5 @@ const selectGuestsWithPending = createSelector(
 /** Members and guests by id, including guests that pending drafts add or rename. */
 export const selectPeople = createSelector(
   [selectMemberships, selectGuestsWithPending],
-  (memberships, guests): ReadonlyMap<string, Person> =>
-    new Map(
-      listPeople({memberships, guests}).map(person => [person.id, person]),
-    ),
+  (memberships, guests) => indexPeople({memberships, guests}),
 );

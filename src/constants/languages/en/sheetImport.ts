@@ -165,11 +165,12 @@ export const sheetImport = {
     missingName: 'No name',
     ambiguousName:
       'Several people have this name. Rename one, or add this entry by hand.',
-    nameTooLong: 'The name is longer than 40 characters',
-    recipientTooLong: 'The recipient is longer than 80 characters',
-    memoTooLong: 'The memo is longer than 140 characters',
-    categoryTooLong: 'The category is longer than 40 characters',
-    receiptNoteTooLong: 'The receipt note is longer than 280 characters',
+    nameTooLong: 'The name is longer than {{displayName}} characters',
+    recipientTooLong: 'The recipient is longer than {{recipient}} characters',
+    memoTooLong: 'The memo is longer than {{memo}} characters',
+    categoryTooLong: 'The category is longer than {{category}} characters',
+    receiptNoteTooLong:
+      'The receipt note is longer than {{receiptNote}} characters',
   },
   // An exported CSV is imported by these words: see ledger/sheets/vocabulary.ts.
   csv: {

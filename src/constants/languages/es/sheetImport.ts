@@ -167,11 +167,12 @@ export const sheetImport: Translation<typeof english> = {
     missingName: 'Sin nombre',
     ambiguousName:
       'Varias personas se llaman así. Cambia el nombre de una o añade este movimiento a mano.',
-    nameTooLong: 'El nombre tiene más de 40 caracteres',
-    recipientTooLong: 'El destinatario tiene más de 80 caracteres',
-    memoTooLong: 'La nota tiene más de 140 caracteres',
-    categoryTooLong: 'La categoría tiene más de 40 caracteres',
-    receiptNoteTooLong: 'La nota del recibo tiene más de 280 caracteres',
+    nameTooLong: 'El nombre tiene más de {{displayName}} caracteres',
+    recipientTooLong: 'El destinatario tiene más de {{recipient}} caracteres',
+    memoTooLong: 'La nota tiene más de {{memo}} caracteres',
+    categoryTooLong: 'La categoría tiene más de {{category}} caracteres',
+    receiptNoteTooLong:
+      'La nota del recibo tiene más de {{receiptNote}} caracteres',
   },
   csv: {
     columns: {

@@ -2,6 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/molecules/ListRow';
 import type {SkippedRow} from '@ledger/sheets/types';
+import {describeSkipReason} from '@utils/describeSheetProblem';
 import {joinParts} from '@utils/joinParts';
 
 /** More than two lines can show. A source line can be 2 MB long. */
@@ -22,7 +23,7 @@ export const SkippedLine = memo(function SkippedLineView({
       titleLineCount={2}
       subtitle={joinParts([
         t('sheetImport.preview.line', {line}),
-        t(`sheetImport.skipReasons.${reason}`),
+        describeSkipReason(reason, t),
       ])}
     />
   );
