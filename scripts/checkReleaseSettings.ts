@@ -2,6 +2,7 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {parseEnv} from 'node:util';
 import {parseReleaseSettings} from '@services/settings/parseReleaseSettings';
+import {getErrorMessage} from './commandLine';
 
 // react-native-config selects its file the same way.
 const settingsPath = process.env.ENVFILE || '.env';
@@ -13,6 +14,6 @@ try {
   parseReleaseSettings(parseEnv(readFileSync(settingsPath, 'utf8')));
 } catch (error) {
   // Xcode lists lines that start with "error:" as build errors.
-  console.error(`error: ${error instanceof Error ? error.message : error}`);
+  console.error(`error: ${getErrorMessage(error)}`);
   process.exitCode = 1;
 }

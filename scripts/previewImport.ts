@@ -1,5 +1,4 @@
 import {readFileSync, statSync} from 'node:fs';
-import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import * as v from 'valibot';
 import {toCalendarDate} from '@ledger/calendar';
@@ -14,6 +13,7 @@ import {
   describeSkipReason,
 } from '@utils/describeSheetProblem';
 import {createI18n} from '@utils/i18n';
+import {getErrorMessage, resolvePathArgument} from './commandLine';
 
 const USAGE =
   'Usage: npm run -s import:preview -- FILE --currency EUR --locale en-US ' +
@@ -57,8 +57,7 @@ function createProblemError(
 }
 
 function readSheetText(filePath: string): string {
-  // INIT_CWD is the directory that npm was called from.
-  const absolutePath = resolve(process.env.INIT_CWD ?? '', filePath);
+  const absolutePath = resolvePathArgument(filePath);
   if (statSync(absolutePath).size > LIMITS.sheetBytes) {
     throw createProblemError('tooLarge');
   }
@@ -126,6 +125,6 @@ function printPreview(): void {
 try {
   printPreview();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(getErrorMessage(error));
   process.exitCode = 1;
 }

@@ -1,5 +1,4 @@
 import {readFileSync} from 'node:fs';
-import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import type {Fault} from '@ledger/integrity/faults';
 import {formatFingerprint} from '@ledger/integrity/hash';
@@ -7,6 +6,7 @@ import {formatMoney} from '@ledger/money/formatMoney';
 import {parseRecord} from '@ledger/integrity/record';
 import {computeTotals} from '@ledger/queries/totals';
 import {verifyFund} from '@ledger/integrity/verify';
+import {getErrorMessage, resolvePathArgument} from './commandLine';
 
 const USAGE =
   'Usage: npm run -s verify -- FILE [--checkpoint SEQ:HASH] [--json]';
@@ -25,10 +25,6 @@ function describeFault({kind, firstBadSeq}: Fault): string {
     : `Broken (${kind}): entry #${firstBadSeq} ${FAULT_DESCRIPTIONS[kind]}.`;
 }
 
-function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
 function parseCheckpoint(text: string): {seq: number; hash: string} {
   const [, seq, hash] =
     /^(\d+):([0-9a-f]{64})$/.exec(text.trim().toLowerCase()) ?? [];
@@ -41,8 +37,7 @@ function parseCheckpoint(text: string): {seq: number; hash: string} {
 }
 
 function readRecord(filePath: string): ReturnType<typeof parseRecord> {
-  // npm runs scripts in the project root and keeps the caller's directory in INIT_CWD.
-  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', filePath));
+  const bytes = readFileSync(resolvePathArgument(filePath));
   try {
     return parseRecord(new TextDecoder().decode(bytes));
   } catch (error) {

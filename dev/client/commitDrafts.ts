@@ -1,14 +1,11 @@
-import type {NewDraft} from '@ledger/recording/drafts';
+import type {DistributiveOmit, NewDraft} from '@ledger/recording/drafts';
 import type {Entry} from '@ledger/documents/entries';
 import {createUuid} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
+import {splitIntoChunks} from '@utils/splitIntoChunks';
 import type {Session} from './sessions';
 
-type WithoutClientId<Union> = Union extends unknown
-  ? Omit<Union, 'clientId'>
-  : never;
-
-export type DraftInput = WithoutClientId<NewDraft> & {
+export type DraftInput = DistributiveOmit<NewDraft, 'clientId'> & {
   clientId?: string;
   createdAt?: number;
 };
@@ -19,14 +16,13 @@ export async function commitDrafts(
   fundId: string,
   inputs: DraftInput[],
 ): Promise<Entry[]> {
-  const unsentDrafts = inputs.map(input => ({
+  const allDrafts = inputs.map(input => ({
     clientId: createUuid(),
     createdAt: Date.now(),
     ...input,
   }));
   const entries: Entry[] = [];
-  while (unsentDrafts.length > 0) {
-    const drafts = unsentDrafts.splice(0, LIMITS.draftsPerCommit);
+  for (const drafts of splitIntoChunks(allDrafts, LIMITS.draftsPerCommit)) {
     const {results} = await actor.call('commitEntry', {
       fundId,
       actorId: actor.userId,

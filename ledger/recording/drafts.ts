@@ -77,12 +77,12 @@ export type Draft = v.InferOutput<typeof draftSchema>;
 export type MoneyDraft = Extract<Draft, {amountMinor: number}>;
 export type SettingsDraft = Extract<Draft, {type: 'settings'}>;
 
-type OmitFromEach<Union, Key extends string> = Union extends unknown
+export type DistributiveOmit<Union, Key extends string> = Union extends unknown
   ? Omit<Union, Key>
   : never;
 
 /** A draft before the queue assigns its `createdAt`. Optional fields may be absent. */
-export type NewDraft = OmitFromEach<
+export type NewDraft = DistributiveOmit<
   v.InferInput<typeof draftSchema>,
   'createdAt'
 >;
