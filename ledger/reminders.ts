@@ -11,7 +11,7 @@ const REMINDER_HOUR = 9;
 // Android holds 50 scheduled notifications for an app, and iOS 64.
 const MAX_SCHEDULED_COUNT = 50;
 
-export interface Reminder {
+interface Reminder {
   fundId: string;
   fundName: string;
   deadline: CalendarDate;

@@ -5,7 +5,7 @@ import {parseFundHeader, type FundHeader} from '../documents/funds';
 const RECORD_FORMAT = 'tallypot-record';
 const RECORD_VERSION = 1;
 
-export interface FundRecord {
+interface FundRecord {
   fund: FundHeader;
   people: readonly {id: string; displayName: string}[];
   entries: readonly Entry[];

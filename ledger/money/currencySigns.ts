@@ -2,7 +2,7 @@ import {normalizeAmountText} from '../text';
 import {isCurrencyCode} from './currencies';
 import {formatMoney} from './formatMoney';
 
-export type CurrencyMatch = 'same' | 'other' | 'unknown';
+type CurrencyMatch = 'same' | 'other' | 'unknown';
 
 const DOLLARS =
   'AUD BBD BMD BND BSD BZD CAD FJD GYD HKD JMD KYD LRD NAD NZD SBD SGD SRD TTD TWD USD XCD';

@@ -3,7 +3,7 @@ import {hasLetter, isAmountLike} from './cells';
 import type {SheetContext} from './types';
 import {isSummaryLabel, matchStatus, matchType} from './vocabulary';
 
-export interface SplitLine {
+interface SplitLine {
   amount: string;
   /** The text around the amount, in order. */
   phrases: string[];

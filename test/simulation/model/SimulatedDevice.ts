@@ -36,10 +36,6 @@ export class SimulatedDevice {
     this.auth = new SimulatedAuth(userId, faults);
   }
 
-  get isRunning() {
-    return this.process !== null;
-  }
-
   get app() {
     if (!this.process) {
       throw new Error('The app is not running');

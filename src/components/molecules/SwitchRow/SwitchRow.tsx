@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
-import {Row, type RowProps} from '@components/atoms/Row';
+import {Row} from '@components/atoms/Row';
 import {Text} from '@components/atoms/Text';
 import {MIN_TOUCH_SIZE, SPACING} from '@constants/theme';
 import {useTheme} from '@hooks/useTheme';
 
-interface SwitchRowProps extends Pick<RowProps, 'first' | 'last' | 'disabled'> {
+interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;
@@ -18,25 +18,19 @@ export function SwitchRow({
   description,
   value,
   onChange,
-  disabled,
-  ...rowProps
 }: SwitchRowProps): ReactElement {
   const {colors} = useTheme();
   return (
-    <Row {...rowProps}>
+    <Row>
       {/* Extends the touch target; screen readers use the switch itself. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
-        disabled={disabled}
         onPress={() => onChange(!value)}
         testID="switch-frame"
         style={styles.frame}>
         <View style={styles.labels}>
-          <Text
-            aria-hidden
-            variant="bodyStrong"
-            color={disabled ? 'muted' : 'text'}>
+          <Text aria-hidden variant="bodyStrong">
             {label}
           </Text>
           {description ? (
@@ -50,7 +44,6 @@ export function SwitchRow({
           accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
-          disabled={disabled}
           color={colors.moneyIn}
           style={styles.switch}
         />

@@ -9,7 +9,7 @@ import {DatePicker, type DatePickerProps} from '../DatePicker';
 
 interface DateFieldProps
   extends
-    Pick<SelectFieldProps, 'error' | 'hint' | 'placeholder' | 'disabled'>,
+    Pick<SelectFieldProps, 'error'>,
     Omit<DatePickerProps, 'visible' | 'onClose'> {
   /** Shows a button that calls `onChange` with an empty string. */
   clearable?: boolean;
@@ -22,8 +22,7 @@ export function DateField({
   min,
   max,
   clearable = false,
-  placeholder,
-  ...fieldProps
+  error,
 }: DateFieldProps): ReactElement {
   const {t} = useTranslation();
   const {formatCalendarDate} = useFormatters();
@@ -31,11 +30,11 @@ export function DateField({
   return (
     <>
       <SelectField
-        {...fieldProps}
         label={label}
+        error={error}
         icon="calendar"
         value={value && formatCalendarDate(value)}
-        placeholder={placeholder ?? t('common.selectDate')}
+        placeholder={t('common.selectDate')}
         onPress={() => setIsOpen(true)}
         onClear={clearable ? () => onChange('') : undefined}
       />
