@@ -5,7 +5,7 @@ import {useConfirm} from './useConfirm';
 
 /**
  * Asks before the screen closes with unsaved input. Call the returned function
- * after a save, to leave without the question.
+ * after a save, to leave without the dialog.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const {t} = useTranslation();

@@ -20,7 +20,7 @@ function runPreview(content: string | Buffer, ...extraArguments: string[]) {
 afterAll(() => rmSync(inputDirectory, {recursive: true}));
 
 describe('npm run import:preview', () => {
-  it('prints rows and skipped lines as JSON', () => {
+  test('prints rows and skipped lines as JSON', () => {
     const {stdout} = runPreview(
       'Name,Amount\nShop,5\nTotal,5',
       '--type',
@@ -40,7 +40,7 @@ describe('npm run import:preview', () => {
     });
   });
 
-  it("exits 1 with the app's message for undecodable text", () => {
+  test("exits 1 with the app's message for undecodable text", () => {
     expect(runPreview(Buffer.from('José,5', 'latin1'))).toMatchObject({
       status: 1,
       stdout: '',
@@ -48,7 +48,7 @@ describe('npm run import:preview', () => {
     });
   });
 
-  it('names the line and value of an ambiguous date', () => {
+  test('names the line and value of an ambiguous date', () => {
     expect(runPreview('Date,Name,Amount\n01/02/2026,Ana,5')).toMatchObject({
       status: 1,
       stderr: expect.stringContaining('01/02/2026 on line 2'),

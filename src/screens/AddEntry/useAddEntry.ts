@@ -37,7 +37,7 @@ function revealPersonError(errors: FieldErrors<EntryFormValues>): void {
   }
 }
 
-interface AddEntryModel extends EntryFormProps {
+interface AddEntryState extends EntryFormProps {
   correctsSeq: number | null;
   personPicker: PersonPickerState;
   setPersonPicker(state: PersonPickerState): void;
@@ -47,7 +47,7 @@ interface AddEntryModel extends EntryFormProps {
   saveAndContinue(): void;
 }
 
-export function useAddEntry(initialValues: EntryFormValues): AddEntryModel {
+export function useAddEntry(initialValues: EntryFormValues): AddEntryState {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {correctsSeq = null} = useRouteParams<'AddEntry'>();

@@ -7,11 +7,11 @@ import {
 } from '@ledger/recording/draftChecks';
 import type {MoneyDraft} from '@ledger/recording/drafts';
 import {toMoneyDraft, type ParsedEntryForm} from '@ledger/forms/entryForm';
-import {selectIsRecorded} from '@store/drafts/draftSelectors';
+import {selectHasClientId} from '@store/drafts/draftSelectors';
 import {saveDrafts} from '@store/drafts/draftThunks';
 import {selectDraftContext} from '@store/drafts/entryFormSelectors';
 import {useAppStore} from '@store/hooks';
-import {useDraftQuestions} from './useDraftQuestions';
+import {useConfirmDraft} from './useConfirmDraft';
 
 interface EntrySaver {
   /** Resolves to the draft once it is on disk, or to null if nothing was saved. */
@@ -26,7 +26,7 @@ interface EntrySaver {
 export function useSaveEntry(correctsSeq: number | null): EntrySaver {
   const store = useAppStore();
   const {fund, userId} = useFund();
-  const confirmDraft = useDraftQuestions();
+  const confirmDraft = useConfirmDraft();
   const [refusal, setRefusal] = useState<PredictedRefusal | null>(null);
 
   const getContext = (): DraftContext =>
@@ -42,13 +42,13 @@ export function useSaveEntry(correctsSeq: number | null): EntrySaver {
     form: ParsedEntryForm,
     clientId: string,
   ): Promise<MoneyDraft | null> {
-    const isRecorded = selectIsRecorded(store.getState(), fund.id);
-    if (isRecorded(clientId)) {
+    const hasClientId = selectHasClientId(store.getState(), fund.id);
+    if (hasClientId(clientId)) {
       return null;
     }
     const identity = {clientId, correctsSeq, createdAt: Date.now()};
     const draft = toMoneyDraft(form, identity, getContext());
-    // The fund can change while a question is open, hence the second check.
+    // The fund can change while a dialog is open, hence the second check.
     const isAccepted =
       checkDraft(draft) &&
       (await confirmDraft(draft, getContext())) &&

@@ -8,7 +8,7 @@ import {createUuid} from '@ledger/ids';
 import {createFund} from '@store/funds/fundThunks';
 import {useAppDispatch} from '@store/hooks';
 import {useTermsForm, type TermsControl} from '@screens/shared/TermsFields';
-import {useSecondFundQuestion} from './useSecondFundQuestion';
+import {useConfirmSecondFund} from './useConfirmSecondFund';
 
 interface CreateFundState {
   control: TermsControl;
@@ -23,7 +23,7 @@ export function useCreateFund(): CreateFundState {
   const request = useAction();
   // One nonce per form makes a retry idempotent.
   const [nonce] = useState(createUuid);
-  const confirmCreation = useSecondFundQuestion(nonce);
+  const confirmCreation = useConfirmSecondFund(nonce);
   const [currency = ''] = usePreferredCurrencies();
   const {control, formState, handleSubmit} = useTermsForm({
     name: '',

@@ -7,7 +7,7 @@ import type {FundDetails} from '@ledger/documents/funds';
 import {LIMITS} from '@ledger/limits';
 import {RetryingTask} from '@utils/RetryingTask';
 import type {SessionContext} from '../session/SessionContext';
-import {selectIsRecorded} from './draftSelectors';
+import {selectHasClientId} from './draftSelectors';
 import {
   addDrafts,
   removeDrafts,
@@ -48,13 +48,13 @@ export class DraftQueue {
     this.sendTasks.forEach(task => task.stop());
   }
 
-  /** Resolves once all of `drafts` are on disk. Skips a clientId that is already recorded. */
+  /** Resolves once all of `drafts` are on disk. Skips a clientId that is pending or committed. */
   add(fund: FundDetails, drafts: readonly NewDraft[]): Promise<void> {
     return this.writeLock.runExclusive(async () => {
       const {dispatch, getState} = this.context;
-      const isRecorded = selectIsRecorded(getState(), fund.id);
+      const hasClientId = selectHasClientId(getState(), fund.id);
       const queuedDrafts = drafts
-        .filter(({clientId}) => !isRecorded(clientId))
+        .filter(({clientId}) => !hasClientId(clientId))
         .map(draft =>
           toQueuedDraft({
             fundId: fund.id,
@@ -62,7 +62,7 @@ export class DraftQueue {
             currency: fund.currency,
             draft: v.parse(draftSchema, {
               ...draft,
-              createdAt: this.takeCreatedAt(),
+              createdAt: this.allocateCreatedAt(),
             }),
             refusal: null,
           }),
@@ -92,7 +92,7 @@ export class DraftQueue {
   }
 
   /** Call once `entries` are on disk, so that a restart finds the draft or its entry. */
-  async removeSettled(
+  async removeReplicated(
     fundId: string,
     entries: readonly Entry[],
   ): Promise<void> {
@@ -106,7 +106,7 @@ export class DraftQueue {
   }
 
   /** A removed member will never see the entries of their committed drafts. */
-  async removeUnobservable(fundId: string): Promise<void> {
+  async removeCommittedIfAccessLost(fundId: string): Promise<void> {
     const {storage, getState} = this.context;
     const isRemoved = (): boolean =>
       getState().funds.access[fundId] === 'removed';
@@ -147,7 +147,7 @@ export class DraftQueue {
   }
 
   /** Rises strictly, even when the device clock goes back. */
-  private takeCreatedAt(): number {
+  private allocateCreatedAt(): number {
     this.lastCreatedAt = Math.max(Date.now(), this.lastCreatedAt + 1);
     return this.lastCreatedAt;
   }
@@ -190,7 +190,7 @@ export class DraftQueue {
         attempts: queued.attempts + 1,
       }));
     if (batch.length === 0) {
-      await this.removeUnobservable(fundId);
+      await this.removeCommittedIfAccessLost(fundId);
       return;
     }
     dispatch(replaceDrafts(batch));

@@ -45,12 +45,12 @@ function omitRepeatedReversals(
 export const selectFundDrafts = createSelector(
   [selectAllDrafts, selectEntries, selectFundIdArgument],
   (drafts, entries, fundId): readonly QueuedDraft[] => {
-    const unsettled = drafts.filter(
+    const unreplicated = drafts.filter(
       queued =>
         queued.fundId === fundId &&
         !getClientIds(entries).has(queued.draft.clientId),
     );
-    return unsettled.length > 0 ? unsettled : NO_DRAFTS;
+    return unreplicated.length > 0 ? unreplicated : NO_DRAFTS;
   },
 );
 
@@ -74,7 +74,7 @@ export const selectPendingContents = createSelector(
 );
 
 /** Tests whether a clientId is among the fund's entries or pending drafts. */
-export const selectIsRecorded = createSelector(
+export const selectHasClientId = createSelector(
   [selectPendingDrafts, selectEntries],
   (drafts, entries) => {
     const pendingIds = new Set(drafts.map(({draft}) => draft.clientId));

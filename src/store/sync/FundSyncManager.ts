@@ -165,6 +165,6 @@ export class FundSyncManager {
   private async removeFund(fundId: string): Promise<void> {
     this.stopSync(fundId);
     await this.context.storage.cache.remove(fundId);
-    await this.queue.removeUnobservable(fundId);
+    await this.queue.removeCommittedIfAccessLost(fundId);
   }
 }

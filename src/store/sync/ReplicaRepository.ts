@@ -122,6 +122,6 @@ export class ReplicaRepository {
       await storage.cache.writeReplica(replica, this.storedReplica);
       this.storedReplica = replica;
     }
-    await this.queue.removeSettled(this.fundId, replica.entries);
+    await this.queue.removeReplicated(this.fundId, replica.entries);
   }
 }

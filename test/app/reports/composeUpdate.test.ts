@@ -102,17 +102,17 @@ test('does not call an unchecked chain verified', () => {
 describe('for 500 givers and 500 payments', () => {
   const update = composeLargeUpdate();
 
-  it('stays under 2,000 characters', () => {
+  test('stays under 2,000 characters', () => {
     expect(update.length).toBeLessThan(2_000);
   });
 
-  it('sums the givers that it omits', () => {
+  test('sums the givers that it omits', () => {
     expect(update).toContain(
       'Total of the first 460 people: €920.00\n461. person-461: €2.00',
     );
   });
 
-  it('sums the spending that it omits', () => {
+  test('sums the spending that it omits', () => {
     expect(update).toContain('Total of the first 490 payments: €490.00');
   });
 });

@@ -22,7 +22,7 @@ function verifyRecord(text: string) {
 }
 
 describe('buildCsvFile', () => {
-  it.each([
+  test.each([
     ['en', /^\uFEFFSeq,Date,Type,Name,/],
     ['es', /^\uFEFFNúmero;Fecha;Tipo;Nombre;/],
   ] as const)('starts with the headers in %s', async (language, expected) => {
@@ -30,7 +30,7 @@ describe('buildCsvFile', () => {
     expect(text).toMatch(expected);
   });
 
-  it.each(WARNING_PREFIXES)(
+  test.each(WARNING_PREFIXES)(
     'starts with the Broken warning in %s',
     async (language, expected) => {
       const {text} = await buildCsvFile(
@@ -42,17 +42,17 @@ describe('buildCsvFile', () => {
 });
 
 describe('buildRecordFile', () => {
-  it('writes a record that verifies', () => {
+  test('writes a record that verifies', () => {
     expect(verifyRecord(buildRecordFile(createReport()).text)).toBeNull();
   });
 
-  it('omits the invite code and the seal', () => {
+  test('omits the invite code and the seal', () => {
     expect(buildRecordFile(createReport()).text).not.toMatch(
       /inviteCode|headSeal/,
     );
   });
 
-  it.each(WARNING_PREFIXES)(
+  test.each(WARNING_PREFIXES)(
     'carries the Broken warning in %s',
     (language, expected) => {
       const {text} = buildRecordFile(
@@ -64,7 +64,7 @@ describe('buildRecordFile', () => {
 });
 
 describe('buildVerifiedRecordFile', () => {
-  it('holds the entries that the Broken chain has lost', () => {
+  test('holds the entries that the Broken chain has lost', () => {
     const original = createReport();
     const broken = {...original, entries: original.entries.slice(1)};
     expect(
@@ -74,7 +74,7 @@ describe('buildVerifiedRecordFile', () => {
 });
 
 describe('buildFileName', () => {
-  it.each([
+  test.each([
     ['Roof repair', 'Roof-repair-statement-2027-01-08.pdf'],
     [
       '../../a\\b: "c"?%20\n\u202E.exe',
@@ -88,13 +88,13 @@ describe('buildFileName', () => {
     );
   });
 
-  it('translates the kind of file', () => {
+  test('translates the kind of file', () => {
     expect(buildFileName('csv', createReport({language: 'es'}))).toBe(
       'Roof-repair-movimientos-2027-01-08.csv',
     );
   });
 
-  it('stays under 255 bytes for the longest fund name', () => {
+  test('stays under 255 bytes for the longest fund name', () => {
     const report = createReport({
       terms: {name: '𠮷'.repeat(60)},
       language: 'es',

@@ -5,7 +5,7 @@ import {
 } from '@ledger/money/formatMoney';
 
 describe('formatMoney', () => {
-  it.each([
+  test.each([
     [150000, 'EUR', 'en-US', '€1,500.00'],
     [5, 'EUR', 'en-US', '€0.05'],
     [10000001, 'EUR', 'de-DE', '100.000,01\u00A0€'],
@@ -16,29 +16,29 @@ describe('formatMoney', () => {
     expect(formatMoney(amountMinor, currency, locale)).toBe(expected);
   });
 
-  it('prefixes a negative amount with U+2212', () => {
+  test('prefixes a negative amount with U+2212', () => {
     expect(formatMoney(-50, 'EUR', 'en-US')).toBe('\u2212€0.50');
   });
 
-  it('takes the decimal count from ISO 4217 where Intl differs', () => {
+  test('takes the decimal count from ISO 4217 where Intl differs', () => {
     expect(formatMoney(250050, 'IDR', 'en-US')).toBe('IDR\u00A02,500.50');
   });
 
-  it('is exact for the largest safe integer', () => {
+  test('is exact for the largest safe integer', () => {
     expect(formatMoney(Number.MAX_SAFE_INTEGER, 'EUR', 'en-US')).toBe(
       '€90,071,992,547,409.91',
     );
   });
 
-  it("writes the fraction in the locale's digits", () => {
+  test("writes the fraction in the locale's digits", () => {
     expect(formatMoney(12050, 'KWD', 'ar-KW')).toContain('١٢٫٠٥٠');
   });
 
-  it('omits the sign of an unknown currency', () => {
+  test('omits the sign of an unknown currency', () => {
     expect(formatMoney(1250, 'not a code', 'en-US')).toBe('12.50');
   });
 
-  it.each(['', 'en_US', '??'])(
+  test.each(['', 'en_US', '??'])(
     'falls back to English for locale %j',
     locale => {
       expect(formatMoney(1250, 'EUR', locale)).toBe('€12.50');
@@ -47,7 +47,7 @@ describe('formatMoney', () => {
 });
 
 describe('formatDecimal', () => {
-  it.each([
+  test.each([
     [150000, 'EUR', '1500.00'],
     [-5, 'EUR', '-0.05'],
     [1500, 'JPY', '1500'],
@@ -58,11 +58,11 @@ describe('formatDecimal', () => {
 });
 
 describe('formatAmountInput', () => {
-  it('omits a zero fraction', () => {
+  test('omits a zero fraction', () => {
     expect(formatAmountInput(150000, 'EUR', 'en-US')).toBe('1500');
   });
 
-  it("uses the locale's decimal mark", () => {
+  test("uses the locale's decimal mark", () => {
     expect(formatAmountInput(150050, 'EUR', 'es-ES')).toBe('1500,50');
   });
 });

@@ -15,12 +15,12 @@ const LOCALES =
   );
 
 describe('parseAmount', () => {
-  it.each(cases)('reads $text as $minor $currency in $locale', testCase => {
+  test.each(cases)('reads $text as $minor $currency in $locale', testCase => {
     const result = parseAmount(testCase.text, testCase);
     expect(result.ok ? result.amountMinor : null).toBe(testCase.minor);
   });
 
-  it.each([
+  test.each([
     ['1,000/=', 'KES', 100000],
     ['Ksh.500', 'KES', 50000],
     ['Rs. 500/-', 'INR', 50000],
@@ -39,7 +39,7 @@ describe('parseAmount', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['  ', 'empty'],
     ['ten', 'notANumber'],
     ['12 50', 'notANumber'],
@@ -58,14 +58,14 @@ describe('parseAmount', () => {
     expect(parseAmount(text, EURO_OPTIONS)).toEqual({ok: false, reason});
   });
 
-  it("reads three decimals by the locale's monetary decimal mark", () => {
+  test("reads three decimals by the locale's monetary decimal mark", () => {
     expect(parseAmount('1.000', {currency: 'JOD', locale: 'fr-CH'})).toEqual({
       ok: true,
       amountMinor: 1000,
     });
   });
 
-  it('refuses more decimals than maxDecimalCount', () => {
+  test('refuses more decimals than maxDecimalCount', () => {
     expect(
       parseAmount('10.505', {
         currency: 'KWD',
@@ -75,7 +75,7 @@ describe('parseAmount', () => {
     ).toEqual({ok: false, reason: 'tooManyDecimals'});
   });
 
-  it('ignores a trailing zero past maxDecimalCount', () => {
+  test('ignores a trailing zero past maxDecimalCount', () => {
     expect(
       parseAmount('10.550', {
         currency: 'KWD',
@@ -85,7 +85,7 @@ describe('parseAmount', () => {
     ).toEqual({ok: true, amountMinor: 10550});
   });
 
-  it.each([
+  test.each([
     ['formatMoney', formatMoney],
     ['formatAmountInput', formatAmountInput],
   ])('reads back the output of %s', (_name, formatAmount) => {
@@ -111,7 +111,7 @@ describe('parseAmount', () => {
 });
 
 describe('parseSignedAmount', () => {
-  it.each(['-5', '\u2212€5.00', '€-5', '5-', '(5.00)', '(€5)'])(
+  test.each(['-5', '\u2212€5.00', '€-5', '5-', '(5.00)', '(€5)'])(
     'reads %s as negative',
     text => {
       expect(parseSignedAmount(text, EURO_OPTIONS)).toEqual({

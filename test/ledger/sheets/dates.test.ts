@@ -5,7 +5,7 @@ function buildTable(...dates: string[]) {
 }
 
 describe('dates in a sheet', () => {
-  it.each([
+  test.each([
     '2026-12-13',
     '2026/12/13',
     '20261213',
@@ -25,14 +25,14 @@ describe('dates in a sheet', () => {
     ]);
   });
 
-  it('takes the order from an unambiguous row', () => {
+  test('takes the order from an unambiguous row', () => {
     expect(readText(buildTable('01/02/2026', '13/02/2026'))).toMatchObject({
       rows: [{date: '2026-02-01'}, {date: '2026-02-13'}],
       dateQuestion: null,
     });
   });
 
-  it('asks when the dates fit both orders', () => {
+  test('asks when the dates fit both orders', () => {
     expect(readText(buildTable('01/02/2026'))).toMatchObject({
       rows: [],
       problem: 'ambiguousDates',
@@ -45,17 +45,17 @@ describe('dates in a sheet', () => {
     });
   });
 
-  it('asks when the rows disagree about the order', () => {
+  test('asks when the rows disagree about the order', () => {
     expect(
       readText(buildTable('13/02/2026', '02/13/2026', '01/02/2026')).problem,
     ).toBe('ambiguousDates');
   });
 
-  it('does not ask when day and month are equal', () => {
+  test('does not ask when day and month are equal', () => {
     expect(readText(buildTable('02/02/2026')).dateQuestion).toBeNull();
   });
 
-  it('applies the answer', () => {
+  test('applies the answer', () => {
     expect(
       readText(buildTable('01/02/2026'), {dateOrder: 'monthFirst'}).rows,
     ).toMatchObject([{date: '2026-01-02'}]);

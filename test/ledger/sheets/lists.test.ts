@@ -2,7 +2,7 @@ import {LANGUAGES, TRANSLATIONS} from '@constants/languages';
 import {readFixture, readText} from './readText';
 
 describe('chat lists', () => {
-  it('reads chat-list.txt', () => {
+  test('reads chat-list.txt', () => {
     expect(
       readFixture('chat-list.txt', {currency: 'KES', locale: 'en-KE'}),
     ).toMatchObject({
@@ -25,7 +25,7 @@ describe('chat lists', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['1.Ana-50', {name: 'Ana'}],
     ['1 Ana 50', {name: 'Ana'}],
     ['• *Ana*.....€50', {name: 'Ana'}],
@@ -63,14 +63,14 @@ describe('chat lists', () => {
     ]);
   });
 
-  it('does not split a list at thousands commas', () => {
+  test('does not split a list at thousands commas', () => {
     expect(readText('Ana 1,000\nBen 2,500').rows).toMatchObject([
       {amountMinor: 100000},
       {amountMinor: 250000},
     ]);
   });
 
-  it.each([
+  test.each([
     'Contributions received, names below',
     'Send your name, amount, date',
   ])('does not take %j for a header row', prose => {
@@ -79,13 +79,13 @@ describe('chat lists', () => {
     );
   });
 
-  it('skips prose around a numbered list', () => {
+  test('skips prose around a numbered list', () => {
     expect(
       readText('1. Ana 5\n2. Ben 5\nThanks, 12 days to go').skipped,
     ).toMatchObject([{line: 3, reason: 'outsideList'}]);
   });
 
-  it('takes the type from section headings', () => {
+  test('takes the type from section headings', () => {
     expect(
       readText('Ana 5\n*Gastos:*\nTejas 3\nPledges\nBen 2').rows,
     ).toMatchObject([
@@ -95,13 +95,13 @@ describe('chat lists', () => {
     ]);
   });
 
-  it('reads an amount that is attached to the name', () => {
+  test('reads an amount that is attached to the name', () => {
     expect(readText('Brian1000').rows).toMatchObject([
       {name: 'Brian', amountMinor: 1000_00},
     ]);
   });
 
-  it.each(['Ana KD 5', 'Ana 5kd', 'Ana ٥ د.ك', 'Ana 5 dinars'])(
+  test.each(['Ana KD 5', 'Ana 5kd', 'Ana ٥ د.ك', 'Ana 5 dinars'])(
     'reads %s as five dinars',
     text => {
       expect(readText(text, {currency: 'KWD'}).rows).toMatchObject([
@@ -110,7 +110,7 @@ describe('chat lists', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['Expenses', 'Contributions from friends', 'contribution'],
     ['Pledges', 'Paid via bank', 'contribution'],
     ['Contributions', 'Neighbours', 'contribution'],
@@ -122,7 +122,7 @@ describe('chat lists', () => {
     ).toMatchObject({name: 'Ben', type});
   });
 
-  it.each([
+  test.each([
     ['Expenses', 'Family', 'ambiguousHeading'],
     ['Expenses', 'Paid', 'ambiguousHeading'],
     ['Contributions', 'Pledges received', 'ambiguousHeading'],
@@ -133,26 +133,26 @@ describe('chat lists', () => {
     ).toMatchObject({line: 4, reason});
   });
 
-  it('takes the type from a styled heading in an unnumbered list', () => {
+  test('takes the type from a styled heading in an unnumbered list', () => {
     expect(readText('Ana 5\nOther expenses:\nTiles 3').rows).toMatchObject([
       {type: 'contribution'},
       {type: 'spending'},
     ]);
   });
 
-  it('takes no type from prose inside a list', () => {
+  test('takes no type from prose inside a list', () => {
     expect(
       readText('1. Ana 5\nThanks to all who pledged\n2. Ben 3').rows,
     ).toMatchObject([{type: 'contribution'}, {type: 'contribution'}]);
   });
 
-  it('omits a line without a check mark when a legend defines the mark', () => {
+  test('omits a line without a check mark when a legend defines the mark', () => {
     expect(readText('1. Ana 5 ✅\n2. Ben 3\n✅ = paid').rows).toMatchObject([
       {name: 'Ana'},
     ]);
   });
 
-  it.each(['Funeral expenses', 'Class trip 2027'])(
+  test.each(['Funeral expenses', 'Class trip 2027'])(
     'takes neither type nor amount from the title %s',
     title => {
       expect(readText(`${title}\nAna 5`).rows).toMatchObject([
@@ -161,7 +161,7 @@ describe('chat lists', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['Shop 14 500', 'ambiguousAmount'],
     ['Ana pledged 100 paid 50', 'ambiguousAmount'],
     ['Ana -50', 'ambiguousSign'],

@@ -5,7 +5,7 @@ import {CONTEXT, readText} from './readText';
 const ACCENTED_TABLE = 'Name,Amount\nJosé,5';
 
 describe('parseSheet', () => {
-  it.each([
+  test.each([
     ['blank text', ' \n', 'empty'],
     [
       'Latin-1',
@@ -28,7 +28,7 @@ describe('parseSheet', () => {
     expect(parseSheet(text, CONTEXT)).toEqual({ok: false, problem});
   });
 
-  it('names the line of an unclosed quote', () => {
+  test('names the line of an unclosed quote', () => {
     expect(parseSheet('Name,Amount\nAna,5\n"Ben,5\nEva,5', CONTEXT)).toEqual({
       ok: false,
       problem: 'malformedQuotes',
@@ -36,7 +36,7 @@ describe('parseSheet', () => {
     });
   });
 
-  it('does not count title and total rows against the limit', () => {
+  test('does not count title and total rows against the limit', () => {
     const text = `Roof\nName,Amount\n${'Ana,5\n'.repeat(LIMITS.sheetRows)}Total,25000`;
     expect(readText(text).rows).toHaveLength(LIMITS.sheetRows);
   });

@@ -30,7 +30,7 @@ function collectClientIds(rows: PlannedRow[]) {
 }
 
 describe('planImport', () => {
-  it('matches a person ignoring case and accents', () => {
+  test('matches a person ignoring case and accents', () => {
     const {newRows} = planText('JOSE  nunez 5', {
       people: [{id: 'user-1', displayName: 'José Núñez'}],
     });
@@ -39,14 +39,14 @@ describe('planImport', () => {
     ]);
   });
 
-  it('adds one guest for all spellings of a new name', () => {
+  test('adds one guest for all spellings of a new name', () => {
     const {newRows} = planText('José 5\njose 6');
     expect(summarizeImport(newRows, EMPTY_FUND).newPeople).toMatchObject([
       {displayName: 'José'},
     ]);
   });
 
-  it('finds an imported guest after a rename', () => {
+  test('finds an imported guest after a rename', () => {
     const people = planText('Ana 5').newRows.flatMap(({person}) =>
       person ? {id: person.id, displayName: 'Ana Ruiz'} : [],
     );
@@ -55,14 +55,14 @@ describe('planImport', () => {
     ]);
   });
 
-  it('skips a name that two people share', () => {
+  test('skips a name that two people share', () => {
     expect(planText('Ana 5', {people: NAMESAKES})).toMatchObject({
       newRows: [],
       skipped: [{line: 1, reason: 'ambiguousName'}],
     });
   });
 
-  it('treats linked namesakes as one person', () => {
+  test('treats linked namesakes as one person', () => {
     const {newRows} = planText('Ana 5', {
       people: NAMESAKES,
       links: new Map([['guest-1', 'user-1']]),
@@ -70,11 +70,11 @@ describe('planImport', () => {
     expect(newRows).toMatchObject([{draft: {memberId: 'user-1'}}]);
   });
 
-  it('gives identical rows different clientIds', () => {
+  test('gives identical rows different clientIds', () => {
     expect(collectClientIds(planText('Ana 5\nAna 5').newRows).size).toBe(2);
   });
 
-  it('adds nothing on a second import', () => {
+  test('adds nothing on a second import', () => {
     const clientIds = collectClientIds(planText('Ana 5\nAna 5').newRows);
     expect(planText('Ana 5\nAna 5', {clientIds})).toMatchObject({
       newRows: [],
@@ -82,7 +82,7 @@ describe('planImport', () => {
     });
   });
 
-  it('offers only the unticked row on a second import', () => {
+  test('offers only the unticked row on a second import', () => {
     const clientIds = collectClientIds(
       planText('Ana 5\nAna 5').newRows.slice(1),
     );
@@ -91,7 +91,7 @@ describe('planImport', () => {
     ]);
   });
 
-  it('offers only the new lines of a list that has grown', () => {
+  test('offers only the new lines of a list that has grown', () => {
     const clientIds = collectClientIds(planText('1. Ana 5').newRows);
     expect(
       planText('1. Ben 5\n2. ANA - 5 ✅', {clientIds}).newRows,
@@ -100,7 +100,7 @@ describe('planImport', () => {
 });
 
 describe('summarizeImport', () => {
-  it('totals the selected rows by type', () => {
+  test('totals the selected rows by type', () => {
     const {newRows} = planImport(
       identifyRows(readFixture('clean.csv').rows, EMPTY_FUND.fundId),
       EMPTY_FUND,
@@ -112,7 +112,7 @@ describe('summarizeImport', () => {
     });
   });
 
-  it('refuses to exceed the people limit', () => {
+  test('refuses to exceed the people limit', () => {
     const people = Array.from({length: LIMITS.peoplePerFund}, (_, index) => ({
       id: `user-${index}`,
       displayName: `Flat ${index}`,
@@ -123,7 +123,7 @@ describe('summarizeImport', () => {
     ).toBe('tooManyPeople');
   });
 
-  it('refuses to exceed the entry limit', () => {
+  test('refuses to exceed the entry limit', () => {
     const clientIds = new Set(
       Array.from({length: LIMITS.entriesPerFund}, (_, index) => String(index)),
     );
@@ -135,7 +135,7 @@ describe('summarizeImport', () => {
 });
 
 describe('overspentBalance', () => {
-  it.each([
+  test.each([
     {remainingMinor: 0, expected: -30_00},
     {remainingMinor: 30_00, expected: null},
     {remainingMinor: -5_00, expected: -35_00},
@@ -150,7 +150,7 @@ describe('overspentBalance', () => {
     },
   );
 
-  it('is null when the import raises a negative Remaining', () => {
+  test('is null when the import raises a negative Remaining', () => {
     const target = {...EMPTY_FUND, remainingMinor: -50_00};
     expect(
       summarizeImport(planText('Ana 20').newRows, target).overspentBalance,

@@ -8,7 +8,7 @@ const ANA = {
 };
 
 describe('sample tables', () => {
-  it('reads clean.csv', () => {
+  test('reads clean.csv', () => {
     expect(readFixture('clean.csv')).toMatchObject({
       rows: [
         {
@@ -26,7 +26,7 @@ describe('sample tables', () => {
     });
   });
 
-  it('reads title-and-total.csv', () => {
+  test('reads title-and-total.csv', () => {
     expect(readFixture('title-and-total.csv', {locale: 'es-ES'})).toMatchObject(
       {
         rows: [
@@ -52,7 +52,7 @@ describe('sample tables', () => {
     );
   });
 
-  it('reads bank-statement.csv', () => {
+  test('reads bank-statement.csv', () => {
     expect(readFixture('bank-statement.csv').rows).toMatchObject([
       {
         type: 'contribution',
@@ -70,7 +70,7 @@ describe('sample tables', () => {
 });
 
 describe('table layouts', () => {
-  it.each([
+  test.each([
     ['tabs', 'Name\tAmount\nAna\t1,250.50'],
     ['semicolons and a decimal comma', 'NOMBRE;IMPORTE\rAna;1.250,5 €'],
     ['a space before a quoted cell', 'Name, Amount\nAna, "1,250.50"'],
@@ -112,13 +112,13 @@ describe('table layouts', () => {
     expect(readText(text).rows).toMatchObject([ANA]);
   });
 
-  it('joins first and last names', () => {
+  test('joins first and last names', () => {
     expect(
       readText('First name,Last name,Amount\nAna,Ruiz,5').rows,
     ).toMatchObject([{name: 'Ana Ruiz'}]);
   });
 
-  it('reads a pledge and a contribution from one line', () => {
+  test('reads a pledge and a contribution from one line', () => {
     expect(
       readText('Pledges\nName,Pledged,Paid,Balance\nAna,100,40,60').rows,
     ).toMatchObject([
@@ -127,24 +127,24 @@ describe('table layouts', () => {
     ]);
   });
 
-  it('reads every month of a monthly grid', () => {
+  test('reads every month of a monthly grid', () => {
     expect(readText('Name,Jan,Feb,Mar\nAna,10,-,30').rows).toMatchObject([
       {amountMinor: 1000},
       {amountMinor: 3000},
     ]);
   });
 
-  it('reads every instalment column', () => {
+  test('reads every instalment column', () => {
     expect(readText('Name,Payment 1,Payment 2\nAna,20,30').rows).toHaveLength(
       2,
     );
   });
 
-  it('takes the number after the name as the amount when there is no header', () => {
+  test('takes the number after the name as the amount when there is no header', () => {
     expect(readText('101\tAna\t1250.50').rows).toMatchObject([ANA]);
   });
 
-  it.each([
+  test.each([
     ['below', 'Name,Amount\nAna,1250.50\n\nItem,Cost\nTiles,30'],
     ['beside', 'Name,Amount,,Item,Cost\nAna,1250.50,,Tiles,30'],
   ])('skips a second table %s the first', (_position, text) => {
@@ -156,37 +156,37 @@ describe('table layouts', () => {
     });
   });
 
-  it('skips a total that has no label', () => {
+  test('skips a total that has no label', () => {
     expect(readText('Name,Amount\nAna,50\nBen,20\n,70').skipped).toMatchObject([
       {line: 4, reason: 'total'},
     ]);
   });
 
-  it('does not record the payer as the recipient', () => {
+  test('does not record the payer as the recipient', () => {
     expect(readText('Item,Paid by,Cost\nTiles,Ana,30').rows).toMatchObject([
       {name: 'Tiles'},
     ]);
   });
 
-  it('counts lines inside quoted cells', () => {
+  test('counts lines inside quoted cells', () => {
     expect(
       readText('Name,Amount\n"Ana\nRuiz",5\n\nBen,?').skipped,
     ).toMatchObject([{line: 5}]);
   });
 
-  it('keeps nothing from unmapped columns', () => {
+  test('keeps nothing from unmapped columns', () => {
     expect(
       JSON.stringify(readFixture('bank-statement.csv').rows),
     ).not.toContain('IE00');
   });
 
-  it('takes the decimal mark from an amount below one dinar', () => {
+  test('takes the decimal mark from an amount below one dinar', () => {
     expect(
       readText('Name;Amount\nAna;12,500\nBen;0,750', {currency: 'KWD'}).rows,
     ).toMatchObject([{amountMinor: 12_500}, {amountMinor: 750}]);
   });
 
-  it("prefers the sheet's decimal mark to the locale's", () => {
+  test("prefers the sheet's decimal mark to the locale's", () => {
     expect(readText('Name;Amount\nAna;1.500\nBen;12,50').rows).toMatchObject([
       {amountMinor: 150000},
       {amountMinor: 1250},
@@ -195,26 +195,26 @@ describe('table layouts', () => {
 });
 
 describe('types and overrides', () => {
-  it.each(['氏名,出席番号,金額\n田中,12,300', 'Ana\t12\t300'])(
+  test.each(['氏名,出席番号,金額\n田中,12,300', 'Ana\t12\t300'])(
     'does not guess between two numeric columns in %j',
     text => {
       expect(readText(text).problem).toBe('noAmountColumn');
     },
   );
 
-  it('reads a negative amount as spending', () => {
+  test('reads a negative amount as spending', () => {
     expect(readText('Name,Amount\nShop,-5').rows).toMatchObject([
       {type: 'spending', amountMinor: 500},
     ]);
   });
 
-  it('takes the type from a section heading', () => {
+  test('takes the type from a section heading', () => {
     expect(
       readText('Name,Amount\nAna,5\nExpenses,\nTiles,3').rows,
     ).toMatchObject([{type: 'contribution'}, {type: 'spending'}]);
   });
 
-  it('takes the type from a longer heading between rows', () => {
+  test('takes the type from a longer heading between rows', () => {
     expect(
       readText(
         'Name,Amount\nAna,5\nExpenses for May,\nTiles,3\nOther income,\nRaffle,4',
@@ -226,14 +226,14 @@ describe('types and overrides', () => {
     ]);
   });
 
-  it('applies defaultType only to rows that state no type', () => {
+  test('applies defaultType only to rows that state no type', () => {
     const {rows} = readText('Name,Type,Amount\nAna,Pledge,5\nShop,,5', {
       defaultType: 'spending',
     });
     expect(rows).toMatchObject([{type: 'pledge'}, {type: 'spending'}]);
   });
 
-  it('applies overridden column meanings', () => {
+  test('applies overridden column meanings', () => {
     const {rows} = readText('Details,Amount,Fee\nAna,5,2', {
       meanings: ['name', 'ignored', 'pledge'],
     });
@@ -242,17 +242,17 @@ describe('types and overrides', () => {
     ]);
   });
 
-  it('reports a table without an amount column', () => {
+  test('reports a table without an amount column', () => {
     expect(readText('Name,Memo\nAna,Roof').problem).toBe('noAmountColumn');
   });
 
-  it('reports a table without rows', () => {
+  test('reports a table without rows', () => {
     expect(readText('Name,Amount').problem).toBe('noRows');
   });
 });
 
 describe('skipped rows', () => {
-  it.each([
+  test.each([
     ['otherCurrency', 'Name,Amount\nAna,$5'],
     ['otherCurrency', 'Name,Amount,Currency\nAna,5,USD'],
     ['otherCurrency', 'Name,Amount (USD)\nAna,5'],
@@ -285,14 +285,14 @@ describe('skipped rows', () => {
     expect(readText(text).skipped).toMatchObject([{line: 2, reason}]);
   });
 
-  it.each([
+  test.each([
     'Name,Amount,Paid\nAna,5,Yes\nBen,5,\nEva,5,No',
     'Name,Amount,Paid\nAna,5,Yes\nBen,5,Half\nEva,5,Soon',
   ])('keeps only the row marked as paid in %j', text => {
     expect(readText(text).rows).toMatchObject([{name: 'Ana'}]);
   });
 
-  it.each([
+  test.each([
     'Date,Name,Amount\n2026-12-01,Total Energies,-5',
     'Name,Amount,Memo\nAna,5,Balance',
   ])('does not take %j for a total', text => {

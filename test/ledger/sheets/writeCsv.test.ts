@@ -78,11 +78,11 @@ function parseCsv(csv: string) {
 }
 
 describe('writeCsv', () => {
-  it('starts with a byte order mark', async () => {
+  test('starts with a byte order mark', async () => {
     expect(await exportCsv([])).toMatch(/^\uFEFFSeq,Date,/);
   });
 
-  it('writes a reversal as a negative number', async () => {
+  test('writes a reversal as a negative number', async () => {
     expect(
       parseCsv(
         await exportCsv([CONTRIBUTION, {type: 'reversal', reversesSeq: 1}]),
@@ -93,26 +93,26 @@ describe('writeCsv', () => {
     ]);
   });
 
-  it('does not escape the date', async () => {
+  test('does not escape the date', async () => {
     expect(
       parseCsv(await exportCsv([{...CONTRIBUTION, paidOn: '2026-11-30'}])),
     ).toMatchObject([{Date: '2026-11-30'}]);
   });
 
-  it('describes a settings entry in the Memo column', async () => {
+  test('describes a settings entry in the Memo column', async () => {
     const change = {kind: 'terms', targetMinor: 2000_00};
     expect(
       parseCsv(await exportCsv([{type: 'settings', change}])),
     ).toMatchObject([{Memo: 'Settings change 1'}]);
   });
 
-  it('uses semicolons where the decimal mark is a comma', async () => {
+  test('uses semicolons where the decimal mark is a comma', async () => {
     expect(await exportCsv([CONTRIBUTION], {locale: 'es-ES'})).toContain(
       ';Ana;;"1250,50";',
     );
   });
 
-  it('puts the notice above the header', async () => {
+  test('puts the notice above the header', async () => {
     expect(await exportCsv([], {notice: 'Broken'})).toMatch(
       /^\uFEFFBroken\r\nSeq,/,
     );
@@ -131,13 +131,13 @@ describe('writeCsv', () => {
   ])('the memo %s', memo => {
     const drafts = [{...CONTRIBUTION, memo}];
 
-    it('is escaped', async () => {
+    test('is escaped', async () => {
       expect(parseCsv(await exportCsv(drafts))).toMatchObject([
         {Memo: `'${memo}`},
       ]);
     });
 
-    it('is read back unchanged', async () => {
+    test('is read back unchanged', async () => {
       expect(readText(await exportCsv(drafts)).rows).toMatchObject([{memo}]);
     });
   });
@@ -224,7 +224,7 @@ describe('importing an exported CSV', () => {
   };
   const propertyOptions = {seed: 4180, numRuns: 150};
 
-  it('gives a new fund the same totals', async () => {
+  test('gives a new fund the same totals', async () => {
     await fc.assert(
       fc.asyncProperty(scenario, async roundTrip => {
         const {entries, rows} = await roundTrip;
@@ -238,7 +238,7 @@ describe('importing an exported CSV', () => {
     );
   });
 
-  it('adds nothing to the fund that it came from', async () => {
+  test('adds nothing to the fund that it came from', async () => {
     await fc.assert(
       fc.asyncProperty(scenario, async roundTrip => {
         const {entries, rows} = await roundTrip;

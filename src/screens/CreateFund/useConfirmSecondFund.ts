@@ -9,7 +9,7 @@ import {useAppStore} from '@store/hooks';
  * The fund id depends on the terms, so a retry with edited terms creates another
  * fund. The returned function asks first if a request with `nonce` has succeeded.
  */
-export function useSecondFundQuestion(
+export function useConfirmSecondFund(
   nonce: string,
 ): (terms: Terms) => Promise<boolean> {
   const {t} = useTranslation();

@@ -16,7 +16,7 @@ type ConfirmDraft = (
 ) => Promise<boolean>;
 
 /** Returns a function that asks about a duplicate and an overspend, where they apply. */
-export function useDraftQuestions(): ConfirmDraft {
+export function useConfirmDraft(): ConfirmDraft {
   const {t} = useTranslation();
   const {formatMoney, formatCalendarDate} = useFormatters();
   const confirm = useConfirm();
