@@ -57,6 +57,7 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['<rootDir>/test/native/support/setup.ts'],
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       modulePathIgnorePatterns: [
         '<rootDir>/.cache',

@@ -57,5 +57,6 @@ textarea {
   * {
     animation-duration: 1ms !important;
     animation-iteration-count: 1 !important;
+    transition: none !important;
   }
 }

@@ -1,27 +1,19 @@
 import {Text} from 'react-native';
-import 'react-native-gesture-handler/jestSetup';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {ErrorBoundary} from '@components/templates/ErrorBoundary';
-import {UiProvider} from '@components/templates/UiProvider';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+import {renderWithUi} from './support/renderWithUi';
 
 const RENDER_ERROR = new Error('Render failed');
 
-function renderFailingScreen() {
+async function renderFailingScreen() {
   const onError = jest.fn();
   const Screen = jest.fn().mockImplementation(() => {
     throw RENDER_ERROR;
   });
-  render(
-    <UiProvider language="en" deviceLocale="en-US">
-      <ErrorBoundary onError={onError}>
-        <Screen />
-      </ErrorBoundary>
-    </UiProvider>,
+  await renderWithUi(
+    <ErrorBoundary onError={onError}>
+      <Screen />
+    </ErrorBoundary>,
   );
   return {onError, Screen};
 }
@@ -30,20 +22,20 @@ function renderFailingScreen() {
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
 afterEach(() => jest.mocked(console.error).mockRestore());
 
-test('a render error shows the fallback', () => {
-  renderFailingScreen();
+test('a render error shows the fallback', async () => {
+  await renderFailingScreen();
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
-test('a render error is reported once', () => {
-  const {onError} = renderFailingScreen();
+test('a render error is reported once', async () => {
+  const {onError} = await renderFailingScreen();
 
   expect(onError.mock.calls).toEqual([[RENDER_ERROR]]);
 });
 
-test('the fallback button mounts the children again', () => {
-  const {Screen} = renderFailingScreen();
+test('the fallback button mounts the children again', async () => {
+  const {Screen} = await renderFailingScreen();
   Screen.mockImplementation(() => <Text>Fund list</Text>);
 
   fireEvent.press(screen.getByRole('button', {name: 'Back to your funds'}));

@@ -1,6 +1,7 @@
 import {ScrollView, TextInput} from 'react-native';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {FormScrollView} from '@components/molecules/FormScrollView';
+import {ReducedMotionContext} from '@context/ReducedMotionContext';
 
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 
@@ -19,13 +20,19 @@ function focusInput({top, height}) {
   emitEvent('focus', {target: {measureLayout}});
 }
 
+function Form({hasReducedMotion = false}) {
+  return (
+    <ReducedMotionContext value={hasReducedMotion}>
+      <FormScrollView>
+        <TextInput aria-label="Memo" />
+      </FormScrollView>
+    </ReducedMotionContext>
+  );
+}
+
 beforeEach(() => {
   scrollTo.mockClear();
-  render(
-    <FormScrollView>
-      <TextInput aria-label="Memo" />
-    </FormScrollView>,
-  );
+  render(<Form />);
   resizeViewport(600);
 });
 
@@ -34,7 +41,7 @@ test('an input that the keyboard covers is scrolled into view with its message',
 
   resizeViewport(300);
 
-  expect(scrollTo.mock.calls).toEqual([[{y: 300}]]);
+  expect(scrollTo.mock.calls).toEqual([[{y: 300, animated: true}]]);
 });
 
 test('an input taller than the viewport is scrolled to its first line', () => {
@@ -42,7 +49,16 @@ test('an input taller than the viewport is scrolled to its first line', () => {
 
   resizeViewport(150);
 
-  expect(scrollTo.mock.calls).toEqual([[{y: 200}]]);
+  expect(scrollTo.mock.calls).toEqual([[{y: 200, animated: true}]]);
+});
+
+test('with reduced motion the scroll is not animated', () => {
+  screen.rerender(<Form hasReducedMotion />);
+  focusInput({top: 500, height: 64});
+
+  resizeViewport(300);
+
+  expect(scrollTo.mock.calls).toEqual([[{y: 300, animated: false}]]);
 });
 
 test('an input that stays visible is not scrolled', () => {

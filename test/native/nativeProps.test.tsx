@@ -1,25 +1,11 @@
 // Props that react-native-web accepts in forms that the native components do not.
-import 'react-native-gesture-handler/jestSetup';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {Snackbar} from 'react-native-paper';
 import {Button} from '@components/atoms/Button';
 import {CodeField} from '@components/molecules/CodeField';
 import {SwitchRow} from '@components/molecules/SwitchRow';
-import {UiProvider} from '@components/templates/UiProvider';
 import {useToast} from '@hooks/useToast';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
-function renderWithProvider(element) {
-  render(
-    <UiProvider language="en" deviceLocale="en-US">
-      {element}
-    </UiProvider>,
-  );
-}
+import {renderWithUi} from './support/renderWithUi';
 
 function SaveButton() {
   const showToast = useToast();
@@ -28,8 +14,8 @@ function SaveButton() {
 
 beforeAll(() => jest.useFakeTimers());
 
-test('a switch has a native accessibility label', () => {
-  renderWithProvider(
+test('a switch has a native accessibility label', async () => {
+  await renderWithUi(
     <SwitchRow label="On the day" value onChange={jest.fn()} />,
   );
 
@@ -39,16 +25,16 @@ test('a switch has a native accessibility label', () => {
   );
 });
 
-test('a code field keeps the caret, which the paste menu needs', () => {
-  renderWithProvider(
+test('a code field keeps the caret, which the paste menu needs', async () => {
+  await renderWithUi(
     <CodeField label="Code" value="" onChangeText={jest.fn()} />,
   );
 
   expect(screen.getByLabelText('Code')).not.toHaveProp('caretHidden');
 });
 
-test('a toast is inside a view that takes no touches', () => {
-  renderWithProvider(<SaveButton />);
+test('a toast is inside a view that takes no touches', async () => {
+  await renderWithUi(<SaveButton />);
 
   fireEvent.press(screen.getByRole('button', {name: 'Save'}));
 

@@ -2,11 +2,6 @@ import {name as appName} from '../../app.json';
 import {RELEASE_VARIABLES} from './support/releaseVariables';
 import {startNativeRuntime} from './support/startNativeRuntime';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
 const {RNCConfigModule} = startNativeRuntime('ios');
 RNCConfigModule.getConfig.mockReturnValue({config: RELEASE_VARIABLES});
 require('react-native-gesture-handler/jestSetup');

@@ -1,7 +1,22 @@
+import {widthPercentageToDP} from 'react-native-responsive-screen';
 import {defineStyles, RADIUS, SPACING} from '@constants/theme';
 
+const MAX_DRAWER_WIDTH = 340;
+
+export const DRAWER_WIDTH = Math.min(
+  widthPercentageToDP('78%'),
+  MAX_DRAWER_WIDTH,
+);
+
 export const themedStyles = defineStyles(({colors}) => ({
-  drawer: {flex: 1},
+  panel: {
+    flex: 1,
+    borderTopRightRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+    backgroundColor: colors.brandSurface,
+  },
+  // With reduced motion, the closed panel is transparent but covers the screen.
+  closedPanel: {pointerEvents: 'none'},
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {NavigationContainer} from '@react-navigation/native';
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {LoadingState} from '@components/molecules/LoadingState';
 import {ScreenTemplate} from '@components/templates/ScreenTemplate';
+import {useHasReducedMotion} from '@hooks/useHasReducedMotion';
 import {useNavigationTheme} from '@hooks/useNavigationTheme';
 import {ChooseName} from '@screens/ChooseName';
 import {FundProvider} from '@screens/shared/FundProvider';
@@ -17,8 +15,6 @@ import {ACCOUNT_ROUTES, FUND_ROUTES} from './routes';
 import type {RootStackParams} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
-
-const SCREEN_OPTIONS: NativeStackNavigationOptions = {headerShown: false};
 
 function renderFundLayout({
   route,
@@ -59,6 +55,7 @@ function renderScreens(
 
 export function RootStack(): ReactElement {
   const theme = useNavigationTheme();
+  const animation = useHasReducedMotion() ? 'none' : 'default';
   const status = useAppSelector(selectSessionStatus);
   const hasDisplayName = useAppSelector(state =>
     Boolean(selectProfile(state)?.displayName),
@@ -73,7 +70,7 @@ export function RootStack(): ReactElement {
   }
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={{headerShown: false, animation}}>
         {renderScreens(status === 'signedIn', hasDisplayName)}
       </Stack.Navigator>
     </NavigationContainer>

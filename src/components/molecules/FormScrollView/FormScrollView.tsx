@@ -7,6 +7,7 @@ import {
   type LayoutChangeEvent,
   type ScrollViewProps,
 } from 'react-native';
+import {useHasReducedMotion} from '@hooks/useHasReducedMotion';
 
 interface FormScrollViewProps extends Pick<
   ScrollViewProps,
@@ -27,6 +28,7 @@ export function FormScrollView({
   children,
   ...scrollViewProps
 }: FormScrollViewProps): ReactElement {
+  const hasReducedMotion = useHasReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedInput = useRef<HostInstance>(null);
@@ -41,7 +43,10 @@ export function FormScrollView({
           top + height + MARGIN_BELOW_INPUT - viewportHeight.current;
         if (requiredOffset > scrollOffset.current) {
           // An input taller than the viewport shows its first line.
-          scrollViewRef.current?.scrollTo({y: Math.min(requiredOffset, top)});
+          scrollViewRef.current?.scrollTo({
+            y: Math.min(requiredOffset, top),
+            animated: !hasReducedMotion,
+          });
         }
       },
     );

@@ -9,6 +9,7 @@ import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACING} from '@constants/theme';
 import {ToastContext, type ShowToast} from '@context/ToastContext';
+import {useHasReducedMotion} from '@hooks/useHasReducedMotion';
 
 interface Toast {
   id: number;
@@ -17,9 +18,13 @@ interface Toast {
 
 const TOAST_DURATION_MS = 4000;
 
+// PaperProvider resets `animation.scale` in a custom theme, so Snackbar gets its own.
+const NO_ANIMATION_THEME = {animation: {scale: 0}};
+
 /** Shows toasts at the top, where the keyboard cannot cover them. */
 export function ToastProvider({children}: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasReducedMotion = useHasReducedMotion();
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>(message => {
@@ -38,6 +43,7 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
             role="status"
             accessibilityLiveRegion="none"
             pointerEvents="none"
+            theme={hasReducedMotion ? NO_ANIMATION_THEME : undefined}
             duration={TOAST_DURATION_MS}
             onDismiss={() => setToast(null)}
             wrapperStyle={{top: insets.top}}

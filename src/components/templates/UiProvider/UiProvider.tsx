@@ -10,6 +10,7 @@ import {FormattersContext} from '@context/FormattersContext';
 import {createFormatters} from '@utils/formatters';
 import {createI18n} from '@utils/i18n';
 import {ConfirmProvider} from './ConfirmProvider';
+import {ReducedMotionProvider} from './ReducedMotionProvider';
 import {ThemeProvider} from './ThemeProvider';
 import {ToastProvider} from './ToastProvider';
 
@@ -35,11 +36,13 @@ export function UiProvider({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <FormattersContext value={formatters}>
-            <ThemeProvider>
-              <ToastProvider>
-                <ConfirmProvider>{children}</ConfirmProvider>
-              </ToastProvider>
-            </ThemeProvider>
+            <ReducedMotionProvider>
+              <ThemeProvider>
+                <ToastProvider>
+                  <ConfirmProvider>{children}</ConfirmProvider>
+                </ToastProvider>
+              </ThemeProvider>
+            </ReducedMotionProvider>
           </FormattersContext>
         </I18nextProvider>
       </SafeAreaProvider>

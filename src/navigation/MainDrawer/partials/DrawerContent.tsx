@@ -6,7 +6,6 @@ import {
 } from '@react-navigation/drawer';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Logo} from '@components/atoms/Logo';
 import {Text} from '@components/atoms/Text';
 import {useSignOut} from '@hooks/useSignOut';
@@ -16,6 +15,7 @@ import {useAppSelector} from '@store/hooks';
 import {themedStyles} from '../styles';
 import {DrawerFundItem} from './DrawerFundItem';
 import {DrawerItem} from './DrawerItem';
+import {DrawerPanel} from './DrawerPanel';
 
 export function DrawerContent({
   state,
@@ -23,7 +23,6 @@ export function DrawerContent({
 }: DrawerContentComponentProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(themedStyles);
-  const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const signOut = useSignOut();
   const isOpen = useDrawerStatus() === 'open';
@@ -40,16 +39,7 @@ export function DrawerContent({
   }
 
   return (
-    <View
-      aria-hidden={!isOpen}
-      style={[
-        styles.drawer,
-        {
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-        },
-      ]}>
+    <DrawerPanel isOpen={isOpen}>
       {isOpen && <StatusBar barStyle="light-content" />}
       <View style={styles.brand}>
         <Logo size={52} />
@@ -89,6 +79,6 @@ export function DrawerContent({
           onPress={() => closeAndRun(signOut)}
         />
       </View>
-    </View>
+    </DrawerPanel>
   );
 }

@@ -13,6 +13,7 @@ import {SPACING} from '@constants/theme';
 import {useDeleteDrafts} from '@hooks/useDeleteDrafts';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useFund, useFundSelector} from '@hooks/useFund';
+import {useHasReducedMotion} from '@hooks/useHasReducedMotion';
 import {useToday} from '@hooks/useToday';
 import {parseCalendarDate} from '@ledger/calendar';
 import type {Entry} from '@ledger/documents/entries';
@@ -42,8 +43,8 @@ interface EntryListProps {
   lastSeenSeq?: number | null;
 }
 
-// The threshold is a fraction of the list's visible height.
-const FOLLOW_END = {autoscrollToBottomThreshold: 0.2};
+// A fraction of the list's visible height.
+const FOLLOW_END_THRESHOLD = 0.2;
 
 /** Entries and drafts of the fund on screen, virtualised and grouped by day. */
 export function EntryList({
@@ -60,6 +61,11 @@ export function EntryList({
   const {formatters} = textContext;
   const startOfToday = parseCalendarDate(useToday()).getTime();
   const {deleteDrafts, errorMessage} = useDeleteDrafts();
+  const hasReducedMotion = useHasReducedMotion();
+  const followEnd = {
+    autoscrollToBottomThreshold: FOLLOW_END_THRESHOLD,
+    animateAutoScrollToBottom: !hasReducedMotion,
+  };
   const items = useMemo(
     () => ([] as ListItem[]).concat(entries, drafts),
     [entries, drafts],
@@ -119,7 +125,7 @@ export function EntryList({
           startAtEnd && items.length > 0 ? items.length - 1 : undefined
         }
         maintainVisibleContentPosition={
-          startAtEnd ? FOLLOW_END : KEEP_SCROLL_OFFSET
+          startAtEnd ? followEnd : KEEP_SCROLL_OFFSET
         }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={LIST_CONTENT_STYLE}

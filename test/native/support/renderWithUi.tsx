@@ -1,0 +1,13 @@
+import 'react-native-gesture-handler/jestSetup';
+import {act, render} from '@testing-library/react-native';
+import {UiProvider} from '@components/templates/UiProvider';
+
+/** Resolves once `UiProvider` has read the device's accessibility settings. */
+export async function renderWithUi(element) {
+  render(
+    <UiProvider language="en" deviceLocale="en-US">
+      {element}
+    </UiProvider>,
+  );
+  await act(async () => {});
+}
