@@ -7,8 +7,12 @@ import {setProfile, setUser} from '@store/session/sessionSlice';
 import {createMemoryServices} from '../../support/memoryServices';
 import {renderWithUi} from './renderWithUi';
 
-/** Renders the real navigators and screens over a store that has no backend. */
-export async function renderApp({isSignedIn = false, ...extraServices} = {}) {
+/** Renders `navigator`, by default the app's own, over a store that has no backend. */
+export async function renderApp({
+  isSignedIn = false,
+  navigator = <RootStack />,
+  ...extraServices
+} = {}) {
   const services = {...createMemoryServices(), ...extraServices};
   const store = createAppStore(services);
   store.dispatch(setUser(isSignedIn ? 'ana' : null));
@@ -17,9 +21,7 @@ export async function renderApp({isSignedIn = false, ...extraServices} = {}) {
   }
   await renderWithUi(
     <ServicesContext value={services}>
-      <StoreProvider store={store}>
-        <RootStack />
-      </StoreProvider>
+      <StoreProvider store={store}>{navigator}</StoreProvider>
     </ServicesContext>,
   );
   return store;

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
 import {defineStyles, RADIUS, SPACING} from '@constants/theme';
+import {useOverlay} from '@hooks/useOverlay';
 import {useStyles} from '@hooks/useStyles';
 import {useAndroidDismiss} from './useAndroidDismiss';
 
@@ -38,7 +39,17 @@ export function BottomSheet({
   const {t} = useTranslation();
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
-  useAndroidDismiss(visible, onHidden);
+  // Stays true during the closing animation.
+  const [isPresented, setIsPresented] = useState(false);
+
+  function handleDismiss(): void {
+    setIsPresented(false);
+    onHidden?.();
+  }
+
+  useAndroidDismiss(visible, handleDismiss);
+  useOverlay(visible || isPresented, onClose);
+
   return (
     <Modal
       visible={visible}
@@ -47,7 +58,8 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onDismiss={onHidden}
+      onShow={() => setIsPresented(true)}
+      onDismiss={handleDismiss}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"

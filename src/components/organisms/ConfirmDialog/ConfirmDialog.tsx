@@ -9,20 +9,22 @@ import {FormScrollView} from '@components/molecules/FormScrollView';
 import {defineStyles, RADIUS, SPACING} from '@constants/theme';
 import type {ConfirmOptions} from '@context/ConfirmContext';
 import {useAnnouncement} from '@hooks/useAnnouncement';
+import {useOverlay} from '@hooks/useOverlay';
 import {useStyles} from '@hooks/useStyles';
 
 interface ConfirmDialogProps extends ConfirmOptions {
-  visible: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Android back, a tap outside, a link or a notification. Defaults to `onCancel`. */
+  onDismiss?: () => void;
+  /** Blocks cancellation and dismissal. */
   busy?: boolean;
-  /** Fields. With children, only the cancel button dismisses, so input is not lost. */
+  /** Form fields. */
   children?: ReactNode;
 }
 
 /** Uses a portal because iOS cannot present a native modal while another is closing. */
 export function ConfirmDialog({
-  visible,
   title,
   message,
   confirmLabel,
@@ -31,22 +33,28 @@ export function ConfirmDialog({
   busy = false,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
   children,
-}: ConfirmDialogProps): ReactElement | null {
+}: ConfirmDialogProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(themedStyles);
-  useAnnouncement(visible ? title : undefined);
-  if (!visible) {
-    return null;
+
+  function requestDismissal(): void {
+    if (!busy) {
+      onDismiss();
+    }
   }
+
+  useAnnouncement(title);
+  useOverlay(true, requestDismissal);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View style={styles.overlay}>
           <Modal
             visible
-            dismissable={!busy && !children}
-            onDismiss={onCancel}
+            onDismiss={requestDismissal}
             overlayAccessibilityLabel={t('common.close')}
             style={styles.wrapper}
             contentContainerStyle={styles.surface}>

@@ -43,7 +43,6 @@ export function ConfirmProvider({children}: PropsWithChildren): ReactElement {
       {options && (
         <ConfirmDialog
           {...options}
-          visible
           onConfirm={() => closeDialog(true)}
           onCancel={() => closeDialog(false)}
         />

@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {I18nextProvider} from 'react-i18next';
 import {
@@ -7,8 +7,10 @@ import {
 } from 'react-native-safe-area-context';
 import type {Language} from '@constants/languages';
 import {FormattersContext} from '@context/FormattersContext';
+import {OverlayContext} from '@context/OverlayContext';
 import {createFormatters} from '@utils/formatters';
 import {createI18n} from '@utils/i18n';
+import {OverlayRegistry} from '@utils/OverlayRegistry';
 import {ConfirmProvider} from './ConfirmProvider';
 import {ReducedMotionProvider} from './ReducedMotionProvider';
 import {ThemeProvider} from './ThemeProvider';
@@ -26,6 +28,7 @@ export function UiProvider({
   deviceLocale,
   children,
 }: UiProviderProps): ReactElement {
+  const [overlays] = useState(() => new OverlayRegistry());
   const i18n = useMemo(() => createI18n(language), [language]);
   const formatters = useMemo(
     () => createFormatters({language, deviceLocale}),
@@ -39,7 +42,9 @@ export function UiProvider({
             <ReducedMotionProvider>
               <ThemeProvider>
                 <ToastProvider>
-                  <ConfirmProvider>{children}</ConfirmProvider>
+                  <OverlayContext value={overlays}>
+                    <ConfirmProvider>{children}</ConfirmProvider>
+                  </OverlayContext>
                 </ToastProvider>
               </ThemeProvider>
             </ReducedMotionProvider>

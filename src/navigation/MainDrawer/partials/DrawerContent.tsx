@@ -8,6 +8,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Logo} from '@components/atoms/Logo';
 import {Text} from '@components/atoms/Text';
+import {useOverlay} from '@hooks/useOverlay';
 import {useSignOut} from '@hooks/useSignOut';
 import {useStyles} from '@hooks/useStyles';
 import {selectFunds} from '@store/funds/fundSelectors';
@@ -26,6 +27,7 @@ export function DrawerContent({
   const navigation = useNavigation();
   const signOut = useSignOut();
   const isOpen = useDrawerStatus() === 'open';
+  useOverlay(isOpen, drawerNavigation.closeDrawer);
 
   const params = state.routes[state.index]?.params;
   const openFundId = params && 'fundId' in params ? params.fundId : null;

@@ -2,16 +2,14 @@ import type {ReactElement} from 'react';
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import * as v from 'valibot';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {ConfirmDialog} from '@components/organisms/ConfirmDialog';
 import {useAction} from '@hooks/useAction';
-import {displayNameSchema} from '@ledger/fields';
+import {useConfirmDiscard} from '@hooks/useConfirmDiscard';
+import {displayNameFormSchema} from '@ledger/forms/displayNameForm';
 import {MAX_LENGTH} from '@ledger/limits';
 import type {GuestActionProps} from '../types';
 import {useSaveChange} from '../useSaveChange';
-
-const formSchema = v.object({displayName: displayNameSchema});
 
 interface RenameDialogProps extends GuestActionProps {
   onClose: () => void;
@@ -23,10 +21,11 @@ export function RenameDialog({
   onClose,
 }: RenameDialogProps): ReactElement {
   const {t} = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
   const saveChange = useSaveChange();
   const {run, isBusy, errorMessage, clearError} = useAction();
-  const {control, handleSubmit} = useForm({
-    resolver: valibotResolver(formSchema),
+  const {control, getValues, handleSubmit} = useForm({
+    resolver: valibotResolver(displayNameFormSchema),
     defaultValues: {displayName: name},
   });
 
@@ -41,14 +40,20 @@ export function RenameDialog({
     clearError,
   );
 
+  async function dismissDialog(): Promise<void> {
+    if (getValues('displayName') === name || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
     <ConfirmDialog
-      visible
       title={t('person.rename.title')}
       confirmLabel={t('common.save')}
       busy={isBusy}
       onConfirm={saveName}
-      onCancel={onClose}>
+      onCancel={onClose}
+      onDismiss={dismissDialog}>
       <FormTextField
         control={control}
         name="displayName"

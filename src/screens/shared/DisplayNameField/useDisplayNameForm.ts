@@ -1,14 +1,11 @@
 import {Keyboard} from 'react-native';
 import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useForm, type Control} from 'react-hook-form';
-import * as v from 'valibot';
 import {useAction, type Action} from '@hooks/useAction';
-import {displayNameSchema} from '@ledger/fields';
+import {displayNameFormSchema} from '@ledger/forms/displayNameForm';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {updateDisplayName} from '@store/session/accountThunks';
 import {selectProfile} from '@store/session/sessionSlice';
-
-const formSchema = v.object({displayName: displayNameSchema});
 
 export interface DisplayNameForm {
   control: Control<{displayName: string}>;
@@ -22,7 +19,7 @@ export function useDisplayNameForm(onSaved?: () => void): DisplayNameForm {
   const profile = useAppSelector(selectProfile);
   const request = useAction();
   const {control, formState, handleSubmit, reset} = useForm({
-    resolver: valibotResolver(formSchema),
+    resolver: valibotResolver(displayNameFormSchema),
     defaultValues: {displayName: profile?.displayName ?? ''},
   });
 

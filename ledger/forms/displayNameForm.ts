@@ -1,0 +1,4 @@
+import * as v from 'valibot';
+import {displayNameSchema} from '../fields';
+
+export const displayNameFormSchema = v.object({displayName: displayNameSchema});
