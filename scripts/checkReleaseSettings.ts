@@ -11,7 +11,14 @@ try {
   if (!existsSync(settingsPath)) {
     throw new Error(`${settingsPath} does not exist. Copy .env.example to it.`);
   }
-  parseReleaseSettings(parseEnv(readFileSync(settingsPath, 'utf8')));
+  const {privacyPolicyUrl} = parseReleaseSettings(
+    parseEnv(readFileSync(settingsPath, 'utf8')),
+  );
+  if (!privacyPolicyUrl) {
+    console.warn(
+      `warning: PRIVACY_POLICY_URL is missing from ${settingsPath}. The stores require a privacy policy link in the app.`,
+    );
+  }
 } catch (error) {
   // Xcode lists lines that start with "error:" as build errors.
   console.error(`error: ${getErrorMessage(error)}`);

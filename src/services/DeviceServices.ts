@@ -7,6 +7,7 @@ import type {IncomingLinks} from './links/IncomingLinks';
 import type {DeviceLocale} from './locale/DeviceLocale';
 import type {Notifications} from './notifications/Notifications';
 import type {PdfRenderer} from './pdf/PdfRenderer';
+import type {PrivacyPolicy} from './privacyPolicy/PrivacyPolicy';
 import type {PushGateway} from './push/PushGateway';
 import type {Sharing} from './sharing/Sharing';
 import type {KeyValueStorage} from './storage/KeyValueStorage';
@@ -21,6 +22,8 @@ export interface DeviceServices {
   locale: DeviceLocale;
   notifications: Notifications;
   pdf: PdfRenderer;
+  /** Absent in a build without `PRIVACY_POLICY_URL`. */
+  privacyPolicy?: PrivacyPolicy;
   push?: PushGateway;
   sharing: Sharing;
   storage: KeyValueStorage;

@@ -8,11 +8,13 @@ import {createIncomingLinks} from './links/createIncomingLinks';
 import {createDeviceLocale} from './locale/createDeviceLocale';
 import {createNotifeeNotifications} from './notifications/createNotifeeNotifications';
 import {createHtmlToPdfRenderer} from './pdf/createHtmlToPdfRenderer';
+import {createPrivacyPolicy} from './privacyPolicy/createPrivacyPolicy';
 import {createSystemSharing} from './sharing/createSystemSharing';
 import {createDeviceStorage} from './storage/createDeviceStorage';
 
 export function createDeviceServices(settings: {
   sentryDsn?: string;
+  privacyPolicyUrl?: string;
 }): DeviceServices {
   return {
     // First, so that it reports a failure to create any other service.
@@ -25,6 +27,9 @@ export function createDeviceServices(settings: {
     locale: createDeviceLocale(),
     notifications: createNotifeeNotifications(),
     pdf: createHtmlToPdfRenderer(),
+    privacyPolicy: settings.privacyPolicyUrl
+      ? createPrivacyPolicy(settings.privacyPolicyUrl)
+      : undefined,
     sharing: createSystemSharing(),
     storage: createDeviceStorage(),
   };

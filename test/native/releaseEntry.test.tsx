@@ -22,11 +22,12 @@ test(
     );
     const RootComponent = getRootComponent();
 
-    const {findByLabelText} = render(<RootComponent />);
+    const {findByLabelText, getByText} = render(<RootComponent />);
 
     expect(
       await findByLabelText('E-mail address', {}, {timeout: RENDER_TIMEOUT_MS}),
     ).toBeOnTheScreen();
+    expect(getByText('Privacy policy')).toBeOnTheScreen();
   },
   TEST_TIMEOUT_MS,
 );

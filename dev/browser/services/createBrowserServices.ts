@@ -1,6 +1,8 @@
 import {getCurrencies} from 'react-native-localize';
 import type {DeviceServices} from '@services/DeviceServices';
 import {createAppStateLifecycle} from '@services/lifecycle/createAppStateLifecycle';
+import {createPrivacyPolicy} from '@services/privacyPolicy/createPrivacyPolicy';
+import privacyDocumentUrl from '../../../docs/privacy.md?url';
 import {createBrowserConnectivity} from './createBrowserConnectivity';
 import {createBrowserFilePicker} from './createBrowserFilePicker';
 import {createBrowserLinks, type BrowserLinks} from './createBrowserLinks';
@@ -46,6 +48,7 @@ export function createBrowserServices(
     locale: {getLanguageTags: () => [...navigator.languages], getCurrencies},
     notifications: createBrowserNotifications(storageScope),
     pdf: createBrowserPdfRenderer(),
+    privacyPolicy: createPrivacyPolicy(privacyDocumentUrl),
     push: createLocalPushGateway(),
     sharing: createBrowserSharing(),
     storage: createBrowserStorage(storageScope),

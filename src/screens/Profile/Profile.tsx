@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppScreen} from '@screens/shared/AppScreen';
+import {PrivacyPolicyButton} from '@screens/shared/PrivacyPolicyButton';
 import {AccountSection} from './partials/AccountSection';
 import {LanguageSection} from './partials/LanguageSection';
 import {NameSection} from './partials/NameSection';
@@ -12,6 +13,7 @@ export function Profile(): ReactElement {
       <NameSection />
       <LanguageSection />
       <AccountSection />
+      <PrivacyPolicyButton />
     </AppScreen>
   );
 }

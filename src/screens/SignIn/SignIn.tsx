@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {FormTextField} from '@components/molecules/FormTextField';
 import {ScreenTemplate} from '@components/templates/ScreenTemplate';
+import {PrivacyPolicyButton} from '@screens/shared/PrivacyPolicyButton';
 import {Introduction} from './partials/Introduction';
+import {InviteHint} from './partials/InviteHint';
 import {useSignIn} from './useSignIn';
 
 export function SignIn(): ReactElement {
@@ -42,7 +44,9 @@ export function SignIn(): ReactElement {
           )}
         </>
       }>
+      <InviteHint />
       <Introduction />
+      <PrivacyPolicyButton />
     </ScreenTemplate>
   );
 }

@@ -3,13 +3,11 @@ import * as v from 'valibot';
 interface ReleaseSettings {
   firebase: {projectId: string; apiKey: string; appId: string};
   sentryDsn: string;
+  privacyPolicyUrl: string | undefined;
 }
 
-const requiredText = v.pipe(
-  v.optional(v.string(), ''),
-  v.trim(),
-  v.nonEmpty('is missing'),
-);
+const optionalText = v.pipe(v.optional(v.string(), ''), v.trim());
+const requiredText = v.pipe(optionalText, v.nonEmpty('is missing'));
 
 const variablesSchema = v.object({
   FIREBASE_PROJECT_ID: v.pipe(
@@ -23,6 +21,13 @@ const variablesSchema = v.object({
     v.regex(
       /^https:\/\/\w+@\S+\/\d+$/,
       'must have the form https://<key>@<host>/<project id>',
+    ),
+  ),
+  PRIVACY_POLICY_URL: v.pipe(
+    optionalText,
+    v.check(
+      url => url === '' || /^https:\/\/\S+$/.test(url),
+      'must have the form https://<host>/<path>',
     ),
   ),
 });
@@ -46,5 +51,6 @@ export function parseReleaseSettings(variables: object): ReleaseSettings {
       appId: output.FIREBASE_APP_ID,
     },
     sentryDsn: output.SENTRY_DSN,
+    privacyPolicyUrl: output.PRIVACY_POLICY_URL || undefined,
   };
 }

@@ -8,6 +8,10 @@ export const profile = {
   language: 'Language',
   deviceLanguage: 'Device',
   account: 'Account',
+  privacyPolicy: {
+    action: 'Privacy policy',
+    failed: 'The browser didn’t open. You can read it at {{url}}',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -5,6 +5,7 @@ export const signIn = {
     tamperEvident: 'If a past entry changes, the whole group is warned.',
     noMoney: 'Tallypot never holds or moves money.',
   },
+  inviteWaiting: 'Sign in to see the fund you were invited to.',
   emailLabel: 'E-mail address',
   emailHint: 'We’ll e-mail you a code to sign in or sign up.',
   sendCode: 'Send code',

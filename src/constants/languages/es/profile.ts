@@ -12,6 +12,10 @@ export const profile: Translation<typeof english> = {
   language: 'Idioma',
   deviceLanguage: 'Dispositivo',
   account: 'Cuenta',
+  privacyPolicy: {
+    action: 'Política de privacidad',
+    failed: 'No se abrió el navegador. Puedes leerla en {{url}}',
+  },
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',

@@ -8,6 +8,7 @@ export const signIn: Translation<typeof english> = {
     tamperEvident: 'Si un movimiento pasado cambia, se avisa a todo el grupo.',
     noMoney: 'Tallypot nunca guarda ni mueve dinero.',
   },
+  inviteWaiting: 'Entra para ver el fondo al que te han invitado.',
   emailLabel: 'Correo electrónico',
   emailHint: 'Recibirás un código para entrar o crear tu cuenta.',
   sendCode: 'Enviar código',
