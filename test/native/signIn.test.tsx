@@ -1,14 +1,11 @@
 import {Linking} from 'react-native';
-import {NavigationContainer} from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, screen} from '@testing-library/react-native';
 import {Profile} from '@screens/Profile';
+import {SignIn} from '@screens/SignIn';
 import {createPrivacyPolicy} from '@services/privacyPolicy/createPrivacyPolicy';
 import {setNavigationIntent} from '@store/app/appSlice';
 import {pressButton} from './support/pressButton';
-import {renderApp} from './support/renderApp';
-
-const Stack = createNativeStackNavigator();
+import {renderScreens} from './support/renderWithStore';
 
 beforeAll(() => jest.useFakeTimers());
 
@@ -16,7 +13,7 @@ describe('the invite hint', () => {
   const INVITE_HINT = 'Sign in to see the fund you were invited to.';
 
   test('appears when an invite link is waiting', async () => {
-    const store = await renderApp();
+    const store = await renderScreens({SignIn});
 
     act(() =>
       store.dispatch(setNavigationIntent({kind: 'join', code: '042913'})),
@@ -26,7 +23,7 @@ describe('the invite hint', () => {
   });
 
   test('does not appear for a waiting notification press', async () => {
-    const store = await renderApp();
+    const store = await renderScreens({SignIn});
 
     act(() =>
       store.dispatch(setNavigationIntent({kind: 'openFund', fundId: 'roof'})),
@@ -44,7 +41,7 @@ describe('the privacy policy', () => {
   beforeEach(() => openUrl.mockReset().mockResolvedValue(undefined));
 
   test('opens from Sign-in', async () => {
-    await renderApp({privacyPolicy});
+    await renderScreens({SignIn}, {privacyPolicy});
 
     await pressButton('Privacy policy');
 
@@ -52,17 +49,7 @@ describe('the privacy policy', () => {
   });
 
   test('opens from Profile', async () => {
-    await renderApp({
-      privacyPolicy,
-      isSignedIn: true,
-      navigator: (
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{headerShown: false}}>
-            <Stack.Screen name="Profile" component={Profile} />
-          </Stack.Navigator>
-        </NavigationContainer>
-      ),
-    });
+    await renderScreens({Profile}, {privacyPolicy});
 
     await pressButton('Privacy policy');
 
@@ -71,7 +58,7 @@ describe('the privacy policy', () => {
 
   test('has its address shown if no browser opens it', async () => {
     openUrl.mockRejectedValue(new Error('No Activity found to handle Intent'));
-    await renderApp({privacyPolicy});
+    await renderScreens({SignIn}, {privacyPolicy});
 
     await pressButton('Privacy policy');
 
@@ -79,7 +66,7 @@ describe('the privacy policy', () => {
   });
 
   test('has no button in a build without its address', async () => {
-    await renderApp();
+    await renderScreens({SignIn});
 
     expect(screen.queryByText('Privacy policy')).toBeNull();
   });
