@@ -1,12 +1,11 @@
 import {RESEND_DELAY_SECONDS} from '@ledger/api';
 import {createAccount} from '../support/accounts';
+import {confirmDialog} from '../support/browser/steps/common';
 import {createFund} from '../support/funds';
 import {createUniqueAddress, readSignInCode} from '../support/inbox';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {test} from './fixtures';
-import {pressButton} from './steps';
-
-const FIRESTORE_REQUESTS = /google\.firestore|\/databases\//;
+import {FIRESTORE_REQUESTS, pressButton} from './steps';
 
 test('sign-in', async ({openDevice, t}) => {
   const email = createUniqueAddress();
@@ -51,6 +50,16 @@ test('sign-in', async ({openDevice, t}) => {
   await captureScreen(page, 'choose-name-empty');
 });
 
+test('sign-in from an invite link', async ({openDevice, t}) => {
+  const device = await openDevice();
+  await device.restartApp('tallypot://join/042913');
+  await captureWhenVisible(
+    device.page,
+    t('signIn.inviteWaiting'),
+    'sign-in-invited',
+  );
+});
+
 test('profile', async ({openDevice, t}) => {
   const account = await createAccount(
     'María de los Ángeles Fernández Etxeberri',
@@ -70,6 +79,20 @@ test('profile', async ({openDevice, t}) => {
   await page.getByText(t('fundList.readOnly')).waitFor({state: 'attached'});
   await pressButton(page, t('profile.deletion.action'));
   await captureScreen(page, 'profile-delete');
+
+  await pressButton(page, t('common.cancel'));
+  await page.getByLabel(t('profile.displayName')).fill('María');
+  await captureWhenVisible(page, t('profile.saveName'), 'profile-name-edited');
+
+  // An unhandled route leaves the request pending.
+  await page.route('**/deleteAccount', () => undefined);
+  await pressButton(page, t('profile.deletion.action'));
+  await confirmDialog(page, t('profile.deletion.action'));
+  await captureWhenVisible(
+    page,
+    t('profile.deletion.inProgress'),
+    'profile-deleting',
+  );
 });
 
 test('fund list before its first load', async ({openDevice, t}) => {
@@ -81,6 +104,11 @@ test('fund list before its first load', async ({openDevice, t}) => {
   await device.restartApp();
   await page.getByText(t('fundList.loading')).waitFor();
   await captureScreen(page, 'fund-list-loading');
+  await captureWhenVisible(
+    page,
+    t('errors.slowServer'),
+    'fund-list-slow-server',
+  );
 
   await device.goOffline();
   await captureScreen(page, 'fund-list-offline-empty');

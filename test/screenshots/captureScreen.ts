@@ -4,6 +4,7 @@ import {
   findSmallTargets,
 } from '../support/browser/accessibility';
 import {enlargeText} from './enlargeText';
+import {findClippedTexts} from './findClippedTexts';
 
 const OUTPUT_DIRECTORY = '.cache/screenshots';
 const SMALL_VIEWPORT = {width: 320, height: 640};
@@ -15,7 +16,7 @@ const LAYOUT_SETTLE_MS = 250;
 /**
  * Saves `<name>-<theme>-<width>.png` for both themes and widths, and
  * `<name>-large-text.png`, under `.cache/screenshots/<locale>`. Fails the test
- * on a serious axe-core violation or a small touch target.
+ * on a serious axe-core violation, a small touch target or clipped large text.
  */
 export async function captureScreen(page: Page, name: string) {
   async function saveImage(variant: string) {
@@ -55,7 +56,8 @@ export async function captureScreen(page: Page, name: string) {
 
   const restoreTextSize = await enlargeText(page);
   await saveImage('large-text');
-  await restoreTextSize.evaluate(restore => restore());
+  expectNoFindings(await findClippedTexts(page), 'large-text');
+  await restoreTextSize();
 }
 
 export async function captureWhenVisible(

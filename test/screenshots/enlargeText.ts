@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 
+const FONT_SCALE = 2;
+
 // react-native-web drops `maxFontSizeMultiplier` and `allowFontScaling`, so the
 // app's caps are repeated here. The first matching selector applies.
 const FONT_SCALES = [
@@ -7,15 +9,23 @@ const FONT_SCALES = [
   {selector: '[role=tab] *', scale: 1.15},
   // Avatar initials.
   {selector: '[aria-hidden=true] > :only-child', scale: 1},
-  // The donut's centre, the invite code and the entry form's amount.
-  {selector: '[role=img] *', scale: 1},
+  // The donut's centre.
+  {selector: '[role=img] *', scale: 1.5},
+  // The invite code and the entry form's amount.
   {selector: '[role=group]:has(+ [role=img]) > :last-child', scale: 1},
   {selector: 'input[placeholder="0"]', scale: 1},
-  {selector: '*', scale: 2},
+  {selector: '*', scale: FONT_SCALE},
 ];
 
-/** Applies a phone's 200% text setting. Returns a handle to a function that reverts it. */
-export function enlargeText(page: Page) {
+function setFontScale(page: Page, fontScale: number) {
+  return page.evaluate(
+    scale => window.tallypotDev.display.setFontScale(scale),
+    fontScale,
+  );
+}
+
+/** Returns a handle to a function that restores the sizes. */
+function scaleFontSizes(page: Page) {
   return page.evaluateHandle(fontScales => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto]')].map(
       element => {
@@ -36,4 +46,14 @@ export function enlargeText(page: Page) {
       }
     };
   }, FONT_SCALES);
+}
+
+/** Applies a phone's 200% text setting to layouts and text. Returns a function that reverts it. */
+export async function enlargeText(page: Page) {
+  await setFontScale(page, FONT_SCALE);
+  const restoreFontSizes = await scaleFontSizes(page);
+  return async () => {
+    await restoreFontSizes.evaluate(restore => restore());
+    await setFontScale(page, 1);
+  };
 }

@@ -46,6 +46,15 @@ test('entry form for a contribution', async ({openDevice, t}) => {
   await page.getByRole('radio', {name: guestName}).click();
   await pressMatchingButton(page, '999');
   await captureScreen(page, 'entry-form-extremes');
+
+  await pressMatchingButton(page, t('entryForm.fields.person'));
+  await page.getByRole('searchbox').fill('Chidi');
+  await captureScreen(page, 'entry-form-add-person');
+  await page.getByText(t('common.addNamed', {name: 'Chidi'})).click();
+  await page
+    .getByRole('radio', {name: t('trail.types.pledge'), exact: true})
+    .click();
+  await captureScreen(page, 'entry-form-pledge');
 });
 
 test('entry form for spending', async ({openDevice, t}) => {

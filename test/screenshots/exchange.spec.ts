@@ -174,6 +174,9 @@ test('import into a fund that is archived meanwhile', async ({
   );
   await page.getByText(t('sheetImport.problems.noAmountColumn')).waitFor();
   await captureScreen(page, 'import-columns');
+  await pressMatchingButton(page, 'Account number');
+  await captureScreen(page, 'import-column-meaning');
+  await pressMatchingButton(page, t('common.close'));
 
   await account.call('archiveFund', {fundId});
   await page.getByText(t('sheetImport.notAllowed.title')).waitFor();

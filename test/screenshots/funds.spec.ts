@@ -110,6 +110,67 @@ test('create fund and invite', async ({openDevice, t}) => {
   await captureScreen(page, 'invite-archived');
 });
 
+test('create fund after a lost reply', async ({openDevice, t}) => {
+  const device = await openDevice({account: await createAccount()});
+  const {page} = device;
+  await pressButton(page, t('fundList.create'));
+  await page.getByLabel(t('createFund.fields.name')).fill('Roof repair');
+  await page.getByLabel(t('createFund.fields.target')).fill('1500');
+  await pressMatchingButton(page, t('createFund.fields.deadline'));
+  await pressButton(page, t('common.calendar.nextYear'));
+  await pressMatchingButton(page, /\b15\b/);
+  await device.dropNextReply('createFund');
+  await pressButton(page, t('createFund.submit'));
+  await captureWhenVisible(
+    page,
+    t('errors.request.unreachable'),
+    'create-fund-unreachable',
+  );
+
+  // The fund list is mounted below the form.
+  await page
+    .getByText(t('common.integrityStatus.verified'))
+    .waitFor({state: 'attached'});
+  await page.getByLabel(t('createFund.fields.target')).fill('2000');
+  await pressButton(page, t('createFund.submit'));
+  await captureWhenVisible(
+    page,
+    t('createFund.secondFund.title'),
+    'create-fund-second',
+  );
+
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.back'));
+  await captureWhenVisible(
+    page,
+    t('navigation.discard.title'),
+    'create-fund-discard',
+  );
+});
+
+test('join a fund twice, and an archived fund', async ({openDevice, t}) => {
+  const organizer = await createAccount();
+  const account = await createAccount('Ben');
+  const joinedFund = await createFund(organizer, {members: [account]});
+  const archivedFund = await createFund(organizer, {name: 'Class 4B trip'});
+  await organizer.call('archiveFund', {fundId: archivedFund.fundId});
+  const {page} = await openDevice({account});
+  await pressButton(page, t('fundList.join'));
+
+  for (const [refusal, {inviteCode}] of [
+    ['already-member', joinedFund],
+    ['archived', archivedFund],
+  ] as const) {
+    await page.getByLabel(t('invite.code')).fill(inviteCode);
+    await pressButton(page, t('join.find'));
+    await captureWhenVisible(
+      page,
+      t(`join.refusals.${refusal}.message`),
+      `join-${refusal}`,
+    );
+  }
+});
+
 test('join fund', async ({openDevice, t}) => {
   const {inviteCode} = await createFund(await createAccount(), LONGEST_TERMS);
   const account = await createAccount('Ben');

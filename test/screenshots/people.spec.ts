@@ -4,10 +4,15 @@ import {createUuid, toGuestId} from '@ledger/ids';
 import {LIMITS} from '@ledger/limits';
 import {createAccount} from '../support/accounts';
 import {openDashboard} from '../support/browser/steps/dashboard';
-import {commitDrafts, createFund, getEntryReference} from '../support/funds';
-import {captureScreen} from './captureScreen';
+import {
+  commitDrafts,
+  createFund,
+  createSharedFund,
+  getEntryReference,
+} from '../support/funds';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {test} from './fixtures';
-import {openTab, pressMatchingButton} from './steps';
+import {openTab, pressButton, pressMatchingButton} from './steps';
 
 const LONG_NAME = 'María de los Ángeles Fernández-Etxeberri';
 const LONG_FUND_NAME =
@@ -65,6 +70,9 @@ test('members and their pages', async ({openDevice, t}) => {
 
   await pressMatchingButton(page, /^Ben Okafor,/);
   await captureScreen(page, 'person-member');
+  await pressMatchingButton(page, t('person.promote.title'));
+  await captureScreen(page, 'person-promote');
+  await pressButton(page, t('common.cancel'));
   await pressMatchingButton(page, t('person.remove.title'));
   await captureScreen(page, 'person-remove');
   device.setBackendReachable(false);
@@ -78,6 +86,15 @@ test('members and their pages', async ({openDevice, t}) => {
   await pressMatchingButton(page, t('person.rename.title'));
   await page.getByRole('textbox').fill('Carmen Ruiz');
   await captureScreen(page, 'person-rename');
+  await page
+    .getByRole('button', {name: t('common.close'), exact: true})
+    .click({position: {x: 1, y: 1}});
+  await captureWhenVisible(
+    page,
+    t('navigation.discard.title'),
+    'person-rename-discard',
+  );
+  await pressButton(page, t('navigation.discard.cancel'));
   await pressMatchingButton(page, t('common.save'));
   await pressMatchingButton(page, t('person.record'));
   await page.getByRole('textbox').first().fill('30');
@@ -90,6 +107,9 @@ test('members and their pages', async ({openDevice, t}) => {
     .getByRole('button', {name: t('person.link.confirm'), exact: true})
     .click();
   await captureScreen(page, 'person-linked');
+  await pressMatchingButton(page, t('person.unlink.hint'));
+  await captureScreen(page, 'person-unlink');
+  await pressButton(page, t('common.cancel'));
   await pressMatchingButton(page, t('common.back'));
   await captureScreen(page, 'members-pending');
 });
@@ -128,6 +148,25 @@ test('the longest names and amounts in a Broken fund', async ({
   await captureScreen(page, 'members-longest');
   await pressMatchingButton(page, LONG_NAME);
   await captureScreen(page, 'person-longest');
+});
+
+test('fund settings of a member, who is then promoted', async ({
+  openDevice,
+  t,
+}) => {
+  const {organizer, member, fundId} = await createSharedFund();
+  const {page} = await openDevice({account: member});
+  await openDashboard(page);
+  await openTab(page, t('navigation.tabs.FundSettings'));
+  await page.getByText(t('settings.leave.hint')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-member');
+  await pressMatchingButton(page, t('settings.leave.title'));
+  await captureScreen(page, 'settings-leave');
+  await pressButton(page, t('common.cancel'));
+
+  await organizer.call('promoteMember', {fundId, userId: member.userId});
+  await pressMatchingButton(page, t('settings.stepDown.hint'));
+  await captureScreen(page, 'settings-step-down');
 });
 
 test('fund settings', async ({openDevice, t}) => {

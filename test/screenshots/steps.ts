@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 
+export const FIRESTORE_REQUESTS = /google\.firestore|\/databases\//;
+
 export function pressButton(page: Page, name: string) {
   return page.getByRole('button', {name, exact: true}).click();
 }

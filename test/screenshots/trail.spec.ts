@@ -155,6 +155,8 @@ test('drafts', async ({openDevice, t}) => {
   await openTab(page, t('navigation.tabs.Trail'));
   await device.goOnline();
   await captureWhenVisible(page, t('trail.drafts.delete'), 'trail-failed');
+  await pressMatchingButton(page, t('trail.drafts.deleteAll', {count: 2}));
+  await captureScreen(page, 'trail-delete-drafts');
 });
 
 test('entry detail', async ({openDevice, t}) => {
@@ -193,6 +195,20 @@ test('report of an intact fund', async ({openDevice, t}) => {
     })
     .click();
   await captureWhenVisible(page, t('integrity.verified'), 'integrity-verified');
+
+  const runningCapture = captureWhenVisible(
+    page,
+    t('integrity.recheckState.running'),
+    'integrity-rechecking',
+  );
+  await device.delayFirestoreUntil(runningCapture);
+  await pressMatchingButton(page, t('integrity.recheck'));
+  await runningCapture;
+  await captureWhenVisible(
+    page,
+    t('integrity.recheckState.finished'),
+    'integrity-rechecked',
+  );
 
   await device.setBackendReachable(false);
   await pressMatchingButton(page, t('integrity.recheck'));
@@ -251,6 +267,8 @@ test('report of a Broken fund', async ({openDevice, t}) => {
     t('integrity.causes.vanished'),
     'integrity-vanished',
   );
+  await pressMatchingButton(page, t('integrity.forget.action'));
+  await captureScreen(page, 'integrity-forget');
 });
 
 test('report of a forbidden entry', async ({openDevice, t}) => {

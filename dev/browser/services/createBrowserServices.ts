@@ -4,6 +4,10 @@ import {createAppStateLifecycle} from '@services/lifecycle/createAppStateLifecyc
 import {createPrivacyPolicy} from '@services/privacyPolicy/createPrivacyPolicy';
 import privacyDocumentUrl from '../../../docs/privacy.md?url';
 import {createBrowserConnectivity} from './createBrowserConnectivity';
+import {
+  createBrowserDisplay,
+  type BrowserDisplay,
+} from './createBrowserDisplay';
 import {createBrowserFilePicker} from './createBrowserFilePicker';
 import {createBrowserLinks, type BrowserLinks} from './createBrowserLinks';
 import {
@@ -28,6 +32,7 @@ import {
 /** The device services, plus the methods that observe and trigger them. */
 export interface BrowserServices extends DeviceServices {
   crashReporter: ConsoleCrashReporter;
+  display: BrowserDisplay;
   links: BrowserLinks;
   notifications: BrowserNotifications;
   push: LocalPushGateway;
@@ -42,6 +47,7 @@ export function createBrowserServices(
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
     connectivity: createBrowserConnectivity(),
     crashReporter: createConsoleCrashReporter(),
+    display: createBrowserDisplay(),
     filePicker: createBrowserFilePicker(),
     lifecycle: createAppStateLifecycle(),
     links: createBrowserLinks(launchUrl),

@@ -1,5 +1,5 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PieChart} from 'react-native-gifted-charts/dist/PieChart';
 import type {ColorName} from '@constants/theme';
 import {useTheme} from '@hooks/useTheme';
@@ -14,21 +14,31 @@ interface DonutProps {
   label: string;
   /** The chart is redrawn only when this array changes identity. */
   slices: readonly DonutSlice[];
-  diameter: number;
-  /** Shown in the centre. */
+  /** Shown in the centre. Cap its text at `DONUT_MAX_FONT_SCALE`. */
   children?: ReactNode;
 }
 
+export const DONUT_MAX_FONT_SCALE = 1.5;
+
+const WINDOW_WIDTH_RATIO = 0.36;
+const MAX_UNSCALED_DIAMETER = 160;
 const INNER_RADIUS_RATIO = 0.76;
 const EMPTY_SLICE: DonutSlice = {value: 1, color: 'track'};
 
-export function Donut({
-  label,
-  slices,
-  diameter,
-  children,
-}: DonutProps): ReactElement {
+/** Follows the window, and grows with the text in the centre. */
+function useDiameter(): number {
+  const {width, fontScale} = useWindowDimensions();
+  const unscaledDiameter = Math.min(
+    width * WINDOW_WIDTH_RATIO,
+    MAX_UNSCALED_DIAMETER,
+  );
+  const scale = Math.min(Math.max(fontScale, 1), DONUT_MAX_FONT_SCALE);
+  return Math.round(unscaledDiameter * scale);
+}
+
+export function Donut({label, slices, children}: DonutProps): ReactElement {
   const {colors} = useTheme();
+  const diameter = useDiameter();
   // PieChart remounts its whole drawing on each render.
   const chart = useMemo(() => {
     const visibleSlices = slices.filter(({value}) => value > 0);

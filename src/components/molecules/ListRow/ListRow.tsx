@@ -10,7 +10,7 @@ import type {IconName} from '@icons/icons';
 
 interface ListRowProps extends RowProps {
   title: string;
-  /** Truncates the title; by default it wraps in full. */
+  /** Truncates the title, at twice the count with large text. By default it wraps in full. */
   titleLineCount?: number;
   subtitle?: string;
   icon?: IconName;
@@ -37,6 +37,7 @@ export function ListRow({
   ...rowProps
 }: ListRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const lineCountFactor = hasLargeText ? 2 : 1;
   return (
     <Row {...rowProps}>
       {icon ? (
@@ -49,7 +50,7 @@ export function ListRow({
           <Text
             variant="bodyStrong"
             color={rowProps.disabled ? 'muted' : 'text'}
-            numberOfLines={titleLineCount}>
+            numberOfLines={titleLineCount && titleLineCount * lineCountFactor}>
             {title}
           </Text>
           {subtitle ? (

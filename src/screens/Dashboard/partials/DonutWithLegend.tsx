@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {widthPercentageToDP} from 'react-native-responsive-screen';
 import {Money} from '@components/atoms/Money';
 import {Donut, type DonutSlice} from '@components/molecules/Donut';
 import {LegendItem} from '@components/molecules/LegendItem';
@@ -19,15 +18,13 @@ interface DonutWithLegendProps {
   children?: ReactNode;
 }
 
-const DIAMETER = Math.min(widthPercentageToDP(36), 160);
-
 export function DonutWithLegend({
   currency,
   ...donutProps
 }: DonutWithLegendProps): ReactElement {
   return (
     <View style={styles.donutRow}>
-      <Donut {...donutProps} diameter={DIAMETER} />
+      <Donut {...donutProps} />
       <View role="list" style={styles.legend}>
         {donutProps.slices.map(({color, label, amountMinor}) => (
           <LegendItem key={color} color={color} label={label}>

@@ -5,6 +5,7 @@ import {Card} from '@components/atoms/Card';
 import {Chip} from '@components/atoms/Chip';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Text} from '@components/atoms/Text';
+import {DONUT_MAX_FONT_SCALE} from '@components/molecules/Donut';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {useFund} from '@hooks/useFund';
@@ -57,12 +58,15 @@ export function ProgressCard({
         currency={currency}>
         <Text
           variant={isTargetReached ? 'figure' : 'heading'}
-          allowFontScaling={false}>
+          maxFontSizeMultiplier={DONUT_MAX_FONT_SCALE}>
           {ratio > MAX_SHOWN_RATIO
             ? `>${formatPercent(MAX_SHOWN_RATIO)}`
             : formatPercent(ratio)}
         </Text>
-        <Text variant="caption" color="muted" allowFontScaling={false}>
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={DONUT_MAX_FONT_SCALE}>
           {t('dashboard.collectedCaption')}
         </Text>
       </DonutWithLegend>
