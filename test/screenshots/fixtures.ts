@@ -1,18 +1,12 @@
-import {createInstance, type TFunction} from 'i18next';
-import {TRANSLATIONS} from '@constants/languages';
+import type {TFunction} from 'i18next';
+import {createI18n} from '@utils/i18n';
 import {expect, test as base} from '../support/browser/fixtures';
 
 /** Devices open in the locale of the Playwright project, and `t` translates into it. */
 export const test = base.extend<{t: TFunction}>({
   async t({locale}, provide) {
     const language = locale?.startsWith('es') ? 'es' : 'en';
-    await provide(
-      await createInstance().init({
-        lng: language,
-        resources: {[language]: {translation: TRANSLATIONS[language]}},
-        interpolation: {escapeValue: false},
-      }),
-    );
+    await provide(createI18n(language).t);
   },
 
   async openDevice({openDevice, locale}, provide) {

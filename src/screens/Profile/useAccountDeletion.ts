@@ -8,6 +8,7 @@ import {selectUnsentDrafts} from '@store/drafts/draftSelectors';
 import {selectLastOrganizerFunds} from '@store/funds/accountSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {deleteAccount} from '@store/session/accountThunks';
+import {joinParts} from '@utils/joinParts';
 
 interface AccountDeletion {
   request: Action;
@@ -29,13 +30,15 @@ export function useAccountDeletion(): AccountDeletion {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function confirmDeletion(): Promise<boolean> {
-    const warnings: string[] = [t('profile.deletion.message')];
-    if (unsentCount > 0) {
-      warnings.push(t('profile.deletion.unsent', {count: unsentCount}));
-    }
     return confirm({
       title: t('profile.deletion.title'),
-      message: warnings.join('\n\n'),
+      message: joinParts(
+        [
+          t('profile.deletion.message'),
+          unsentCount > 0 && t('profile.deletion.unsent', {count: unsentCount}),
+        ],
+        '\n\n',
+      ),
       confirmLabel: t('profile.deletion.action'),
       destructive: true,
     });
