@@ -3,7 +3,6 @@ import {BackHandler, Modal, Text} from 'react-native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {FundContext} from '@context/FundContext';
-import {DrawerPanel} from '@navigation/MainDrawer/partials/DrawerPanel';
 import {useNavigationIntent} from '@navigation/MainDrawer/useNavigationIntent';
 import {RenameRow} from '@screens/Person/partials/RenameRow';
 import {setNavigationIntent} from '@store/app/appSlice';

@@ -43,9 +43,8 @@ async function getPanelStyleAt(progress) {
     </DrawerProgressContext>,
   );
   act(() => jest.runOnlyPendingTimers());
-  return getAnimatedStyle(
-    screen.UNSAFE_getByType(DrawerPanel).findByType('View'),
-  );
+  const views = screen.UNSAFE_getByType(DrawerPanel).findAllByType('View');
+  return getAnimatedStyle(views.at(-1));
 }
 
 beforeAll(() => jest.useFakeTimers());
@@ -88,5 +87,13 @@ test('with reduced motion the drawer panel fades at its open position', async ()
   expect(await getPanelStyleAt(0.25)).toMatchObject({
     opacity: 0.25,
     transform: [{translateX: 0.75 * DRAWER_WIDTH}],
+  });
+});
+
+test('with reduced motion the closed drawer panel is off screen with its container', async () => {
+  setReducedMotionAtLaunch(true);
+
+  expect(await getPanelStyleAt(0)).toMatchObject({
+    transform: [{translateX: 0}],
   });
 });

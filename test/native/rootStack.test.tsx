@@ -1,18 +1,20 @@
 import 'react-native-gesture-handler/jestSetup';
 import {AccessibilityInfo} from 'react-native';
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DrawerPanel} from '@navigation/MainDrawer/partials/DrawerPanel';
 import {RootStack} from '@navigation/RootStack';
 import {setNavigationIntent} from '@store/app/appSlice';
 import {pressButton} from './support/pressButton';
 import {renderWithStore} from './support/renderWithStore';
 
-const DRAWER_ANIMATION_MS = 2000;
+function isDrawerOpen() {
+  return screen.UNSAFE_getByType(DrawerPanel).props.isOpen;
+}
 
 async function renderOpenDrawer() {
   const store = await renderWithStore(<RootStack />);
   await pressButton('Open menu');
-  await act(() => jest.advanceTimersByTimeAsync(DRAWER_ANIMATION_MS));
+  expect(isDrawerOpen()).toBe(true);
   return store;
 }
 
@@ -39,7 +41,8 @@ test.each([
 
 test('a notification press cancels an open question', async () => {
   const store = await renderOpenDrawer();
-  await pressButton('Sign out');
+  // The drawer exposes its content with an animated prop, which Jest does not update.
+  fireEvent.press(screen.getByText('Sign out', {includeHiddenElements: true}));
   const question = screen.getByText('Sign out?');
 
   await act(async () =>
@@ -56,5 +59,5 @@ test('a link closes the drawer', async () => {
     store.dispatch(setNavigationIntent({kind: 'join', code: '042913'})),
   );
 
-  expect(screen.UNSAFE_getByType(DrawerPanel).props.isOpen).toBe(false);
+  expect(isDrawerOpen()).toBe(false);
 });

@@ -37,7 +37,7 @@ test('removal while a form is open and a draft is unsent', async ({
     .waitFor({state: 'hidden'});
   await captureWhenVisible(
     page,
-    t('navigation.fundGate.formClosed'),
+    t('navigation.fundUnavailable.formClosed'),
     'fund-removed',
   );
 });
@@ -50,7 +50,7 @@ test('a fund that is not on the phone', async ({openDevice, t}) => {
   await pressNotification(page, fundId);
   await captureWhenVisible(
     page,
-    t('navigation.fundGate.missingTitle'),
+    t('navigation.fundUnavailable.missingTitle'),
     'fund-missing',
   );
 
@@ -60,14 +60,14 @@ test('a fund that is not on the phone', async ({openDevice, t}) => {
   await pressNotification(page, fundId);
   await captureWhenVisible(
     page,
-    t('navigation.fundGate.loading'),
+    t('navigation.fundUnavailable.loading'),
     'fund-downloading',
   );
 
   await device.goOffline();
   await captureWhenVisible(
     page,
-    t('navigation.fundGate.waitingTitle'),
+    t('navigation.fundUnavailable.waitingTitle'),
     'fund-offline',
   );
 });

@@ -9,14 +9,15 @@ export const DRAWER_WIDTH = Math.min(
 );
 
 export const themedStyles = defineStyles(({colors}) => ({
+  drawer: {flex: 1},
+  // A panel that is fading out still covers the screen.
+  closedDrawer: {pointerEvents: 'none'},
   panel: {
     flex: 1,
     borderTopRightRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
     backgroundColor: colors.brandSurface,
   },
-  // With reduced motion, the closed panel is transparent but covers the screen.
-  closedPanel: {pointerEvents: 'none'},
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

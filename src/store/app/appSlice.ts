@@ -4,7 +4,7 @@ import type {DevicePreferences} from '@db/local/preferences';
 export type LanguagePreference = DevicePreferences['language'];
 
 /** Where a link or a notification asked to go. It waits here until sign-in. */
-type NavigationIntent =
+export type NavigationIntent =
   {kind: 'join'; code: string} | {kind: 'openFund'; fundId: string};
 
 interface AppState {

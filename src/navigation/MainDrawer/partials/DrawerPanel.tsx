@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 import {useDrawerProgress} from '@react-navigation/drawer';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -25,27 +26,26 @@ export function DrawerPanel({
   const hasReducedMotion = useHasReducedMotion();
   const progress = useDrawerProgress();
   const transitionStyle = useAnimatedStyle(() => {
+    const isHeldInPlace = hasReducedMotion && progress.value > 0;
     const containerOffset = (progress.value - 1) * DRAWER_WIDTH;
     return {
-      opacity: hasReducedMotion ? progress.value : 1,
-      transform: [{translateX: hasReducedMotion ? -containerOffset : 0}],
+      opacity: isHeldInPlace ? progress.value : 1,
+      transform: [{translateX: isHeldInPlace ? -containerOffset : 0}],
     };
   });
+  const safeAreaPadding = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
 
   return (
-    <Animated.View
+    <View
       aria-hidden={!isOpen}
-      style={[
-        styles.panel,
-        !isOpen && styles.closedPanel,
-        {
-          paddingTop: insets.top,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-        },
-        transitionStyle,
-      ]}>
-      {children}
-    </Animated.View>
+      style={[styles.drawer, !isOpen && styles.closedDrawer]}>
+      <Animated.View style={[styles.panel, safeAreaPadding, transitionStyle]}>
+        {children}
+      </Animated.View>
+    </View>
   );
 }
