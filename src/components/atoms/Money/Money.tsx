@@ -18,7 +18,7 @@ const MIN_SCALE = 0.7;
 
 function getFittedSize(variant: TextVariant, textLength: number): TextStyle {
   const {fontSize, lineHeight} = TYPOGRAPHY[variant];
-  const lengthScale = Math.min(1, MAX_FULL_SIZE_LENGTH / textLength);
+  const lengthScale = MAX_FULL_SIZE_LENGTH / textLength;
   const scale = Math.max(lengthScale, MIN_SCALE, MIN_FONT_SIZE / fontSize);
   return {fontSize: fontSize * scale, lineHeight: lineHeight * scale};
 }
@@ -43,7 +43,8 @@ export function Money({
       variant={variant}
       style={[
         styles.amount,
-        getFittedSize(variant, text.length),
+        text.length > MAX_FULL_SIZE_LENGTH &&
+          getFittedSize(variant, text.length),
         struckThrough && styles.struckThrough,
         style,
       ]}>

@@ -1,10 +1,16 @@
 import type {ReactElement} from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import {TYPOGRAPHY, type ColorName, type TextVariant} from '@constants/theme';
-import {useTheme} from '@hooks/useTheme';
+import {
+  defineStyles,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from '@constants/theme';
+import {useStyles} from '@hooks/useStyles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,15 +25,24 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const {colors} = useTheme();
+  const colorStyles = useStyles(themedColorStyles);
   return (
     <NativeText
       {...textProps}
       style={[
-        TYPOGRAPHY[variant],
-        {color: colors[color], textAlign: align},
+        variantStyles[variant],
+        colorStyles[color],
+        align && {textAlign: align},
         style,
       ]}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const themedColorStyles = defineStyles(({colors}) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
