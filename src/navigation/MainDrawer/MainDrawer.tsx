@@ -25,8 +25,16 @@ function FundRoute({
   );
 }
 
-function renderDrawerContent(props: DrawerContentComponentProps): ReactElement {
-  return <DrawerContent {...props} />;
+function renderDrawerContent({
+  state,
+  navigation,
+}: DrawerContentComponentProps): ReactElement {
+  const params = state.routes[state.index]?.params;
+  const openFundId =
+    params && 'fundId' in params ? String(params.fundId) : null;
+  return (
+    <DrawerContent openFundId={openFundId} drawerNavigation={navigation} />
+  );
 }
 
 export function MainDrawer(): ReactElement {

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {
   useDrawerStatus,
@@ -18,10 +18,15 @@ import {DrawerFundItem} from './DrawerFundItem';
 import {DrawerItem} from './DrawerItem';
 import {DrawerPanel} from './DrawerPanel';
 
-export function DrawerContent({
-  state,
-  navigation: drawerNavigation,
-}: DrawerContentComponentProps): ReactElement {
+interface DrawerContentProps {
+  openFundId: string | null;
+  drawerNavigation: DrawerContentComponentProps['navigation'];
+}
+
+export const DrawerContent = memo(function DrawerContentView({
+  openFundId,
+  drawerNavigation,
+}: DrawerContentProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
@@ -29,8 +34,6 @@ export function DrawerContent({
   const isOpen = useDrawerStatus() === 'open';
   useOverlay(isOpen, drawerNavigation.closeDrawer);
 
-  const params = state.routes[state.index]?.params;
-  const openFundId = params && 'fundId' in params ? params.fundId : null;
   const funds = useAppSelector(selectFunds).filter(
     ({id, status}) => status === 'active' || id === openFundId,
   );
@@ -83,4 +86,4 @@ export function DrawerContent({
       </View>
     </DrawerPanel>
   );
-}
+});
