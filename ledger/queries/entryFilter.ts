@@ -1,4 +1,6 @@
-import type {EntryContent, EntryType} from '../documents/entries';
+import type {Entry, EntryContent, EntryType} from '../documents/entries';
+import {toEntryContents} from '../recording/draftEffects';
+import type {Draft} from '../recording/drafts';
 import {resolvePersonId, type PersonLinks} from './links';
 import {formatDecimal} from '../money/formatMoney';
 import {parseSignedAmount} from '../money/parseAmount';
@@ -147,4 +149,14 @@ export function createEntryPredicate(
     (type === null || content.type === type) &&
     (!isSelectedPerson || listSubjectIds(content).some(isSelectedPerson)) &&
     matchesQuery(content);
+}
+
+/** Tests the entries that `draft` will become: a reversal takes its person and amount from `entries`. */
+export function matchesDraft(
+  predicate: EntryPredicate,
+  draft: Draft,
+  actorId: string,
+  entries: readonly Entry[],
+): boolean {
+  return toEntryContents(draft, actorId, entries).some(predicate);
 }

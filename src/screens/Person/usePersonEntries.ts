@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useFund, useFundSelector} from '@hooks/useFund';
-import {toEntryContents} from '@ledger/recording/draftEffects';
+import {matchesDraft} from '@ledger/queries/entryFilter';
 import type {Entry, EntryContent} from '@ledger/documents/entries';
 import {getSubjectId} from '@ledger/queries/roster';
 import {selectFundDrafts} from '@store/drafts/draftSelectors';
@@ -39,8 +39,11 @@ export function usePersonEntries(personId: string): {
   const drafts = useMemo(
     () =>
       fundDrafts.filter(({draft}) =>
-        toEntryContents(draft, userId, fundEntries).some(content =>
-          isAboutAny(content, personIds),
+        matchesDraft(
+          content => isAboutAny(content, personIds),
+          draft,
+          userId,
+          fundEntries,
         ),
       ),
     [fundDrafts, fundEntries, personIds, userId],

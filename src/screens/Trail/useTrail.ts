@@ -2,12 +2,12 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useIsLoadingEntries} from '@hooks/useIsLoadingEntries';
-import {toOwnContent} from '@ledger/recording/draftEffects';
 import type {Entry} from '@ledger/documents/entries';
 import {
   createEntryPredicate,
   EMPTY_FILTER,
   isFilterActive,
+  matchesDraft,
   type EntryFilter,
 } from '@ledger/queries/entryFilter';
 import {selectFundDrafts} from '@store/drafts/draftSelectors';
@@ -63,7 +63,7 @@ function useMatches(filter: EntryFilter): Matches {
     });
     const entries = allEntries.filter(isMatch);
     const drafts = allDrafts.filter(({draft}) =>
-      isMatch(toOwnContent(draft, userId)),
+      matchesDraft(isMatch, draft, userId, allEntries),
     );
     const matchCount = entries.length + drafts.length;
     return {entries, drafts, matchCount, isEmpty};

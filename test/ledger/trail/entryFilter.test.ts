@@ -1,6 +1,7 @@
 import {
   createEntryPredicate,
   EMPTY_FILTER,
+  matchesDraft,
   type EntryFilter,
 } from '@ledger/queries/entryFilter';
 import type {Person} from '@ledger/documents/people';
@@ -84,3 +85,23 @@ test.each([
 ])('searches for %s', (_description, query, expected) => {
   expect(listMatchingSeqs({query})).toEqual(expected);
 });
+
+test.each([{personId: 'ben'}, {query: '150'}])(
+  'the filter %j matches a pending reversal by its original',
+  filter => {
+    const chain = buildChain([{memberId: 'ben', amountMinor: 150_00}]);
+    const draft = {
+      type: 'reversal',
+      reversesSeq: 1,
+      clientId: 'draft',
+      createdAt: 0,
+      memo: null,
+    } as const;
+    const predicate = createEntryPredicate(
+      {...EMPTY_FILTER, ...filter},
+      {people: new Map(), links: new Map(), currency: 'EUR', locale: 'en-US'},
+    );
+
+    expect(matchesDraft(predicate, draft, 'ana', chain.entries)).toBe(true);
+  },
+);
