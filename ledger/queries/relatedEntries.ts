@@ -1,7 +1,7 @@
 import {findEntry, type Entry} from '../documents/entries';
 import {getMoneyDetails} from '../documents/payloads';
 
-export interface RelatedEntry {
+interface RelatedEntry {
   relation: 'original' | 'reversal' | 'correction';
   entry: Entry;
 }

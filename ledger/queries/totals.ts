@@ -26,13 +26,13 @@ export interface PersonTotals {
 type AmountsByType = Record<MoneyType, number>;
 
 /** Net amounts for the fund, and for each `memberId` before links are applied. */
-export interface Sums {
+interface Sums {
   fund: AmountsByType;
   byMemberId: ReadonlyMap<string, AmountsByType>;
 }
 
 /** What an entry adds to the total of one type; negative for a reversal. */
-export interface MoneyEffect {
+interface MoneyEffect {
   type: MoneyType;
   amountMinor: number;
 }

@@ -2,9 +2,6 @@
 import {faAnglesLeft} from '@fortawesome/free-solid-svg-icons/faAnglesLeft';
 import {faAnglesRight} from '@fortawesome/free-solid-svg-icons/faAnglesRight';
 import {faArrowDown} from '@fortawesome/free-solid-svg-icons/faArrowDown';
-import {faArrowDownWideShort} from '@fortawesome/free-solid-svg-icons/faArrowDownWideShort';
-import {faArrowRight} from '@fortawesome/free-solid-svg-icons/faArrowRight';
-import {faArrowRightArrowLeft} from '@fortawesome/free-solid-svg-icons/faArrowRightArrowLeft';
 import {faArrowUp} from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import {faArrowsRotate} from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import {faBan} from '@fortawesome/free-solid-svg-icons/faBan';
@@ -29,41 +26,30 @@ import {faCircleQuestion} from '@fortawesome/free-solid-svg-icons/faCircleQuesti
 import {faCircleXmark} from '@fortawesome/free-solid-svg-icons/faCircleXmark';
 import {faClock} from '@fortawesome/free-solid-svg-icons/faClock';
 import {faCoins} from '@fortawesome/free-solid-svg-icons/faCoins';
-import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
 import {faCopy} from '@fortawesome/free-solid-svg-icons/faCopy';
-import {faEllipsisVertical} from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
 import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import {faFileCode} from '@fortawesome/free-solid-svg-icons/faFileCode';
 import {faFileCsv} from '@fortawesome/free-solid-svg-icons/faFileCsv';
 import {faFileExport} from '@fortawesome/free-solid-svg-icons/faFileExport';
 import {faFileImport} from '@fortawesome/free-solid-svg-icons/faFileImport';
-import {faFileLines} from '@fortawesome/free-solid-svg-icons/faFileLines';
 import {faFilePdf} from '@fortawesome/free-solid-svg-icons/faFilePdf';
-import {faFilter} from '@fortawesome/free-solid-svg-icons/faFilter';
-import {faFingerprint} from '@fortawesome/free-solid-svg-icons/faFingerprint';
 import {faGear} from '@fortawesome/free-solid-svg-icons/faGear';
 import {faHandshake} from '@fortawesome/free-solid-svg-icons/faHandshake';
 import {faHourglassHalf} from '@fortawesome/free-solid-svg-icons/faHourglassHalf';
-import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
-import {faLanguage} from '@fortawesome/free-solid-svg-icons/faLanguage';
 import {faLink} from '@fortawesome/free-solid-svg-icons/faLink';
 import {faLinkSlash} from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import {faList} from '@fortawesome/free-solid-svg-icons/faList';
 import {faLock} from '@fortawesome/free-solid-svg-icons/faLock';
 import {faMagnifyingGlass} from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import {faPaperPlane} from '@fortawesome/free-solid-svg-icons/faPaperPlane';
-import {faPaste} from '@fortawesome/free-solid-svg-icons/faPaste';
 import {faPen} from '@fortawesome/free-solid-svg-icons/faPen';
 import {faPlus} from '@fortawesome/free-solid-svg-icons/faPlus';
-import {faQrcode} from '@fortawesome/free-solid-svg-icons/faQrcode';
 import {faReceipt} from '@fortawesome/free-solid-svg-icons/faReceipt';
 import {faRightFromBracket} from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
-import {faRightToBracket} from '@fortawesome/free-solid-svg-icons/faRightToBracket';
 import {faRotateLeft} from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import {faShareNodes} from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import {faShieldHalved} from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import {faSliders} from '@fortawesome/free-solid-svg-icons/faSliders';
-import {faSquareCheck} from '@fortawesome/free-solid-svg-icons/faSquareCheck';
 import {faTag} from '@fortawesome/free-solid-svg-icons/faTag';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
@@ -80,9 +66,6 @@ export const ICONS = {
   anglesLeft: faAnglesLeft,
   anglesRight: faAnglesRight,
   arrowDown: faArrowDown,
-  arrowDownWideShort: faArrowDownWideShort,
-  arrowRight: faArrowRight,
-  arrowRightArrowLeft: faArrowRightArrowLeft,
   arrowUp: faArrowUp,
   arrowsRotate: faArrowsRotate,
   ban: faBan,
@@ -107,41 +90,30 @@ export const ICONS = {
   circleXmark: faCircleXmark,
   clock: faClock,
   coins: faCoins,
-  comment: faComment,
   copy: faCopy,
-  ellipsisVertical: faEllipsisVertical,
   envelope: faEnvelope,
   fileCode: faFileCode,
   fileCsv: faFileCsv,
   fileExport: faFileExport,
   fileImport: faFileImport,
-  fileLines: faFileLines,
   filePdf: faFilePdf,
-  filter: faFilter,
-  fingerprint: faFingerprint,
   gear: faGear,
   handshake: faHandshake,
   hourglassHalf: faHourglassHalf,
-  key: faKey,
-  language: faLanguage,
   link: faLink,
   linkSlash: faLinkSlash,
   list: faList,
   lock: faLock,
   magnifyingGlass: faMagnifyingGlass,
   paperPlane: faPaperPlane,
-  paste: faPaste,
   pen: faPen,
   plus: faPlus,
-  qrcode: faQrcode,
   receipt: faReceipt,
   rightFromBracket: faRightFromBracket,
-  rightToBracket: faRightToBracket,
   rotateLeft: faRotateLeft,
   shareNodes: faShareNodes,
   shieldHalved: faShieldHalved,
   sliders: faSliders,
-  squareCheck: faSquareCheck,
   tag: faTag,
   trash: faTrash,
   triangleExclamation: faTriangleExclamation,

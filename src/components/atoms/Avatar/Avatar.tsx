@@ -5,20 +5,17 @@ import {useStyles} from '@hooks/useStyles';
 import {Text} from '../Text';
 import {getInitials} from './getInitials';
 
-interface AvatarProps {
-  name: string;
-  size?: number;
-}
+const SIZE = 42;
 
-export function Avatar({name, size = 42}: AvatarProps): ReactElement {
+export function Avatar({name}: {name: string}): ReactElement {
   const styles = useStyles(themedStyles);
   return (
-    <View aria-hidden style={[styles.circle, {width: size, height: size}]}>
+    <View aria-hidden style={styles.circle}>
       <Text
         variant="title"
         color="accent"
         allowFontScaling={false}
-        style={{fontSize: size * 0.36, lineHeight: size / 2}}>
+        style={styles.initials}>
         {getInitials(name)}
       </Text>
     </View>
@@ -26,7 +23,10 @@ export function Avatar({name, size = 42}: AvatarProps): ReactElement {
 }
 
 const themedStyles = defineStyles(({colors}) => ({
+  initials: {fontSize: SIZE * 0.36, lineHeight: SIZE / 2},
   circle: {
+    width: SIZE,
+    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -15,7 +15,6 @@ interface CardProps extends AccessibilityProps {
   /** Pass false for a card of rows, which have their own padding. */
   padded?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Card({
