@@ -5,7 +5,7 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
 import type {FundTabParams} from '@navigation/FundTabs/types';
-import {selectFailedDraftCount} from '@store/funds/dashboardSelectors';
+import {selectFailedDraftCount} from '@store/drafts/draftSelectors';
 import {
   selectIntegrityStatus,
   type IntegrityStatus,

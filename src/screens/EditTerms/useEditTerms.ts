@@ -8,8 +8,8 @@ import {useFund} from '@hooks/useFund';
 import {useToast} from '@hooks/useToast';
 import {createUuid} from '@ledger/ids';
 import {diffTerms, toTermsInput} from '@ledger/forms/termsForm';
+import {selectFundWithPending} from '@store/drafts/draftSelectors';
 import {saveDrafts} from '@store/drafts/draftThunks';
-import {selectFundWithPending} from '@store/funds/termsSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {useTermsForm, type TermsControl} from '@screens/shared/TermsFields';
 

@@ -7,9 +7,9 @@ import {selectPendingDrafts} from '@store/drafts/draftSelectors';
 import {selectReplica} from '@store/funds/fundSelectors';
 import {
   selectChainStatus,
+  selectFindings,
   selectIntegrityStatus,
 } from '@store/funds/integritySelectors';
-import {selectFindings} from '@store/funds/trailSelectors';
 import {buildReport, type Report} from './buildReport';
 import {composeEvidence} from './composeEvidence';
 

@@ -5,7 +5,7 @@ import {useConfirm} from '@hooks/useConfirm';
 import {useToast} from '@hooks/useToast';
 import type {Fund} from '@ledger/documents/funds';
 import {selectUnsentDrafts} from '@store/drafts/draftSelectors';
-import {selectLastOrganizerFunds} from '@store/funds/accountSelectors';
+import {selectLastOrganizerFunds} from '@store/funds/peopleSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {deleteAccount} from '@store/session/accountThunks';
 import {joinParts} from '@utils/joinParts';

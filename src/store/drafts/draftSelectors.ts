@@ -1,8 +1,11 @@
 import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {FundDetails} from '@ledger/documents/funds';
+import {listSettingsChanges} from '@ledger/documents/payloads';
 import {toEntryContents, toOwnContent} from '@ledger/recording/draftEffects';
 import {getReversedSeq} from '@ledger/recording/drafts';
 import type {Entry, EntryContent} from '@ledger/documents/entries';
 import {indexReversals} from '@ledger/queries/totals';
+import {applySettingsChange} from '@ledger/terms';
 import {selectEntries} from '../funds/fundSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
@@ -93,3 +96,34 @@ export const selectOrphanedDrafts = createSelector(
   [selectUnsentDrafts, (state: RootState) => state.funds.byId],
   (drafts, fundsById) => drafts.filter(({fundId}) => !fundsById[fundId]),
 );
+
+export function selectFailedDraftCount(
+  state: RootState,
+  fundId: string,
+): number {
+  return (
+    selectFundDrafts(state, fundId).length -
+    selectPendingDrafts(state, fundId).length
+  );
+}
+
+/** Returns `fund` as it will be once this device's pending settings drafts have synced. */
+export const selectFundWithPending = createSelector(
+  [
+    (_state: RootState, fund: FundDetails) => fund,
+    (state: RootState, fund: FundDetails) =>
+      selectPendingContents(state, fund.id),
+  ],
+  (fund, contents): FundDetails =>
+    listSettingsChanges(contents).reduce(applySettingsChange, fund),
+);
+
+/** Drafts that the server has not answered, and that a change of role or status could still fail. */
+export function selectUnansweredDraftCount(
+  state: RootState,
+  fundId: string,
+): number {
+  return selectPendingDrafts(state, fundId).filter(
+    queued => queued.state !== 'committed',
+  ).length;
+}

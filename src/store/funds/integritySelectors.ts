@@ -1,8 +1,15 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getFindings} from '@ledger/integrity/diagnosis';
 import type {Fault} from '@ledger/integrity/faults';
 import {getFault, isVerified} from '@ledger/integrity/replica';
+import {createLinkStatusLookup, type LinkStatus} from '@ledger/queries/trail';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
 import type {RootState} from '../types';
-import {selectFundState, selectSyncActivity} from './fundSelectors';
+import {
+  selectFundState,
+  selectReplica,
+  selectSyncActivity,
+} from './fundSelectors';
 
 export type IntegrityStatus = 'verified' | 'pending' | 'broken';
 
@@ -37,3 +44,14 @@ export function selectIntegrityStatus(
     ? 'pending'
     : status;
 }
+
+export const selectLinkStatusLookup = createSelector(
+  [selectReplica],
+  (replica): ((index: number) => LinkStatus) =>
+    replica ? createLinkStatusLookup(replica) : () => 'unverified',
+);
+
+/** Null unless the fund is Broken and its entries are in memory. */
+export const selectFindings = createSelector([selectReplica], replica =>
+  replica ? getFindings(replica) : null,
+);

@@ -6,6 +6,7 @@ import {
   type Membership,
   type Role,
 } from '@ledger/documents/people';
+import {isLastOrganizer} from '@ledger/recording/roles';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
 import {selectUserId} from '../session/sessionSlice';
 import type {RootState} from '../types';
@@ -52,4 +53,28 @@ const selectGuestsWithPending = createSelector(
 export const selectPeople = createSelector(
   [selectMemberships, selectGuestsWithPending],
   (memberships, guests) => indexPeople({memberships, guests}),
+);
+
+export function selectIsLastOrganizer(
+  state: RootState,
+  fundId: string,
+): boolean {
+  const userId = selectUserId(state);
+  return (
+    userId !== null && isLastOrganizer(selectMemberships(state, fundId), userId)
+  );
+}
+
+/** Active funds whose only organizer is the user. They block account deletion. */
+export const selectLastOrganizerFunds = createSelector(
+  [(state: RootState) => state.funds.byId, selectUserId],
+  (fundsById, userId) =>
+    Object.values(fundsById)
+      .filter(
+        ({fund, people}) =>
+          fund.status === 'active' &&
+          userId !== null &&
+          isLastOrganizer(people.memberships, userId),
+      )
+      .map(({fund}) => fund),
 );

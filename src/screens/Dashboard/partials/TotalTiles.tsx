@@ -6,7 +6,7 @@ import {useFocusedFundSelector} from '@hooks/useFocusedFundSelector';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {useHasLargeText} from '@hooks/useHasLargeText';
-import {selectFundWithPending} from '@store/funds/termsSelectors';
+import {selectFundWithPending} from '@store/drafts/draftSelectors';
 import {
   selectTotals,
   selectTotalsWithPending,

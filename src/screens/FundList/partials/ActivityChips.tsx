@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '@components/atoms/Chip';
-import {selectFailedDraftCount} from '@store/funds/dashboardSelectors';
+import {selectFailedDraftCount} from '@store/drafts/draftSelectors';
 import {selectNewEntryCount} from '@store/funds/fundSelectors';
 import {useAppSelector} from '@store/hooks';
 import {styles} from '../styles';

@@ -5,11 +5,9 @@ import {Card} from '@components/atoms/Card';
 import {SectionHeading} from '@components/atoms/SectionHeading';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {callServer} from '@store/callServer';
+import {selectUnansweredDraftCount} from '@store/drafts/draftSelectors';
 import {leaveFund} from '@store/funds/fundThunks';
-import {
-  selectIsLastOrganizer,
-  selectUnansweredDraftCount,
-} from '@store/funds/settingsSelectors';
+import {selectIsLastOrganizer} from '@store/funds/peopleSelectors';
 import {useAppDispatch} from '@store/hooks';
 import {ConfirmedActionRow} from '@screens/shared/ConfirmedActionRow';
 

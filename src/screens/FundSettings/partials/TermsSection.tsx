@@ -8,7 +8,7 @@ import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
 import type {Terms} from '@ledger/documents/funds';
-import {selectFundWithPending} from '@store/funds/termsSelectors';
+import {selectFundWithPending} from '@store/drafts/draftSelectors';
 import {useAppSelector} from '@store/hooks';
 import {describeDeadline} from '@utils/describeDeadline';
 import {joinParts} from '@utils/joinParts';

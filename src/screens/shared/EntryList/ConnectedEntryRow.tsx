@@ -5,11 +5,11 @@ import {useOpenEntry} from '@hooks/useOpenEntry';
 import type {Entry} from '@ledger/documents/entries';
 import {getEntryIndex, getSignedAmount} from '@ledger/queries/trail';
 import {selectEntries} from '@store/funds/fundSelectors';
+import {selectLinkStatusLookup} from '@store/funds/integritySelectors';
 import {
   selectReversals,
   selectRunningBalances,
 } from '@store/funds/totalsSelectors';
-import {selectLinkStatusLookup} from '@store/funds/trailSelectors';
 import type {EntryTextContext} from '@utils/describeEntry';
 
 interface ConnectedEntryRowProps {
