@@ -37,6 +37,15 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** Returns a predicate for text that contains every word of `query`, compared by `foldText`. */
+export function createWordMatcher(query: string): (text: string) => boolean {
+  const words = foldText(query).split(' ');
+  return text => {
+    const foldedText = foldText(text);
+    return words.every(word => foldedText.includes(word));
+  };
+}
+
 export function toAsciiDigits(text: string): string {
   return text.replace(NON_ASCII, character => {
     const codePoint = character.charCodeAt(0);

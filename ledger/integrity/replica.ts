@@ -15,6 +15,8 @@ import {getValidPrefix, verifyFundInSlices} from './verify';
 
 const RECENT_HEAD_COUNT = 4;
 
+export type IntegrityStatus = 'verified' | 'pending' | 'broken';
+
 export interface Verdict {
   /** What this device found. It outranks the alarm. */
   fault: Fault | null;

@@ -10,7 +10,7 @@ import {sumSpendingByCategory, type CategoryTotal} from './categories';
 import type {Entry} from '../documents/entries';
 import {getEntryDate} from './entryDates';
 import {compareText} from '../text';
-import {indexReversals, type Totals} from './totals';
+import {indexReversals, sumAmounts, type Totals} from './totals';
 
 interface DatedAmount {
   date: CalendarDate;
@@ -61,10 +61,6 @@ export async function computeChartData(
       .sort((first, second) => compareText(first.date, second.date)),
     spendingByCategory: sumSpendingByCategory(entries),
   };
-}
-
-export function sumAmounts(items: readonly {amountMinor: number}[]): number {
-  return items.reduce((sum, {amountMinor}) => sum + amountMinor, 0);
 }
 
 interface CollectedHistory {

@@ -2,7 +2,7 @@ import type {EntryContent} from '../documents/entries';
 import type {PersonLinks} from './links';
 import {getSettingsChange} from '../documents/payloads';
 import type {Person} from '../documents/people';
-import {compareText, foldText} from '../text';
+import {compareText, createWordMatcher, foldText} from '../text';
 import {ZERO_PERSON_TOTALS, type PersonTotals} from './totals';
 
 export const PERSON_TOTAL_NAMES = [
@@ -125,13 +125,12 @@ export function searchRoster(
   if (query.trim() === '') {
     return rows;
   }
-  const words = foldText(query).split(' ');
+  const matchesQuery = createWordMatcher(query);
   return rows.filter(({person, linkedPeople}) => {
     const names = [person, ...linkedPeople].flatMap(
       ({displayName, formerNames}) => [displayName, ...formerNames],
     );
-    const searchText = foldText(names.join(' '));
-    return words.every(word => searchText.includes(word));
+    return matchesQuery(names.join(' '));
   });
 }
 

@@ -45,6 +45,10 @@ export const ZERO_PERSON_TOTALS: PersonTotals = {
   outstanding: 0,
 };
 
+export function sumAmounts(items: readonly {amountMinor: number}[]): number {
+  return items.reduce((sum, {amountMinor}) => sum + amountMinor, 0);
+}
+
 export function getMoneyEffect(
   content: EntryContent,
   entries: readonly Entry[],

@@ -15,7 +15,7 @@ import type {Membership, Person} from '../documents/people';
 import {computeOverspentBalance} from './overspend';
 import {canCommitDraft} from './roles';
 import {foldText} from '../text';
-import {getBalanceChange} from '../queries/totals';
+import {getBalanceChange, sumAmounts} from '../queries/totals';
 
 /** What the device knows of a fund, pending drafts included, when a draft is saved. */
 export interface DraftContext {
@@ -45,9 +45,9 @@ function isReversed(seq: number, context: DraftContext): boolean {
 function getUsage({fund, pendingContents, people}: DraftContext): FundUsage {
   return {
     headSeq: fund.headSeq + pendingContents.length,
-    amountSumMinor: pendingContents
-      .filter(({type}) => isMoneyType(type))
-      .reduce((sum, {amountMinor}) => sum + amountMinor, fund.amountSumMinor),
+    amountSumMinor:
+      fund.amountSumMinor +
+      sumAmounts(pendingContents.filter(({type}) => isMoneyType(type))),
     peopleCount: people.size,
   };
 }

@@ -3,7 +3,7 @@ import {formatFingerprint} from '@ledger/integrity/hash';
 import {resolvePersonId} from '@ledger/queries/links';
 import {getUnattributedTotals} from '@ledger/queries/roster';
 import {cleanCell} from '@ledger/sheets/cells';
-import {getCollectedPercent} from '@ledger/queries/totals';
+import {getCollectedPercent, sumAmounts} from '@ledger/queries/totals';
 import {describeDeadline} from '@utils/describeDeadline';
 import {describeEntry} from '@utils/describeEntry';
 import {joinParts} from '@utils/joinParts';
@@ -43,10 +43,7 @@ function collapseEarlierItems(
   if (earlierItems.length <= 1) {
     return items;
   }
-  const amountMinor = earlierItems.reduce(
-    (sum, item) => sum + item.amountMinor,
-    0,
-  );
+  const amountMinor = sumAmounts(earlierItems);
   return [
     {label: getLabel(earlierItems.length), amountMinor},
     ...items.slice(-maxCount),

@@ -6,7 +6,7 @@ import {
   type FundPeople,
   type Person,
 } from '@ledger/documents/people';
-import type {FundCopy} from '@ledger/integrity/replica';
+import type {FundCopy, IntegrityStatus} from '@ledger/integrity/replica';
 import {
   getPersonTotals,
   getTotals,
@@ -20,7 +20,7 @@ import type {Formatters} from '@utils/formatters';
 /** Committed data only, so that no pending draft can reach a report. */
 interface ReportSource extends FundCopy {
   people: FundPeople;
-  status: 'verified' | 'pending' | 'broken';
+  status: IntegrityStatus;
   today: CalendarDate;
 }
 

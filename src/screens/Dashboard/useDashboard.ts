@@ -4,12 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
+import type {IntegrityStatus} from '@ledger/integrity/replica';
 import type {FundTabParams} from '@navigation/FundTabs/types';
 import {selectFailedDraftCount} from '@store/drafts/draftSelectors';
-import {
-  selectIntegrityStatus,
-  type IntegrityStatus,
-} from '@store/funds/integritySelectors';
+import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 import {describeDeadline} from '@utils/describeDeadline';
 
 interface DashboardModel {

@@ -1,7 +1,7 @@
 import type {Findings} from '@ledger/integrity/diagnosis';
 import type {Fund} from '@ledger/documents/funds';
 import {formatFingerprint} from '@ledger/integrity/hash';
-import type {IntegrityStatus} from '@store/funds/integritySelectors';
+import type {IntegrityStatus} from '@ledger/integrity/replica';
 import type {EntryTextContext} from '@utils/describeEntry';
 import type {LabeledValue} from '@utils/entryFields';
 import {chooseAdvice} from './chooseAdvice';

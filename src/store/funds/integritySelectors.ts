@@ -1,7 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getFindings} from '@ledger/integrity/diagnosis';
 import type {Fault} from '@ledger/integrity/faults';
-import {getFault, isVerified} from '@ledger/integrity/replica';
+import {
+  getFault,
+  isVerified,
+  type IntegrityStatus,
+} from '@ledger/integrity/replica';
 import {createLinkStatusLookup, type LinkStatus} from '@ledger/queries/trail';
 import {selectPendingDrafts} from '../drafts/draftSelectors';
 import type {RootState} from '../types';
@@ -10,8 +14,6 @@ import {
   selectReplica,
   selectSyncActivity,
 } from './fundSelectors';
-
-export type IntegrityStatus = 'verified' | 'pending' | 'broken';
 
 export function selectFault(state: RootState, fundId: string): Fault | null {
   const verdict = selectFundState(state, fundId)?.verdict;

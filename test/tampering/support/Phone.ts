@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Fault} from '@ledger/integrity/faults';
+import type {IntegrityStatus} from '@ledger/integrity/replica';
 import {startApp} from '@store/app/startApp';
 import {createAppStore, type AppStore} from '@store/createAppStore';
 import {selectReplica, selectSyncActivity} from '@store/funds/fundSelectors';
@@ -7,7 +8,6 @@ import {openFund, recheckFund} from '@store/funds/fundThunks';
 import {
   selectFault,
   selectIntegrityStatus,
-  type IntegrityStatus,
 } from '@store/funds/integritySelectors';
 import {selectUserId} from '@store/session/sessionSlice';
 import type {RootState} from '@store/types';

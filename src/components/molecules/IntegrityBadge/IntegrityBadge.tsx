@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '@components/atoms/Chip';
+import type {IntegrityStatus} from '@ledger/integrity/replica';
 
 const APPEARANCE_BY_STATUS = {
   verified: {icon: 'shieldHalved', tone: 'moneyIn'},
@@ -9,7 +10,7 @@ const APPEARANCE_BY_STATUS = {
 } as const;
 
 interface IntegrityBadgeProps {
-  status: keyof typeof APPEARANCE_BY_STATUS;
+  status: IntegrityStatus;
   onPress?: () => void;
 }
 

@@ -1,5 +1,5 @@
 import type {IconName} from '@icons/icons';
-import {foldText} from '@ledger/text';
+import {createWordMatcher, foldText} from '@ledger/text';
 
 export interface PickerOption<Value extends string = string> {
   value: Value;
@@ -16,11 +16,10 @@ export function searchOptions<Value extends string>(
   if (query === '') {
     return options;
   }
-  const words = foldText(query).split(' ');
-  return options.filter(({label, description = ''}) => {
-    const searchText = foldText(`${label} ${description}`);
-    return words.every(word => searchText.includes(word));
-  });
+  const matchesQuery = createWordMatcher(query);
+  return options.filter(({label, description = ''}) =>
+    matchesQuery(`${label} ${description}`),
+  );
 }
 
 export function containsLabel(

@@ -4,7 +4,7 @@ import {Icon} from '@components/atoms/Icon';
 import type {ColorName} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import type {CategoryTotal} from '@ledger/queries/categories';
-import {sumAmounts} from '@ledger/queries/chartData';
+import {sumAmounts} from '@ledger/queries/totals';
 import {DonutWithLegend, type LabeledSlice} from './DonutWithLegend';
 import {EmptyChart} from './EmptyChart';
 

@@ -4,11 +4,8 @@ import {Text} from '@components/atoms/Text';
 import {TargetChart} from '@components/molecules/TargetChart';
 import {useFormatters} from '@hooks/useFormatters';
 import type {CalendarDate} from '@ledger/calendar';
-import {
-  getCollectedHistory,
-  sumAmounts,
-  type ChartData,
-} from '@ledger/queries/chartData';
+import {getCollectedHistory, type ChartData} from '@ledger/queries/chartData';
+import {sumAmounts} from '@ledger/queries/totals';
 import {EmptyChart} from './EmptyChart';
 
 interface HistoryChartProps extends Pick<ChartData, 'collectedByDate'> {
