@@ -7,6 +7,12 @@ const FONT_SCALE = 2;
 const FONT_SCALES = [
   {selector: '[role=heading] *', scale: 1.3},
   {selector: '[role=tab] *', scale: 1.15},
+  // The "New" badge on an entry's icon.
+  {
+    selector:
+      '[role=button] > :first-child > :has(svg) + * > :only-child > :only-child',
+    scale: 1.3,
+  },
   // Avatar initials.
   {selector: '[aria-hidden=true] > :only-child', scale: 1},
   // The donut's centre.
@@ -17,11 +23,12 @@ const FONT_SCALES = [
   {selector: '*', scale: FONT_SCALE},
 ];
 
+/** Resolves after the app has rendered the layouts for `fontScale`. */
 function setFontScale(page: Page, fontScale: number) {
-  return page.evaluate(
-    scale => window.tallypotDev.display.setFontScale(scale),
-    fontScale,
-  );
+  return page.evaluate(async scale => {
+    window.tallypotDev.display.setFontScale(scale);
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
 }
 
 /** Returns a handle to a function that restores the sizes. */

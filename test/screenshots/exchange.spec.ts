@@ -5,7 +5,7 @@ import {confirmDialog} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {pickSheet} from '../support/browser/steps/exchange';
 import {commitDrafts, createFund, getEntryReference} from '../support/funds';
-import {captureScreen} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {expect, test} from './fixtures';
 import {openTab, pressMatchingButton} from './steps';
 
@@ -87,6 +87,18 @@ test('import of a chat list, twice', async ({openDevice, t}) => {
   await scrollToText(page, t('sheetImport.preview.allRows'));
   await captureScreen(page, 'import-rows');
 
+  await page.route(
+    '**/commitEntry',
+    async route => {
+      await captureWhenVisible(
+        page,
+        t('sheetImport.progress.sending.message'),
+        'import-sending',
+      );
+      await route.continue();
+    },
+    {times: 1},
+  );
   await confirmChatList(page, t);
   await page.getByText(t('sheetImport.progress.complete.message')).waitFor();
   await captureScreen(page, 'import-complete');

@@ -1,13 +1,26 @@
 import type {Page} from '@playwright/test';
 
-/** Returns each text that is cut off where no scrolling can reveal it. */
-export function findClippedTexts(page: Page) {
+function findClippedLabels(page: Page) {
   return page.locator('[dir=auto]:not(input, textarea)').evaluateAll(texts => {
     const TOLERANCE_PX = 3;
     const AXES = [
       {overflow: 'overflowX', start: 'left', end: 'right'},
       {overflow: 'overflowY', start: 'top', end: 'bottom'},
     ] as const;
+
+    // A whole line's bounds would include its trailing space, which may overflow.
+    function getWordBounds(text: Element) {
+      return [...text.childNodes]
+        .filter(node => node instanceof Text)
+        .flatMap(node =>
+          [...node.data.matchAll(/\S+/g)].map(match => {
+            const range = document.createRange();
+            range.setStart(node, match.index);
+            range.setEnd(node, match.index + match[0].length);
+            return range.getBoundingClientRect();
+          }),
+        );
+    }
 
     function isClipped(text: Element, axis: (typeof AXES)[number]) {
       let container = text;
@@ -20,19 +33,44 @@ export function findClippedTexts(page: Page) {
       if (getComputedStyle(container)[axis.overflow] === 'auto') {
         return false;
       }
-      const range = document.createRange();
-      range.selectNodeContents(text);
-      const textBounds = range.getBoundingClientRect();
       const clipBounds = container.getBoundingClientRect();
-      return (
-        textBounds[axis.start] < clipBounds[axis.start] - TOLERANCE_PX ||
-        textBounds[axis.end] > clipBounds[axis.end] + TOLERANCE_PX
+      return getWordBounds(text).some(
+        bounds =>
+          bounds[axis.start] < clipBounds[axis.start] - TOLERANCE_PX ||
+          bounds[axis.end] > clipBounds[axis.end] + TOLERANCE_PX,
       );
     }
 
     return texts
-      .filter(text => text.textContent && !text.closest('[aria-hidden=true]'))
+      .filter(text => !text.closest('[aria-hidden=true]'))
       .filter(text => AXES.some(axis => isClipped(text, axis)))
-      .map(text => `clipped: ${text.textContent}`);
+      .map(text => text.textContent);
   });
+}
+
+function findClippedPlaceholders(page: Page) {
+  return page
+    .locator(':placeholder-shown')
+    .filter({visible: true})
+    .evaluateAll((inputs: HTMLInputElement[]) =>
+      inputs
+        .filter(input => {
+          // Only a value has a scroll size.
+          input.value = input.placeholder;
+          const isClipped =
+            input.scrollWidth > input.clientWidth ||
+            input.scrollHeight > input.clientHeight;
+          input.value = '';
+          return isClipped;
+        })
+        .map(input => input.placeholder),
+    );
+}
+
+/** Returns each text that is cut off where no scrolling can reveal it. */
+export async function findClippedTexts(page: Page) {
+  return [
+    ...(await findClippedLabels(page)),
+    ...(await findClippedPlaceholders(page)),
+  ];
 }

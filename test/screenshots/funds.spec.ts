@@ -249,14 +249,26 @@ test('fund list with unsent drafts', async ({openDevice, t}) => {
 
 test('edit terms', async ({openDevice, t}) => {
   const account = await createAccount();
-  const {fundId} = await createFund(account, LONGEST_TERMS);
+  const member = await createAccount('Ben');
+  const {fundId} = await createFund(account, {
+    ...LONGEST_TERMS,
+    members: [member],
+  });
   const {page} = await openDevice({account});
   await openDashboard(page, LONGEST_TERMS.name);
   await openTab(page, t('navigation.tabs.FundSettings'));
   await page.getByRole('button', {name: t('settings.terms.edit')}).click();
   await captureScreen(page, 'edit-terms-default');
 
-  await account.call('archiveFund', {fundId});
+  await account.call('promoteMember', {fundId, userId: member.userId});
+  await account.call('stepDown', {fundId});
+  await captureWhenVisible(
+    page,
+    t('createFund.edit.organizersOnly'),
+    'edit-terms-role-lost',
+  );
+
+  await member.call('archiveFund', {fundId});
   await page.getByText(t('createFund.edit.archived')).waitFor();
   await captureScreen(page, 'edit-terms-archived');
 });

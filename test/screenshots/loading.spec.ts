@@ -37,4 +37,18 @@ test('screens of a fund whose entries are still being read', async ({
   await openTab(page, t('navigation.tabs.FundSettings'));
   await pressMatchingButton(page, t('settings.record.integrity'));
   await captureWhenVisible(page, t('common.loading'), 'integrity-loading');
+  await pressMatchingButton(page, t('common.back'));
+
+  await pressMatchingButton(page, t('settings.record.exportHint'));
+  await captureScreen(page, 'export-loading');
+  await pressMatchingButton(page, t('common.back'));
+
+  await pressMatchingButton(page, t('settings.record.importHint'));
+  await page.getByRole('textbox').fill('1. Ana - 150');
+  await pressMatchingButton(page, t('sheetImport.source.preview'));
+  await captureWhenVisible(
+    page,
+    t('sheetImport.preview.reading'),
+    'import-loading',
+  );
 });

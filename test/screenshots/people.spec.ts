@@ -103,6 +103,7 @@ test('members and their pages', async ({openDevice, t}) => {
   await pressMatchingButton(page, t('person.link.title'));
   await captureScreen(page, 'person-link');
   await page.getByRole('radio', {name: 'Ben Okafor'}).click();
+  await captureScreen(page, 'person-link-question');
   await page
     .getByRole('button', {name: t('person.link.confirm'), exact: true})
     .click();

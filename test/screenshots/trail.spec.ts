@@ -141,6 +141,13 @@ test('drafts', async ({openDevice, t}) => {
     .getByText(t('entryDetail.reversalSaved'))
     .waitFor({state: 'hidden'});
   await captureScreen(page, 'trail-pending');
+  await getEntryRow(page, 5).click();
+  await captureWhenVisible(
+    page,
+    t('entryDetail.reversalState.pending'),
+    'entry-detail-reversal-pending',
+  );
+  await pressMatchingButton(page, t('common.back'));
 
   await openTab(page, t('navigation.tabs.Dashboard'));
   await page
@@ -163,9 +170,15 @@ test('entry detail', async ({openDevice, t}) => {
   const {ana, entries} = await seedFund();
   const {page} = await openDevice({account: ana});
   await openFundTrail(page, t);
-  await getEntryRow(page, 6).click();
-  await captureScreen(page, 'entry-detail-corrected');
-  await pressMatchingButton(page, t('common.back'));
+  for (const [seq, state] of [
+    [1, 'settings'],
+    [6, 'corrected'],
+    [7, 'reversal'],
+  ] as const) {
+    await getEntryRow(page, seq).click();
+    await captureScreen(page, `entry-detail-${state}`);
+    await pressMatchingButton(page, t('common.back'));
+  }
   await getEntryRow(page, 5).click();
   await captureScreen(page, 'entry-detail-spending');
   await pressMatchingButton(page, t('entryDetail.reverse'));

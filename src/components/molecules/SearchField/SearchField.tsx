@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {Icon} from '@components/atoms/Icon';
 import {IconButton} from '@components/atoms/IconButton';
 import {Input} from '@components/atoms/Input';
+import {Text} from '@components/atoms/Text';
 import {defineStyles, MIN_TOUCH_SIZE, RADIUS, SPACING} from '@constants/theme';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import {useStyles} from '@hooks/useStyles';
 
 interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** Also the placeholder. That cannot wrap, so large text shows it above the field. */
   label: string;
   value: string;
   onChangeText: (query: string) => void;
@@ -23,29 +25,37 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles(themedStyles);
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.field}>
-      <Icon name="magnifyingGlass" size={16} color="muted" />
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
-        autoFocus={autoFocus}
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.input}
-      />
-      {value !== '' && (
-        <IconButton
-          icon="circleXmark"
-          size={18}
-          color="muted"
-          label={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
-        />
+    <View>
+      {hasLargeText && (
+        <Text aria-hidden variant="caption" color="muted">
+          {label}
+        </Text>
       )}
+      <View style={styles.field}>
+        <Icon name="magnifyingGlass" size={16} color="muted" />
+        <Input
+          role="searchbox"
+          aria-label={label}
+          placeholder={hasLargeText ? undefined : label}
+          value={value}
+          onChangeText={onChangeText}
+          autoFocus={autoFocus}
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.input}
+        />
+        {value !== '' && (
+          <IconButton
+            icon="circleXmark"
+            size={18}
+            color="muted"
+            label={t('common.clearSearch')}
+            onPress={() => onChangeText('')}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -16,6 +16,7 @@ import type {FieldMessageProps} from '@components/atoms/FieldMessage';
 import {Input} from '@components/atoms/Input';
 import {Text} from '@components/atoms/Text';
 import {SPACING} from '@constants/theme';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import {useStyles} from '@hooks/useStyles';
 import {countCharacters} from '@ledger/text';
 import {FieldFrame, fieldStyles} from '../FieldFrame';
@@ -46,6 +47,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const frameStyles = useStyles(fieldStyles);
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(inputProps.value.trim());
@@ -93,7 +95,7 @@ export function TextField({
             }}
             style={[
               inputProps.multiline && styles.multiline,
-              tall && styles.tall,
+              tall && (hasLargeText ? styles.tallWithLargeText : styles.tall),
             ]}
           />
         </View>
@@ -108,4 +110,5 @@ const styles = StyleSheet.create({
   label: {flex: 1},
   multiline: {minHeight: 64, maxHeight: 120, textAlignVertical: 'top'},
   tall: {minHeight: 132, maxHeight: 176},
+  tallWithLargeText: {minHeight: 220, maxHeight: 264},
 });

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Text} from '@components/atoms/Text';
 import {DetailRow} from '@components/molecules/DetailRow';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 
 interface TermRowProps {
   label: string;
@@ -16,6 +17,7 @@ export function TermRow({
   valueWithPending,
 }: TermRowProps): ReactElement {
   const {t} = useTranslation();
+  const hasLargeText = useHasLargeText();
   if (valueWithPending === value) {
     return <DetailRow label={label} value={value} />;
   }
@@ -23,7 +25,7 @@ export function TermRow({
     <DetailRow
       label={label}
       value={
-        <View style={styles.values}>
+        <View style={[styles.values, !hasLargeText && styles.besideLabel]}>
           <Text variant="bodyStrong">{value}</Text>
           <Text variant="caption" color="muted">
             {t('settings.terms.pending', {value: valueWithPending})}
@@ -35,5 +37,6 @@ export function TermRow({
 }
 
 const styles = StyleSheet.create({
-  values: {maxWidth: '100%', alignItems: 'flex-end'},
+  values: {maxWidth: '100%'},
+  besideLabel: {alignItems: 'flex-end'},
 });

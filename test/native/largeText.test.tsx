@@ -1,0 +1,56 @@
+import {Dimensions} from 'react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Donut} from '@components/molecules/Donut';
+import {ListRow} from '@components/molecules/ListRow';
+import {SearchField} from '@components/molecules/SearchField';
+import {renderWithUi} from './support/renderWithUi';
+
+function changeWindow({width = 400, fontScale}) {
+  act(() =>
+    Dimensions.set({window: {width, height: 800, scale: 2, fontScale}}),
+  );
+}
+
+beforeAll(() => jest.useFakeTimers());
+beforeEach(() => changeWindow({width: 320, fontScale: 1}));
+
+test.each([
+  {width: 400, fontScale: 1, expected: 144},
+  {width: 800, fontScale: 1, expected: 160},
+  {width: 400, fontScale: 0.85, expected: 144},
+  {width: 400, fontScale: 1.25, expected: 180},
+  {width: 400, fontScale: 3, expected: 216},
+])(
+  'a change to width $width and font scale $fontScale makes the donut $expected wide',
+  async ({width, fontScale, expected}) => {
+    await renderWithUi(<Donut label="Progress" slices={[]} />);
+
+    changeWindow({width, fontScale});
+
+    expect(screen.getByLabelText('Progress')).toHaveStyle({width: expected});
+  },
+);
+
+test('a search field shows its label as text that can wrap', async () => {
+  await renderWithUi(
+    <SearchField
+      label="Search or add a name"
+      value=""
+      onChangeText={jest.fn()}
+    />,
+  );
+
+  changeWindow({fontScale: 2});
+
+  expect(
+    screen.getByText('Search or add a name', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+});
+
+test('a truncated row title gets twice the lines', async () => {
+  await renderWithUi(<ListRow title="Bake sale" titleLineCount={3} />);
+
+  changeWindow({fontScale: 2});
+
+  expect(screen.getByText('Bake sale')).toHaveProp('numberOfLines', 6);
+});
