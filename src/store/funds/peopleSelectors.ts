@@ -15,7 +15,7 @@ import {selectFundState} from './fundSelectors';
 const NO_MEMBERSHIPS: readonly Membership[] = [];
 const NO_GUESTS: readonly Guest[] = [];
 
-export function selectMemberships(
+function selectMemberships(
   state: RootState,
   fundId: string,
 ): readonly Membership[] {

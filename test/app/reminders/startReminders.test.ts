@@ -28,7 +28,13 @@ function setFund(changes: Partial<Fund> = {}) {
     fund: {...fund, ...changes},
     entries: [],
     people: {memberships: [], guests: []},
-    verdict: {fault: null, alarm: null, checkedAt: 0, auditedAt: 0},
+    verdict: {
+      fault: null,
+      alarm: null,
+      checkedAt: 0,
+      auditedAt: 0,
+      witnessedHeads: [],
+    },
     verified: null,
   });
 }
