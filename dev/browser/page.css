@@ -31,6 +31,11 @@ body {
   height: 100%;
 }
 
+/* On a phone, text can shrink below the width of its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* Phones draw no focus ring around the text inside a field. */
 input,
 textarea {

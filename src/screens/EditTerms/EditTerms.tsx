@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {Text} from '@components/atoms/Text';
 import {Banner} from '@components/molecules/Banner';
+import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {useFund} from '@hooks/useFund';
 import {FundScreen} from '@screens/shared/FundScreen';
 import {TermsFields} from '@screens/shared/TermsFields';
@@ -30,13 +31,7 @@ export function EditTerms(): ReactElement {
       }
       footer={
         <>
-          {saveAction.errorMessage ? (
-            <Banner variant="error" message={saveAction.errorMessage} />
-          ) : (
-            <Text variant="caption" color="muted" align="center">
-              {t('createFund.edit.notice')}
-            </Text>
-          )}
+          <ErrorBanner message={saveAction.errorMessage} />
           <Button
             label={t('createFund.edit.submit')}
             disabled={!canManage}
@@ -46,6 +41,9 @@ export function EditTerms(): ReactElement {
         </>
       }>
       <TermsFields currencyDisabled control={control} />
+      <Text variant="caption" color="muted" align="center">
+        {t('createFund.edit.notice')}
+      </Text>
     </FundScreen>
   );
 }
