@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {createAccount} from '../support/accounts';
 import {openDashboard, openNewFund} from '../support/browser/steps/dashboard';
 import {createFund} from '../support/funds';
-import {captureWhenVisible} from './captureScreen';
+import {captureScreen, captureWhenVisible} from './captureScreen';
 import {test} from './fixtures';
 import {FIRESTORE_REQUESTS, pressButton, pressMatchingButton} from './steps';
 
@@ -82,5 +82,8 @@ test('a screen that fails to render', async ({openDevice, t}) => {
   });
 
   await pressButton(page, t('common.addEntry'));
-  await captureWhenVisible(page, t('errors.crash.title'), 'render-error');
+  await page.getByText(t('errors.crash.title')).waitFor();
+  // axe-core needs the original, which is on the prototype.
+  await page.evaluate(() => Reflect.deleteProperty(crypto, 'getRandomValues'));
+  await captureScreen(page, 'render-error');
 });
