@@ -1,12 +1,12 @@
 import type {ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {configureStore} from '@reduxjs/toolkit';
-import {act, renderHook} from '@testing-library/react-native';
+import {act, render} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {Provider} from 'react-redux';
 import {FundContext, type OpenFund} from '@context/FundContext';
 import {HEAD_FAULT, type Fault} from '@ledger/integrity/faults';
-import {useStatusAnnouncement} from '@navigation/FundTabs/useStatusAnnouncement';
+import {StatusAnnouncer} from '@navigation/FundTabs/partials/StatusAnnouncer';
 import {setFundState} from '@store/funds/fundsSlice';
 import {rootReducer} from '@store/rootReducer';
 import {createI18n} from '@utils/i18n';
@@ -40,7 +40,7 @@ test('a change of integrity status is announced', () => {
   const store = configureStore({reducer: rootReducer});
   const i18n = createI18n('en');
   store.dispatch(setFault(null));
-  renderHook(useStatusAnnouncement, {
+  render(<StatusAnnouncer />, {
     wrapper: ({children}: {children: ReactNode}) => (
       <Provider store={store}>
         <I18nextProvider i18n={i18n}>

@@ -4,10 +4,10 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import {StatusAnnouncer} from './partials/StatusAnnouncer';
 import {TabBar} from './partials/TabBar';
 import {TAB_ROUTES} from './routes';
 import type {FundTabParams} from './types';
-import {useStatusAnnouncement} from './useStatusAnnouncement';
 
 const Tabs = createBottomTabNavigator<FundTabParams>();
 
@@ -18,12 +18,14 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function FundTabs(): ReactElement {
-  useStatusAnnouncement();
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
-      {TAB_ROUTES.map(({name, component}) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <StatusAnnouncer />
+      <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+        {TAB_ROUTES.map(({name, component}) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from '@hooks/useConfirm';
 import type {Terms} from '@ledger/documents/funds';
 import {computeFundId} from '@ledger/integrity/hash';
-import {selectFunds} from '@store/funds/fundSelectors';
+import {selectFundByNonce} from '@store/funds/fundSelectors';
 import {useAppStore} from '@store/hooks';
 
 /**
@@ -17,9 +17,7 @@ export function useConfirmSecondFund(
   const confirm = useConfirm();
 
   return async terms => {
-    const created = selectFunds(store.getState()).find(
-      ({founding}) => founding.nonce === nonce,
-    );
+    const created = selectFundByNonce(store.getState(), nonce);
     if (
       !created ||
       created.id === computeFundId({...created.founding, ...terms})

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@components/molecules/Banner';
-import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
 import {useFund} from '@hooks/useFund';
 import {ArchivedNotice} from '@screens/shared/ArchivedNotice';
 import {FundScreen} from '@screens/shared/FundScreen';
@@ -9,6 +8,7 @@ import {AboutFund} from './partials/AboutFund';
 import {AddButtons} from './partials/AddButtons';
 import {Charts} from './partials/Charts';
 import {ProgressCard} from './partials/ProgressCard';
+import {StatusBadge} from './partials/StatusBadge';
 import {TotalTiles} from './partials/TotalTiles';
 import {useDashboard} from './useDashboard';
 
@@ -16,18 +16,13 @@ export function Dashboard(): ReactElement {
   const {t} = useTranslation();
   const {fund, isArchived} = useFund();
   const dashboard = useDashboard();
-  const isUnverified = dashboard.status === 'broken';
+  const {isUnverified} = dashboard;
   return (
     <FundScreen
       leading="menu"
       title={fund.name}
       subtitle={dashboard.subtitle}
-      trailing={
-        <IntegrityBadge
-          status={dashboard.status}
-          onPress={dashboard.openIntegrityReport}
-        />
-      }>
+      trailing={<StatusBadge />}>
       <ArchivedNotice />
       {dashboard.failedDraftCount > 0 && (
         <Banner

@@ -4,29 +4,26 @@ import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund, useFundSelector} from '@hooks/useFund';
 import {useToday} from '@hooks/useToday';
-import type {IntegrityStatus} from '@ledger/integrity/replica';
 import type {FundTabParams} from '@navigation/FundTabs/types';
 import {selectFailedDraftCount} from '@store/drafts/draftSelectors';
-import {selectIntegrityStatus} from '@store/funds/integritySelectors';
+import {selectChainStatus} from '@store/funds/integritySelectors';
 import {describeDeadline} from '@utils/describeDeadline';
 
 interface DashboardModel {
   subtitle: string;
-  status: IntegrityStatus;
+  isUnverified: boolean;
   isPastDeadline: boolean;
   failedDraftCount: number;
-  openIntegrityReport(): void;
   openTrail(): void;
 }
 
 export function useDashboard(): DashboardModel {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const tabNavigation = useNavigation<BottomTabNavigationProp<FundTabParams>>();
   const {formatCalendarDate} = useFormatters();
   const {fund, isArchived} = useFund();
   const today = useToday();
-  const status = useFundSelector(selectIntegrityStatus);
+  const isUnverified = useFundSelector(selectChainStatus) === 'broken';
   const failedDraftCount = useFundSelector(selectFailedDraftCount);
   const isPastDeadline = !isArchived && fund.deadline < today;
 
@@ -41,11 +38,9 @@ export function useDashboard(): DashboardModel {
 
   return {
     subtitle: getSubtitle(),
-    status,
+    isUnverified,
     isPastDeadline,
     failedDraftCount,
-    openIntegrityReport: () =>
-      navigation.navigate('IntegrityReport', {fundId: fund.id}),
     openTrail: () => tabNavigation.navigate('Trail'),
   };
 }

@@ -1,24 +1,24 @@
 import type {TFunction} from 'i18next';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
 
 export type FundListItem = {key: string} & (
   | {kind: 'heading'; title: string}
-  | {kind: 'fund'; fund: Fund}
+  | {kind: 'fund'; fund: FundDetails}
   | {kind: 'download'; fundId: string}
   | {kind: 'draft'; queued: QueuedDraft; isFirst: boolean; isLast: boolean}
   | {kind: 'draftsFooter'; drafts: readonly QueuedDraft[]}
 );
 
 interface ListContent {
-  funds: readonly Fund[];
+  funds: readonly FundDetails[];
   downloadingFundIds: readonly string[];
   orphanedDrafts: readonly QueuedDraft[];
 }
 
 function buildFundItems(
-  funds: readonly Fund[],
-  status: Fund['status'],
+  funds: readonly FundDetails[],
+  status: FundDetails['status'],
 ): FundListItem[] {
   return funds
     .filter(fund => fund.status === status)

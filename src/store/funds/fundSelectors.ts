@@ -20,20 +20,32 @@ export function selectFund(state: RootState, fundId: string): Fund | undefined {
   return selectFundState(state, fundId)?.fund;
 }
 
+function getFundDetails(fund: Fund): FundDetails {
+  return {
+    id: fund.id,
+    name: fund.name,
+    description: fund.description,
+    targetMinor: fund.targetMinor,
+    currency: fund.currency,
+    deadline: fund.deadline,
+    status: fund.status,
+    inviteCode: fund.inviteCode,
+  };
+}
+
 export const selectFundDetails = createSelector(
   [selectFund],
-  (fund): FundDetails | undefined =>
-    fund && {
-      id: fund.id,
-      name: fund.name,
-      description: fund.description,
-      targetMinor: fund.targetMinor,
-      currency: fund.currency,
-      deadline: fund.deadline,
-      status: fund.status,
-      inviteCode: fund.inviteCode,
-    },
+  fund => fund && getFundDetails(fund),
 );
+
+export function selectFundByNonce(
+  state: RootState,
+  nonce: string,
+): Fund | undefined {
+  return Object.values(state.funds.byId).find(
+    ({fund}) => fund.founding.nonce === nonce,
+  )?.fund;
+}
 
 /** Undefined until the fund's entries are in memory. */
 export function selectReplica(
@@ -74,15 +86,23 @@ export function selectUnavailableReason(
   return hasFailed || !state.app.isOnline ? 'waiting' : 'loading';
 }
 
+function areSameFunds(first: FundDetails[], second: FundDetails[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((fund, index) => shallowEqual(fund, second[index]))
+  );
+}
+
 /** Every fund that the device can show, newest first. */
 export const selectFunds = createSelector(
   [(state: RootState) => state.funds.byId],
   fundsById =>
     Object.values(fundsById)
       .map(({fund}) => fund)
-      .sort((first, second) => second.createdAt - first.createdAt),
-  // Loading a fund's entries must not redraw the drawer or replan the reminders.
-  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+      .sort((first, second) => second.createdAt - first.createdAt)
+      .map(getFundDetails),
+  // A new entry must not redraw the list and the drawer, or replan the reminders.
+  {memoizeOptions: {resultEqualityCheck: areSameFunds}},
 );
 
 /** Whether the server has listed the user's funds since the app started. */

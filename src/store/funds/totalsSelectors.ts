@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {replayLinks} from '@ledger/queries/links';
 import {
   addToSums,
@@ -23,8 +24,10 @@ const selectTargetMinor = (state: RootState, fundId: string): number =>
 
 const selectSums = createSelector([selectEntries], sumEntries);
 
-const selectSettingsEntries = createSelector([selectEntries], entries =>
-  entries.filter(({type}) => type === 'settings'),
+const selectSettingsEntries = createSelector(
+  [selectEntries],
+  entries => entries.filter(({type}) => type === 'settings'),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 export const selectLinks = createSelector([selectSettingsEntries], replayLinks);

@@ -6,7 +6,7 @@ import {Text} from '@components/atoms/Text';
 import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
 import {useOpenFund} from '@hooks/useOpenFund';
 import {useToday} from '@hooks/useToday';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 import {useAppSelector} from '@store/hooks';
 import {describeDeadline} from '@utils/describeDeadline';
@@ -17,7 +17,7 @@ import {FundProgress} from './FundProgress';
 export const FundCard = memo(function FundCardView({
   fund,
 }: {
-  fund: Fund;
+  fund: FundDetails;
 }): ReactElement {
   const {t} = useTranslation();
   const today = useToday();

@@ -5,7 +5,7 @@ import {Money} from '@components/atoms/Money';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Text} from '@components/atoms/Text';
 import {useFormatters} from '@hooks/useFormatters';
-import type {Fund} from '@ledger/documents/funds';
+import type {FundDetails} from '@ledger/documents/funds';
 import {
   selectTotals,
   selectTotalsWithPending,
@@ -14,7 +14,7 @@ import {useAppSelector} from '@store/hooks';
 import {styles} from '../styles';
 
 interface FundProgressProps {
-  fund: Fund;
+  fund: FundDetails;
   unverified: boolean;
 }
 

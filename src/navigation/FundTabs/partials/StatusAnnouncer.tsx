@@ -4,7 +4,7 @@ import {useFund, useFundSelector} from '@hooks/useFund';
 import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 
 /** Tells a screen reader the integrity status on opening the fund and on each change. */
-export function useStatusAnnouncement(): void {
+export function StatusAnnouncer(): null {
   const {t} = useTranslation();
   const {fund} = useFund();
   const status = useFundSelector(selectIntegrityStatus);
@@ -14,4 +14,5 @@ export function useStatusAnnouncement(): void {
       status: t(`common.integrityStatus.${status}`),
     }),
   );
+  return null;
 }
