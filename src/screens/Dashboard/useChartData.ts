@@ -1,13 +1,14 @@
 import {startTransition, useCallback, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
 import {useFundSelector} from '@hooks/useFund';
+import {TRANSITION_DURATION_MS} from '@hooks/useIsAfterTransition';
 import {computeChartData, type ChartData} from '@ledger/queries/chartData';
 import type {Entry} from '@ledger/documents/entries';
 import {selectReplica} from '@store/funds/fundSelectors';
 import {createPause} from '@utils/timeSlicing';
 
-// Outlasts a screen transition, and merges the updates of a draining queue.
-const DEBOUNCE_MS = 350;
+// Also merges the updates of a draining queue.
+const DEBOUNCE_MS = TRANSITION_DURATION_MS;
 
 /**
  * Computes chart data after the totals are drawn, and only while the screen is

@@ -1,8 +1,9 @@
 import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
 import {shallowEqual} from 'react-redux';
 import {FundContext, type OpenFund} from '@context/FundContext';
+import {useIsAfterTransition} from '@hooks/useIsAfterTransition';
 import {selectFundDetails} from '@store/funds/fundSelectors';
-import {openFund} from '@store/funds/fundThunks';
+import {loadFund, openFund} from '@store/funds/fundThunks';
 import {selectOwnRole} from '@store/funds/peopleSelectors';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {markFundSeen} from '@store/session/preferenceThunks';
@@ -29,8 +30,16 @@ export function FundProvider({
   const isFirstVisit = useAppSelector(
     state => fund !== undefined && selectLastSeenSeq(state, fundId) === null,
   );
+  const isAfterTransition = useIsAfterTransition();
 
-  useEffect(() => dispatch(openFund(fundId)), [dispatch, fundId]);
+  useEffect(() => dispatch(loadFund(fundId)), [dispatch, fundId]);
+
+  // Decoding the wider listener's first snapshot would stall the transition.
+  useEffect(() => {
+    if (isAfterTransition) {
+      dispatch(openFund(fundId));
+    }
+  }, [dispatch, fundId, isAfterTransition]);
 
   // Entries that precede the first visit are not marked as new.
   useEffect(() => {

@@ -58,6 +58,13 @@ export function forgetFund(fundId: string): AppThunk<Promise<void>> {
   };
 }
 
+/** Reads the fund's cache ahead of its turn. */
+export function loadFund(fundId: string): AppThunk {
+  return (_dispatch, _getState, {sessions}) => {
+    void sessions.current?.funds.getSync(fundId)?.start();
+  };
+}
+
 /** Tells sync which fund is on screen. */
 export function openFund(fundId: string): AppThunk {
   return (_dispatch, _getState, {sessions}) =>

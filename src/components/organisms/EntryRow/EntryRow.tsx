@@ -20,14 +20,18 @@ import {
 import {joinParts} from '@utils/joinParts';
 import {NewBadge} from './NewBadge';
 
-interface EntryRowProps extends Pick<RowProps, 'first' | 'last'> {
-  entry: Entry;
-  textContext: EntryTextContext;
+/** What a row shows that follows from the fund's other entries. */
+export interface ChainProps {
   /** See `getSignedAmount`. */
   signedAmountMinor: number | null;
   balanceMinor: number;
   linkStatus: LinkStatus;
   isReversed: boolean;
+}
+
+interface EntryRowProps extends ChainProps, Pick<RowProps, 'first' | 'last'> {
+  entry: Entry;
+  textContext: EntryTextContext;
   isNew: boolean;
   onPress: (entry: Entry) => void;
 }

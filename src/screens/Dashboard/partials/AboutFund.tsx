@@ -9,13 +9,19 @@ import {DetailRow} from '@components/molecules/DetailRow';
 import {ListRow} from '@components/molecules/ListRow';
 import {useFormatters} from '@hooks/useFormatters';
 import {useFund} from '@hooks/useFund';
+import {useIsAfterTransition} from '@hooks/useIsAfterTransition';
 import {styles} from '../styles';
 
-export function AboutFund(): ReactElement {
+/** Starts below the visible area, so it is drawn after the totals. */
+export function AboutFund(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatCalendarDate} = useFormatters();
   const {fund, isArchived} = useFund();
+  const isAfterTransition = useIsAfterTransition();
+  if (!isAfterTransition) {
+    return null;
+  }
   return (
     <>
       <SectionHeading title={t('dashboard.about')} />

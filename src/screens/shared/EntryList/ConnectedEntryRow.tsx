@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {EntryRow} from '@components/organisms/EntryRow';
-import {useFund, useFundSelector} from '@hooks/useFund';
-import {useOpenEntry} from '@hooks/useOpenEntry';
+import {shallowEqual} from 'react-redux';
+import {EntryRow, type ChainProps} from '@components/organisms/EntryRow';
+import {useFund} from '@hooks/useFund';
 import type {Entry} from '@ledger/documents/entries';
 import {getEntryIndex, getSignedAmount} from '@ledger/queries/trail';
 import {selectEntries} from '@store/funds/fundSelectors';
@@ -10,6 +10,8 @@ import {
   selectReversals,
   selectRunningBalances,
 } from '@store/funds/totalsSelectors';
+import {useAppSelector} from '@store/hooks';
+import type {RootState} from '@store/types';
 import type {EntryTextContext} from '@utils/describeEntry';
 
 interface ConnectedEntryRowProps {
@@ -18,6 +20,22 @@ interface ConnectedEntryRowProps {
   lastSeenSeq: number | null;
   first: boolean;
   last: boolean;
+  onPress: (entry: Entry) => void;
+}
+
+function selectChainProps(
+  state: RootState,
+  fundId: string,
+  entry: Entry,
+): ChainProps {
+  const entries = selectEntries(state, fundId);
+  const index = getEntryIndex(entries, entry);
+  return {
+    signedAmountMinor: getSignedAmount(entry, entries),
+    balanceMinor: selectRunningBalances(state, fundId)[index] ?? 0,
+    linkStatus: selectLinkStatusLookup(state, fundId)(index),
+    isReversed: selectReversals(state, fundId).has(entry.seq),
+  };
 }
 
 export function ConnectedEntryRow({
@@ -25,24 +43,18 @@ export function ConnectedEntryRow({
   lastSeenSeq,
   ...rowProps
 }: ConnectedEntryRowProps): ReactElement {
-  const {userId} = useFund();
-  const openEntry = useOpenEntry();
-  const entries = useFundSelector(selectEntries);
-  const balances = useFundSelector(selectRunningBalances);
-  const reversals = useFundSelector(selectReversals);
-  const getLinkStatus = useFundSelector(selectLinkStatusLookup);
-  const index = getEntryIndex(entries, entry);
+  const {fund, userId} = useFund();
+  const chainProps = useAppSelector(
+    state => selectChainProps(state, fund.id, entry),
+    shallowEqual,
+  );
   const isUnseen = lastSeenSeq !== null && entry.seq > lastSeenSeq;
   return (
     <EntryRow
       {...rowProps}
+      {...chainProps}
       entry={entry}
-      signedAmountMinor={getSignedAmount(entry, entries)}
-      balanceMinor={balances[index] ?? 0}
-      linkStatus={getLinkStatus(index)}
-      isReversed={reversals.has(entry.seq)}
       isNew={isUnseen && entry.actorId !== userId}
-      onPress={openEntry}
     />
   );
 }

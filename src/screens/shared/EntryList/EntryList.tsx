@@ -1,10 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {CardSegment} from '@components/atoms/CardSegment';
-import {SectionHeading} from '@components/atoms/SectionHeading';
 import {Banner} from '@components/molecules/Banner';
-import {DraftRow} from '@components/organisms/DraftRow';
 import {
   KEEP_SCROLL_OFFSET,
   LIST_CONTENT_STYLE,
@@ -12,19 +9,18 @@ import {
 import {SPACING} from '@constants/theme';
 import {useDeleteDrafts} from '@hooks/useDeleteDrafts';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
-import {useFund, useFundSelector} from '@hooks/useFund';
 import {useHasReducedMotion} from '@hooks/useHasReducedMotion';
+import {useIsAfterTransition} from '@hooks/useIsAfterTransition';
+import {useOpenEntry} from '@hooks/useOpenEntry';
 import {useToday} from '@hooks/useToday';
 import {parseCalendarDate} from '@ledger/calendar';
 import type {Entry} from '@ledger/documents/entries';
 import type {QueuedDraft} from '@store/drafts/draftsSlice';
-import {selectEntries} from '@store/funds/fundSelectors';
 import {DeleteFailedDraftsButton} from '../DeleteFailedDraftsButton';
-import {ConnectedEntryRow} from './ConnectedEntryRow';
+import {EntryListItem} from './EntryListItem';
 import {
   areOnSameDay,
   getItemKey,
-  getItemTime,
   getItemType,
   type ListItem,
 } from './listItems';
@@ -46,6 +42,9 @@ interface EntryListProps {
 // A fraction of the list's visible height.
 const FOLLOW_END_THRESHOLD = 0.2;
 
+// FlashList's default on phones, in points.
+const DRAW_DISTANCE = 250;
+
 /** Entries and drafts of the fund on screen, virtualised and grouped by day. */
 export function EntryList({
   entries,
@@ -55,13 +54,12 @@ export function EntryList({
   startAtEnd = false,
   lastSeenSeq = null,
 }: EntryListProps): ReactElement {
-  const {userId} = useFund();
-  const fundEntries = useFundSelector(selectEntries);
   const textContext = useEntryTextContext();
-  const {formatters} = textContext;
+  const openEntry = useOpenEntry();
   const startOfToday = parseCalendarDate(useToday()).getTime();
   const {deleteDrafts, errorMessage} = useDeleteDrafts();
   const hasReducedMotion = useHasReducedMotion();
+  const isAfterTransition = useIsAfterTransition();
   const followEnd = {
     autoscrollToBottomThreshold: FOLLOW_END_THRESHOLD,
     animateAutoScrollToBottom: !hasReducedMotion,
@@ -76,36 +74,17 @@ export function EntryList({
     item,
     index,
   }: ListRenderItemInfo<ListItem>): ReactElement {
-    const first = !areOnSameDay(item, items[index - 1]);
-    const last = !areOnSameDay(item, items[index + 1]);
-    const rowProps = {textContext, first, last};
     return (
-      <>
-        {first && (
-          <SectionHeading
-            inList
-            title={formatters.formatDayHeading(getItemTime(item), startOfToday)}
-          />
-        )}
-        <CardSegment first={first} last={last}>
-          {'draft' in item ? (
-            <DraftRow
-              {...rowProps}
-              draft={item.draft}
-              refusal={item.refusal}
-              actorId={userId}
-              entries={fundEntries}
-              onDelete={deleteDrafts}
-            />
-          ) : (
-            <ConnectedEntryRow
-              {...rowProps}
-              entry={item}
-              lastSeenSeq={lastSeenSeq}
-            />
-          )}
-        </CardSegment>
-      </>
+      <EntryListItem
+        item={item}
+        first={!areOnSameDay(item, items[index - 1])}
+        last={!areOnSameDay(item, items[index + 1])}
+        startOfToday={startOfToday}
+        lastSeenSeq={lastSeenSeq}
+        textContext={textContext}
+        onOpen={openEntry}
+        onDelete={deleteDrafts}
+      />
     );
   }
 
@@ -121,6 +100,7 @@ export function EntryList({
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        drawDistance={isAfterTransition ? DRAW_DISTANCE : 0}
         initialScrollIndex={
           startAtEnd && items.length > 0 ? items.length - 1 : undefined
         }
