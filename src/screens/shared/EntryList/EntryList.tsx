@@ -24,6 +24,7 @@ import {
   getItemType,
   type ListItem,
 } from './listItems';
+import {useListTail} from './useListTail';
 
 interface EntryListProps {
   /** Any subset of `selectEntries`, in display order. */
@@ -39,11 +40,15 @@ interface EntryListProps {
   lastSeenSeq?: number | null;
 }
 
-// A fraction of the list's visible height.
+// Multiples of the list's visible height.
 const FOLLOW_END_THRESHOLD = 0.2;
+const EXTEND_THRESHOLD = 5;
 
 // FlashList's default on phones, in points.
 const DRAW_DISTANCE = 250;
+
+// To open at its end, FlashList computes the layout of every item several times.
+const INITIAL_ITEM_COUNT = 500;
 
 /** Entries and drafts of the fund on screen, virtualised and grouped by day. */
 export function EntryList({
@@ -64,9 +69,13 @@ export function EntryList({
     autoscrollToBottomThreshold: FOLLOW_END_THRESHOLD,
     animateAutoScrollToBottom: !hasReducedMotion,
   };
-  const items = useMemo(
+  const allItems = useMemo(
     () => ([] as ListItem[]).concat(entries, drafts),
     [entries, drafts],
+  );
+  const {tail: items, extendTail} = useListTail(
+    allItems,
+    startAtEnd ? INITIAL_ITEM_COUNT : Infinity,
   );
 
   // Grouping compares neighbours, so only visible rows do any date arithmetic.
@@ -107,6 +116,8 @@ export function EntryList({
         maintainVisibleContentPosition={
           startAtEnd ? followEnd : KEEP_SCROLL_OFFSET
         }
+        onStartReached={extendTail}
+        onStartReachedThreshold={EXTEND_THRESHOLD}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={header}
