@@ -1,7 +1,6 @@
 import {startTransition, useEffect, useState} from 'react';
 
-/** Outlasts a screen transition on both platforms. */
-export const TRANSITION_DURATION_MS = 350;
+const TRANSITION_DURATION_MS = 350;
 
 /** False while a screen opens, so that work it does not show yet can wait. */
 export function useIsAfterTransition(): boolean {

@@ -1,14 +1,14 @@
 import {startTransition, useCallback, useState} from 'react';
 import {useFocusEffect} from '@react-navigation/native';
 import {useFundSelector} from '@hooks/useFund';
-import {TRANSITION_DURATION_MS} from '@hooks/useIsAfterTransition';
+import {useIsAfterTransition} from '@hooks/useIsAfterTransition';
 import {computeChartData, type ChartData} from '@ledger/queries/chartData';
 import type {Entry} from '@ledger/documents/entries';
 import {selectReplica} from '@store/funds/fundSelectors';
 import {createPause} from '@utils/timeSlicing';
 
-// Also merges the updates of a draining queue.
-const DEBOUNCE_MS = TRANSITION_DURATION_MS;
+// Merges the updates of a draining queue.
+const DEBOUNCE_MS = 350;
 
 /**
  * Computes chart data after the totals are drawn, and only while the screen is
@@ -22,25 +22,26 @@ export function useChartData(): ChartData | null {
     entries: readonly Entry[];
     data: ChartData;
   }>();
-  const isCurrent = result?.entries === entries;
+  const isAfterTransition = useIsAfterTransition();
 
   useFocusEffect(
     useCallback(() => {
-      if (!entries || isCurrent) {
+      if (!isAfterTransition || !entries || entries === result?.entries) {
         return undefined;
       }
+      const delayMs = result ? DEBOUNCE_MS : 0;
       let isCancelled = false;
       const timer = setTimeout(async () => {
         const data = await computeChartData(entries, createPause());
         if (!isCancelled) {
           startTransition(() => setResult({entries, data}));
         }
-      }, DEBOUNCE_MS);
+      }, delayMs);
       return () => {
         isCancelled = true;
         clearTimeout(timer);
       };
-    }, [entries, isCurrent]),
+    }, [entries, isAfterTransition, result]),
   );
 
   return result?.data ?? null;
