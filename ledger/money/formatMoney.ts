@@ -5,7 +5,14 @@ export type DecimalMark = '.' | ',';
 const FALLBACK_LOCALE = 'en';
 const MINUS_SIGN = '\u2212';
 
-const formatterCache = new Map<string, Intl.NumberFormat>();
+interface MoneyFormat {
+  wholeFormatter: Intl.NumberFormat;
+  fractionFormatter: Intl.NumberFormat;
+  /** "00" for euros, in the locale's digits. */
+  zeroFraction: string;
+}
+
+const formatCache = new Map<string, MoneyFormat>();
 
 function createFormatter(
   locale: string,
@@ -19,14 +26,28 @@ function createFormatter(
   }
 }
 
-function getFormatter(
-  locale: string,
-  options: Intl.NumberFormatOptions,
-): Intl.NumberFormat {
-  const key = JSON.stringify([locale, options]);
-  const formatter = formatterCache.get(key) ?? createFormatter(locale, options);
-  formatterCache.set(key, formatter);
-  return formatter;
+function createMoneyFormat(currency: string, locale: string): MoneyFormat {
+  const decimalCount = getDecimalCount(currency);
+  const fractionFormatter = createFormatter(locale, {
+    minimumIntegerDigits: Math.max(decimalCount, 1),
+    useGrouping: false,
+  });
+  return {
+    wholeFormatter: createFormatter(locale, {
+      ...(isCurrencyCode(currency) && {style: 'currency', currency}),
+      minimumFractionDigits: decimalCount,
+      maximumFractionDigits: decimalCount,
+    }),
+    fractionFormatter,
+    zeroFraction: fractionFormatter.format(0),
+  };
+}
+
+function getMoneyFormat(currency: string, locale: string): MoneyFormat {
+  const key = `${currency} ${locale}`;
+  const format = formatCache.get(key) ?? createMoneyFormat(currency, locale);
+  formatCache.set(key, format);
+  return format;
 }
 
 /** Splits the magnitude into two integers; dividing it directly would round. */
@@ -42,8 +63,8 @@ function splitAmount(
 
 /** The mark in amounts of money; fr-CH uses another in plain numbers. */
 export function getDecimalMark(locale: string): DecimalMark {
-  const formatter = getFormatter(locale, {style: 'currency', currency: 'EUR'});
-  return formatter.format(0).includes(',') ? ',' : '.';
+  const {wholeFormatter} = getMoneyFormat('EUR', locale);
+  return wholeFormatter.format(0).includes(',') ? ',' : '.';
 }
 
 /** "€1,500.00" in en-US. Exact for every safe integer. */
@@ -55,27 +76,22 @@ export function formatMoney(
   const decimalCount = getDecimalCount(currency);
   const {whole, fraction} = splitAmount(amountMinor, decimalCount);
   const sign = amountMinor < 0 ? MINUS_SIGN : '';
-  const wholeText = getFormatter(locale, {
-    ...(isCurrencyCode(currency) && {style: 'currency', currency}),
-    minimumFractionDigits: decimalCount,
-    maximumFractionDigits: decimalCount,
-  }).format(whole);
+  const {wholeFormatter, fractionFormatter, zeroFraction} = getMoneyFormat(
+    currency,
+    locale,
+  );
+  const wholeText = wholeFormatter.format(whole);
   if (fraction === 0) {
     return sign + wholeText;
   }
 
   // Intl laid out the whole units with a zero fraction; substitute the real one.
-  const fractionFormatter = getFormatter(locale, {
-    minimumIntegerDigits: Math.max(decimalCount, 1),
-    useGrouping: false,
-  });
-  const zeros = fractionFormatter.format(0);
-  const fractionIndex = wholeText.lastIndexOf(zeros);
+  const fractionIndex = wholeText.lastIndexOf(zeroFraction);
   return (
     sign +
     wholeText.slice(0, fractionIndex) +
     fractionFormatter.format(fraction) +
-    wholeText.slice(fractionIndex + zeros.length)
+    wholeText.slice(fractionIndex + zeroFraction.length)
   );
 }
 

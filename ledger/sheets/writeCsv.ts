@@ -122,7 +122,9 @@ export async function writeCsv({
     return formatLine(
       COLUMNS.map(column => {
         const value = values[column] ?? '';
-        return NON_TEXT_COLUMNS.includes(column) ? value : toTextCell(value);
+        return value === '' || NON_TEXT_COLUMNS.includes(column)
+          ? value
+          : toTextCell(value);
       }),
     );
   });
