@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {BackHandler, Modal, Text} from 'react-native';
+import {BackHandler, Modal, Platform, Text} from 'react-native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {FundContext} from '@context/FundContext';
@@ -94,6 +94,16 @@ describe('an open sheet', () => {
     await receiveIntent(INVITE_LINK);
 
     await emitModalEvent('onDismiss');
+
+    expect(screen.getByText('Joining 042913')).toBeOnTheScreen();
+  });
+
+  test('on Android, which emits no dismissal, is followed by the link after its fade', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await receiveIntent(INVITE_LINK);
+    platform.restore();
+
+    await act(() => jest.runOnlyPendingTimersAsync());
 
     expect(screen.getByText('Joining 042913')).toBeOnTheScreen();
   });
