@@ -14,17 +14,15 @@ const ES_MODULE_PACKAGES = [
   'crypto-es',
   'gifted-charts-core',
   'immer',
+  'react-native-gesture-handler',
   'react-native-gifted-charts',
   'react-native-paper',
+  'react-native-reanimated',
+  'react-native-screens',
   'react-native-svg',
   'react-redux',
   'uuid',
 ].join('|');
-
-const transform = {
-  [`node_modules/(${ES_MODULE_PACKAGES})/.*\\.m?js$`]: ESBUILD_TRANSFORMER,
-  '\\.(js|mjs|ts|tsx)$': 'babel-jest',
-};
 
 const pathAliases = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
@@ -38,7 +36,8 @@ const defineNodeProject = (displayName, directories) => ({
   testEnvironment: 'node',
   testMatch: directories.map(name => `<rootDir>/test/${name}/**/*.test.ts`),
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/functions/dist'],
-  transform,
+  moduleNameMapper: pathAliases,
+  transform: {'\\.(js|mjs|ts)$': ESBUILD_TRANSFORMER},
   transformIgnorePatterns: ['node_modules/(?!crypto-es/)'],
 });
 
@@ -46,13 +45,21 @@ module.exports = {
   // The first call of each emulated function starts a process.
   testTimeout: 60_000,
   projects: [
+    defineNodeProject('unit', ['ledger', 'app', 'simulation', 'scripts']),
     {
-      ...defineNodeProject('unit', ['ledger', 'app', 'simulation', 'scripts']),
-      transform: {'\\.(js|mjs|ts)$': ESBUILD_TRANSFORMER},
-      moduleNameMapper: pathAliases,
+      ...defineNodeProject('server', ['rules', 'server']),
+      // These tests spy on exports, which esbuild makes read-only.
+      transform: {'\\.(js|mjs|ts)$': 'babel-jest'},
     },
-    defineNodeProject('server', ['rules', 'server']),
-    defineNodeProject('tampering', ['tampering']),
+    {
+      ...defineNodeProject('tampering', ['tampering']),
+      // Without the `node` condition, Firestore's listeners use WebChannel as on
+      // a phone. The emulator corrupts a gRPC stream under concurrent writes.
+      testEnvironmentOptions: {customExportConditions: []},
+      transformIgnorePatterns: [
+        'node_modules/(?!(.*/node_modules/)?(@?firebase|crypto-es|uuid)/)',
+      ],
+    },
     {
       displayName: 'native',
       preset: '@react-native/jest-preset',
@@ -63,7 +70,11 @@ module.exports = {
         '<rootDir>/.cache',
         '<rootDir>/functions/dist',
       ],
-      transform,
+      transform: {
+        [`node_modules/(${ES_MODULE_PACKAGES})/.*\\.(m?js|tsx?)$`]:
+          ESBUILD_TRANSFORMER,
+        '\\.(js|mjs|ts|tsx)$': 'babel-jest',
+      },
       transformIgnorePatterns: [
         `node_modules/(?!(@?react-native[^/]*|${ES_MODULE_PACKAGES})/)`,
       ],

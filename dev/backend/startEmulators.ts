@@ -64,6 +64,7 @@ export async function startEmulators({
     '--only=auth,firestore,functions',
     `--project=${PROJECT_ID}`,
     '--non-interactive',
+    '--log-verbosity=INFO',
   ];
   if (dataDirectory) {
     mkdirSync(dataDirectory, {recursive: true});

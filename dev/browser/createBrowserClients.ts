@@ -1,11 +1,17 @@
 import {initializeApp} from 'firebase/app';
 import {browserLocalPersistence, initializeAuth} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore';
+import {initializeFirestore, type FirestoreSettings} from 'firebase/firestore';
 import {getFirestore as getFirestoreLite} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import type {FirebaseClients} from '@db/firebase/FirebaseClients';
 import {connectEmulators, EMULATOR_FIREBASE_OPTIONS} from '../connectEmulators';
 import {LOOPBACK_HOST, PROJECT_ID, type Ports} from '../ports';
+
+// The default of the SDK's React Native build, which its public type omits.
+// Listeners then use XMLHttpRequest and need no TextDecoder.
+const FIRESTORE_SETTINGS: FirestoreSettings & {useFetchStreams: boolean} = {
+  useFetchStreams: false,
+};
 
 export function createBrowserClients(
   storageScope: string,
@@ -16,7 +22,7 @@ export function createBrowserClients(
   const clients: FirebaseClients = {
     projectId: PROJECT_ID,
     auth: initializeAuth(app, {persistence: browserLocalPersistence}),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, FIRESTORE_SETTINGS),
     firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app),
   };

@@ -2,6 +2,7 @@ import {signInWithCustomToken} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 import {createFirebaseBackend} from '@db/firebase/createFirebaseBackend';
 import {App} from '../../App';
+import {trackListeners} from '../trackListeners';
 import type {BrowserSettings} from './BrowserSettings';
 import {createBrowserClients} from './createBrowserClients';
 import {createBrowserServices} from './services/createBrowserServices';
@@ -13,6 +14,8 @@ const parameters = new URLSearchParams(window.location.search);
 const storageScope = `tallypot-${dataSetId}-${parameters.get('device') ?? '1'}`;
 
 const clients = createBrowserClients(storageScope, ports);
+const backend = createFirebaseBackend(clients);
+const {database, ...listenerTracker} = trackListeners(backend.database);
 const deviceServices = createBrowserServices(
   storageScope,
   parameters.get('link'),
@@ -27,12 +30,11 @@ if (!container) {
   throw new Error('index.html has no #root element.');
 }
 const root = createRoot(container);
-root.render(
-  <App services={{...deviceServices, ...createFirebaseBackend(clients)}} />,
-);
+root.render(<App services={{...deviceServices, ...backend, database}} />);
 
 window.tallypotDev = {
   ...deviceServices,
+  listenerTracker,
   async signInWithToken(customToken) {
     await signInWithCustomToken(clients.auth, customToken);
   },

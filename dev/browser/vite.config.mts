@@ -54,6 +54,8 @@ export default defineConfig(({mode}) => ({
     tsconfigPaths: true,
   },
   optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
+  // Lets a test restart the app offline.
+  preview: {headers: {'Cache-Control': 'max-age=86400'}},
   build: {
     outDir: path.join(PROJECT_DIRECTORY, '.cache/browser'),
     emptyOutDir: true,

@@ -41,9 +41,8 @@ test('a refused code shows its reason inline', async ({openDevice}) => {
 });
 
 test('resend unlocks after 30 seconds', async ({openDevice}) => {
-  const {page} = await openDevice();
   const sentAt = Date.now();
-  await page.clock.setFixedTime(sentAt);
+  const {page} = await openDevice({fixedTime: sentAt});
   await requestSignInCode(page, createUniqueAddress());
 
   await page.clock.setFixedTime(sentAt + 29_000);

@@ -5,8 +5,9 @@ import {
   confirmDialog,
   getDetailRow,
   goBack,
+  waitForFundListeners,
 } from '../support/browser/steps/common';
-import {openOverview} from '../support/browser/steps/dashboard';
+import {openDashboard, openOverview} from '../support/browser/steps/dashboard';
 import {getFundCard} from '../support/browser/steps/funds';
 import {
   filterTrail,
@@ -34,6 +35,7 @@ const CONTRIBUTION = {
 async function openVerifiedTrail(page: Page) {
   await getFundCard(page).filter({hasText: 'Verified'}).click();
   await openTrail(page);
+  await waitForFundListeners(page);
 }
 
 test('a long trail opens at its newest row and follows new ones', async ({
@@ -81,7 +83,7 @@ test('an entry is marked as new for one visit', async ({openDevice}) => {
   const {organizer, member, fundId} = await createFundWithEntries();
   const {page} = await openDevice({account: member});
   const newRows = page.getByRole('button', {name: /^New, /});
-  await getFundCard(page).click();
+  await openDashboard(page);
   await commitDrafts(organizer, fundId, [CONTRIBUTION]);
 
   await openTrail(page);

@@ -60,10 +60,22 @@ function runPlaywright({stack, extraArguments}: TestRun, project: string) {
   );
 }
 
-// Server tests share per-IP counters, and tampering tests switch triggers off
-// for the whole stack, so the files of both projects run serially.
-function runEmulatorProject(run: TestRun, project: string) {
-  return runJest(run, [project], ['--runInBand']);
+function runEmulatorProject(
+  run: TestRun,
+  project: string,
+  ...options: string[]
+) {
+  return runJest(
+    run,
+    [project],
+    [
+      // Server tests share per-IP counters, and tampering tests switch triggers.
+      '--runInBand',
+      // The Firestore SDK leaves a 45 s timer behind each closed WebChannel.
+      '--forceExit',
+      ...options,
+    ],
+  );
 }
 
 async function prepareBackend({stack, isStackServed}: TestRun) {
@@ -86,26 +98,33 @@ async function runBrowserSuite(run: TestRun, project: string) {
   return runPlaywright(run, project);
 }
 
+/** Each stage holds enough independent work to keep two cores busy. */
 async function runAllSuites(run: TestRun) {
   findChromium();
-  const [unitResult] = await Promise.all([
-    runJest(run, ['unit', 'native'], ['--maxWorkers=50%']),
+  const [nativeResult] = await Promise.all([
+    runJest(run, ['native'], ['--runInBand']),
     prepareBackendAndApp(run),
   ]);
-  const concurrentResults = await Promise.all([
-    runJest(
+  const triggerStageResults = await Promise.all([
+    runEmulatorProject(run, 'server'),
+    runEmulatorProject(
       run,
-      ['server', 'tampering'],
-      ['--runInBand', `--testPathIgnorePatterns=${NO_TRIGGERS_PATTERN}`],
+      'tampering',
+      `--testPathIgnorePatterns=${NO_TRIGGERS_PATTERN}`,
     ),
     runPlaywright(run, 'browser*'),
   ]);
-  const noTriggersResult = await runJest(
-    run,
-    ['tampering'],
-    [`--testPathPattern=${NO_TRIGGERS_PATTERN}`],
+  const finalStageResults = await Promise.all([
+    runEmulatorProject(
+      run,
+      'tampering',
+      `--testPathPattern=${NO_TRIGGERS_PATTERN}`,
+    ),
+    runJest(run, ['unit'], ['--maxWorkers=2']),
+  ]);
+  return [nativeResult, ...triggerStageResults, ...finalStageResults].every(
+    Boolean,
   );
-  return [unitResult, ...concurrentResults, noTriggersResult].every(Boolean);
 }
 
 const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {openDashboard, openNewFund} from '../support/browser/steps/dashboard';
+import {openNewFund} from '../support/browser/steps/dashboard';
 import {captureScreen, captureWhenVisible} from './captureScreen';
 import {expect, test} from './fixtures';
 import {openTab, pressMatchingButton} from './steps';
@@ -26,7 +26,7 @@ test('screens of a fund whose entries are still being read', async ({
   await expect.poll(() => device.readStorageAsText()).toContain('verifiedFund');
   await blockCachedEntryReads(page);
   await device.restartApp();
-  await openDashboard(page);
+  await pressMatchingButton(page, 'Roof repair');
   await page.getByText(t('dashboard.loadingCharts')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'dashboard-loading');
 

@@ -4,7 +4,7 @@ import {getLoopbackUrl} from '../../../dev/ports';
 import {ports} from '../ports';
 import type {DeviceProxy} from './startDeviceProxy';
 
-const APP_FILES = `${getLoopbackUrl(ports.app)}/**`;
+const APP_ORIGIN = getLoopbackUrl(ports.app);
 const FIRESTORE_REQUESTS = `${getLoopbackUrl(ports.firestore)}/**`;
 
 /** One person's phone: a page in its own browser context. */
@@ -17,15 +17,8 @@ export class Device {
     this.proxy = proxy;
   }
 
-  /** Airplane mode. The app's own files still load, as they do on a phone. */
+  /** Airplane mode. The app's own files still load, from the HTTP cache. */
   async goOffline() {
-    await this.page.route(APP_FILES, async route => {
-      const response = await fetch(route.request().url());
-      await route.fulfill({
-        contentType: response.headers.get('Content-Type') ?? undefined,
-        body: Buffer.from(await response.arrayBuffer()),
-      });
-    });
     await this.page.context().setOffline(true);
     this.setBackendReachable(false);
   }
@@ -33,7 +26,6 @@ export class Device {
   async goOnline() {
     this.setBackendReachable(true);
     await this.page.context().setOffline(false);
-    await this.page.unroute(APP_FILES);
   }
 
   /** Drops backend connections while the device still reports a network. */
@@ -76,6 +68,25 @@ export class Device {
     await this.page.goto(
       launchLink ? `/?link=${encodeURIComponent(launchLink)}` : '/',
     );
+  }
+
+  /** Stops the app, deletes its session and storage, and restores the network. */
+  async erase() {
+    await this.closeApp();
+    await this.page.unrouteAll({behavior: 'ignoreErrors'});
+    await this.goOnline();
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Storage.clearDataForOrigin', {
+      origin: APP_ORIGIN,
+      storageTypes: 'indexeddb,local_storage',
+    });
+    await session.detach();
+    await this.proxy.removeListenTargets();
+  }
+
+  async close() {
+    await this.page.context().close();
+    await this.proxy.close();
   }
 
   /** Waits for the share sheet, closes it and returns what it was given. */

@@ -23,7 +23,8 @@ export function removeNonHermesFeatures() {
     ],
     [Intl.DateTimeFormat.prototype, ['formatRange', 'formatRangeToParts']],
     [Crypto.prototype, ['randomUUID', 'subtle']],
-    [window, ['structuredClone', 'Temporal']],
+    // The Hermes of React Native 0.86 (250829098.0.17) has TextEncoder but no TextDecoder.
+    [window, ['structuredClone', 'Temporal', 'TextDecoder']],
   ];
   for (const [owner, names] of missingFeatures) {
     names.forEach(name => Reflect.deleteProperty(owner, name));

@@ -1,11 +1,6 @@
-import {once} from 'node:events';
-import {
-  createServer,
-  request as sendRequest,
-  type ClientRequest,
-} from 'node:http';
-import type {AddressInfo} from 'node:net';
-import {getLoopbackUrl, LOOPBACK_HOST} from '../../../dev/ports';
+import type {ClientRequest} from 'node:http';
+import {getLoopbackUrl} from '../../../dev/ports';
+import {startProxy} from '../network/startProxy';
 import {ports} from '../ports';
 
 const APP_ORIGIN = getLoopbackUrl(ports.app);
@@ -23,43 +18,24 @@ export async function startDeviceProxy(
 ) {
   let isBackendReachable = true;
 
-  const server = createServer((request, response) => {
-    const {url = '', method, headers} = request;
+  function isAllowed(url: string) {
     const allowedOrigins = isBackendReachable
       ? [APP_ORIGIN, ...BACKEND_ORIGINS]
       : [APP_ORIGIN];
-    if (!allowedOrigins.some(origin => url.startsWith(`${origin}/`))) {
-      response.destroy();
-      return;
-    }
-    if (url.startsWith(`${APP_ORIGIN}/`)) {
-      // Vite would compress the bundle again for every device.
-      delete headers['accept-encoding'];
-    }
-    const upstream = sendRequest(
-      url,
-      {method, headers, agent: false},
-      reply => {
-        reply.pipe(response.writeHead(reply.statusCode ?? 502, reply.headers));
-      },
-    );
-    onRequest?.(upstream);
-    upstream.on('error', () => response.destroy());
-    response.on('close', () => upstream.destroy());
-    request.pipe(upstream);
-  });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    return allowedOrigins.some(origin => url.startsWith(`${origin}/`));
+  }
 
+  const proxy = await startProxy(
+    url => (isAllowed(url) ? url : null),
+    onRequest,
+  );
   return {
-    url: getLoopbackUrl((server.address() as AddressInfo).port),
+    ...proxy,
     setBackendReachable(isReachable: boolean) {
       isBackendReachable = isReachable;
       if (!isReachable) {
-        server.closeAllConnections();
+        proxy.closeConnections();
       }
-    },
-    close() {
-      server.close().closeAllConnections();
     },
   };
 }

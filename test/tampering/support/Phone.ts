@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import type {Fault} from '@ledger/integrity/faults';
 import type {IntegrityStatus} from '@ledger/integrity/replica';
 import {startApp} from '@store/app/startApp';
@@ -26,8 +25,6 @@ interface PhoneOptions {
   isFundOpen?: boolean;
   storageItems?: Map<string, string>;
 }
-
-const STREAM_STALL_TIMEOUT_MS = 15_000;
 
 const runningPhones = new Set<Phone>();
 
@@ -105,33 +102,15 @@ export class Phone {
   async stop() {
     runningPhones.delete(this);
     this.stopApp();
-    // Lets the listeners detach first: the emulator keeps those of a closed stream.
-    await setImmediate();
     await this.connection.close();
     return new Map(this.services.storageItems);
   }
 
   /** Also waits for new listeners, so that the test's next write reaches them. */
   private async waitForState(readState: () => unknown, expected: unknown) {
-    const stallTimer = setTimeout(
-      () => this.reconnectStalledStream(),
-      STREAM_STALL_TIMEOUT_MS,
-    );
-    await waitForValue(readState, expected).finally(() =>
-      clearTimeout(stallTimer),
-    );
+    await waitForValue(readState, expected);
     if (this.isOnline) {
       await waitForValue(this.connection.areListenersAttached, true);
-    }
-  }
-
-  /** The emulator can corrupt a listener stream when two writes notify it at once. */
-  private async reconnectStalledStream() {
-    if (this.isOnline) {
-      console.warn(
-        `Reconnecting the listeners of fund ${this.fundId} after ${STREAM_STALL_TIMEOUT_MS} ms.`,
-      );
-      await this.database.reconnectListeners();
     }
   }
 

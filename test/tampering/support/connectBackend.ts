@@ -3,7 +3,6 @@ import {deleteApp, initializeApp} from 'firebase/app';
 import {initializeAuth} from 'firebase/auth';
 import {disableNetwork, enableNetwork, getFirestore} from 'firebase/firestore';
 import {
-  connectFirestoreEmulator as connectFirestoreLiteEmulator,
   getFirestore as getFirestoreLite,
   setLogLevel,
 } from 'firebase/firestore/lite';
@@ -13,18 +12,23 @@ import {
   connectEmulators,
   EMULATOR_FIREBASE_OPTIONS,
 } from '../../../dev/connectEmulators';
-import {LOOPBACK_HOST, PROJECT_ID} from '../../../dev/ports';
+import {getLoopbackUrl, LOOPBACK_HOST, PROJECT_ID} from '../../../dev/ports';
+import {trackListeners} from '../../../dev/trackListeners';
+import {startProxy} from '../../support/network/startProxy';
 import {ports} from '../../support/ports';
-import {startTcpProxy} from './startTcpProxy';
-import {trackListeners} from './trackListeners';
 
 // The SDK logs an error for each request that fails while a phone is offline.
 setLogLevel('silent');
 
 /** One phone's Firebase client SDK, connected to the emulators. */
 export async function connectBackend() {
-  const firestoreProxy = await startTcpProxy(ports.firestore);
-  const functionsProxy = await startTcpProxy(ports.functions);
+  let isBackendReachable = true;
+  const startEmulatorProxy = (port: number) =>
+    startProxy(path =>
+      isBackendReachable ? getLoopbackUrl(port) + path : null,
+    );
+  const firestoreProxy = await startEmulatorProxy(ports.firestore);
+  const functionsProxy = await startEmulatorProxy(ports.functions);
   const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, randomUUID());
   const firestore = getFirestore(app);
   const clients = {
@@ -36,14 +40,9 @@ export async function connectBackend() {
   };
   connectEmulators(clients, LOOPBACK_HOST, {
     ...ports,
+    firestore: firestoreProxy.port,
     functions: functionsProxy.port,
   });
-  // Listeners bypass the proxy: after a failed connection they would back off.
-  connectFirestoreLiteEmulator(
-    clients.firestoreLite,
-    LOOPBACK_HOST,
-    firestoreProxy.port,
-  );
 
   const backend = createFirebaseBackend(clients);
   const {database, areListenersAttached} = trackListeners(backend.database);
@@ -52,16 +51,19 @@ export async function connectBackend() {
     backend: {...backend, database},
     areListenersAttached,
     async setReachable(isReachable: boolean) {
-      firestoreProxy.setReachable(isReachable);
-      functionsProxy.setReachable(isReachable);
-      await (isReachable
-        ? enableNetwork(firestore)
-        : disableNetwork(firestore));
+      isBackendReachable = isReachable;
+      if (isReachable) {
+        await enableNetwork(firestore);
+      } else {
+        await disableNetwork(firestore);
+        firestoreProxy.closeConnections();
+        functionsProxy.closeConnections();
+      }
     },
     async close() {
       await deleteApp(app);
-      firestoreProxy.close();
-      functionsProxy.close();
+      await firestoreProxy.close();
+      await functionsProxy.close();
     },
   };
 }

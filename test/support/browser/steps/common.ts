@@ -25,3 +25,20 @@ export function getDetailRow(page: Page, label: string) {
 export async function confirmDialog(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('button', {name}).click();
 }
+
+/**
+ * Ends each step that opens a fund, because the emulator loses a write to a
+ * listener that is still attaching. A later change of the entry window is safe:
+ * the listener of the fund document stays attached.
+ */
+export async function waitForFundListeners(page: Page) {
+  await page.waitForFunction(
+    () => {
+      const {hasFundListener, areListenersAttached} =
+        window.tallypotDev.listenerTracker;
+      return hasFundListener() && areListenersAttached();
+    },
+    undefined,
+    {polling: 50},
+  );
+}

@@ -3,6 +3,7 @@ import type {DraftInput} from '../../../../dev/client/commitDrafts';
 import {createAccount, type Account} from '../../accounts';
 import {commitDrafts, createFund} from '../../funds';
 import type {Device} from '../Device';
+import {waitForFundListeners} from './common';
 
 type TotalName =
   | 'Collected'
@@ -17,6 +18,7 @@ type TotalName =
 export async function openDashboard(page: Page, fundName = 'Roof repair') {
   await page.getByRole('button', {name: fundName}).click();
   await expect(page.getByRole('heading', {name: fundName})).toBeVisible();
+  await waitForFundListeners(page);
 }
 
 export async function openOverview(page: Page) {

@@ -3,6 +3,7 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {toCalendarDate} from '@ledger/calendar';
 import {normalizeCode} from '@ledger/text';
+import {waitForFundListeners} from './common';
 
 export function getFundCards(page: Page) {
   return page.getByRole('button').filter({hasText: '%'});
@@ -59,6 +60,7 @@ export async function readInviteCode(page: Page) {
 /** Ends on Invite and returns the code. */
 export async function submitNewFund(page: Page) {
   await page.getByRole('button', {name: 'Create fund'}).click();
+  await waitForFundListeners(page);
   return readInviteCode(page);
 }
 
@@ -79,4 +81,5 @@ export async function joinByCode(page: Page, code: string) {
   await openJoinFund(page);
   await submitInviteCode(page, code);
   await page.getByRole('button', {name: 'Confirm'}).click();
+  await waitForFundListeners(page);
 }
