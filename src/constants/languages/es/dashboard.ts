@@ -31,7 +31,7 @@ export const dashboard: Translation<typeof english> = {
     outstanding: 'Promesas por aportar',
     stillToRaise: 'Por recaudar',
   },
-  includingPending: '{{amount}} con pendientes',
+  includingPending: '{{amount}} incl. pendientes',
   loadingCharts: 'Dibujando los gráficos…',
   history: {
     title: 'Evolución de lo recaudado',

@@ -56,7 +56,7 @@ export const entryForm: Translation<typeof english> = {
   overspend: {
     title: '¿Gastar más de lo disponible?',
     message:
-      'Disponible, con pendientes:\n{{before}}\n\nTras este gasto:\n{{after}}',
+      'Disponible, incl. pendientes:\n{{before}}\n\nTras este gasto:\n{{after}}',
     confirm: 'Registrar igualmente',
   },
   correction: {

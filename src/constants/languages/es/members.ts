@@ -37,6 +37,6 @@ export const members: Translation<typeof english> = {
     collected: 'Recaudado {{amount}}',
     outstanding: 'Debe {{amount}}',
   },
-  amountWithPending: '{{amount}}\ncon pendientes',
-  amountsWithPending: 'Con pendientes: {{amounts}}',
+  amountWithPending: '{{amount}}\nincl. pendientes',
+  amountsWithPending: 'Incl. pendientes: {{amounts}}',
 };

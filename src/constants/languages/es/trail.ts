@@ -18,7 +18,7 @@ export const trail: Translation<typeof english> = {
     person: 'Persona',
     label: '{{filter}}: {{value}}',
     allTypes: 'Todos los tipos',
-    everyone: 'Todos',
+    everyone: 'Todo el grupo',
   },
   types: {
     pledge: 'Promesa',
