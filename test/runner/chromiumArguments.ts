@@ -29,7 +29,8 @@ export const CHROMIUM_ARGUMENTS = [
   // Compositing on the CPU costs less than emulating a GPU.
   '--disable-gpu',
   '--disable-software-rasterizer',
-  // A page lives too briefly to recover the cost of optimizing its code.
-  '--js-flags=--max-opt=1',
+  // A page lives too briefly to recover the cost of optimizing its code, but the
+  // next page in its renderer can reuse the bytecode.
+  '--js-flags=--max-opt=1 --no-flush-bytecode',
   `--disable-features=${[...TOOLBAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
 ];

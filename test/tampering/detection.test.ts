@@ -224,10 +224,11 @@ async function expectDetection(
   tamper: Tampering,
   expectedFault: Fault,
 ) {
-  const [watchingPhone, offlinePhone] = await Promise.all([
-    startVerifiedPhone(fund),
-    startOfflinePhone(fund),
-  ]);
+  const watchingPhone = await startVerifiedPhone(fund);
+  const offlinePhone = await startVerifiedPhone(fund, {
+    storageItems: watchingPhone.copyStorage(),
+    isOnline: false,
+  });
 
   await tamper(fund);
   await watchingPhone.expectBroken(expectedFault);

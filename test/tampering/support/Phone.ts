@@ -98,12 +98,17 @@ export class Phone {
     });
   }
 
-  /** Returns the storage, from which `startPhone` can make a cold start. */
+  /** `startPhone` can make a cold start from the result. */
+  copyStorage() {
+    return new Map(this.services.storageItems);
+  }
+
+  /** Resolves to a copy of the storage. */
   async stop() {
     runningPhones.delete(this);
     this.stopApp();
     await this.connection.close();
-    return new Map(this.services.storageItems);
+    return this.copyStorage();
   }
 
   /** Also waits for new listeners, so that the test's next write reaches them. */
