@@ -1,5 +1,6 @@
-import {Dimensions} from 'react-native';
+import {Dimensions, StyleSheet} from 'react-native';
 import {act, screen} from '@testing-library/react-native';
+import {Money} from '@components/atoms/Money';
 import {Donut} from '@components/molecules/Donut';
 import {ListRow} from '@components/molecules/ListRow';
 import {SearchField} from '@components/molecules/SearchField';
@@ -28,6 +29,24 @@ test.each([
     changeWindow({width, fontScale});
 
     expect(screen.getByLabelText('Progress')).toHaveStyle({width: expected});
+  },
+);
+
+test.each([
+  {fontScale: 1, expected: 28},
+  {fontScale: 2, expected: 20},
+  {fontScale: 3, expected: 13},
+])(
+  'font scale $fontScale fits a headline amount on one line at size $expected',
+  async ({fontScale, expected}) => {
+    await renderWithUi(
+      <Money variant="heading" amountMinor={12_500_00} currency="EUR" />,
+    );
+
+    changeWindow({width: 320, fontScale});
+
+    const {style} = screen.getByText('€12,500.00').props;
+    expect(StyleSheet.flatten(style).fontSize).toBeCloseTo(expected, 0);
   },
 );
 

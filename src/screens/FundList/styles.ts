@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {SPACING, TYPOGRAPHY} from '@constants/theme';
+import {SPACING} from '@constants/theme';
 
 export const styles = StyleSheet.create({
   card: {marginBottom: 10},
@@ -12,14 +12,13 @@ export const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   name: {flexGrow: 1, flexBasis: 120},
+  fullWidth: {flexBasis: '100%'},
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  // A long amount keeps its size, since the target can wrap below it.
-  collected: TYPOGRAPHY.figure,
   targetAndPercent: {flexGrow: 1, maxWidth: '100%'},
   target: {flexShrink: 1},
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},

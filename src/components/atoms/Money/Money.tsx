@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type TextStyle} from 'react-native';
-import {TYPOGRAPHY, type TextVariant} from '@constants/theme';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {TYPOGRAPHY} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {Text, type TextProps} from '../Text';
 
@@ -9,18 +9,30 @@ interface MoneyProps extends Omit<TextProps, 'children' | 'numberOfLines'> {
   currency: string;
   signed?: boolean;
   struckThrough?: boolean;
+  /** The amount can take a whole line, so it shrinks only to fit the window. */
+  fullWidth?: boolean;
 }
 
 const MAX_FULL_SIZE_LENGTH = 10;
 const MIN_FONT_SIZE = 11;
 // Keeps a headline amount larger than the text around it.
 const MIN_SCALE = 0.7;
+// The average over a formatted amount in Inter Bold.
+const CHARACTER_WIDTH_EM = 0.58;
+// The page margins, a card's padding and a legend's indent.
+const HORIZONTAL_INSETS = 90;
 
-function getFittedSize(variant: TextVariant, textLength: number): TextStyle {
-  const {fontSize, lineHeight} = TYPOGRAPHY[variant];
+/** The scale that leaves room for other content beside the amount. */
+function getColumnScale(fontSize: number, textLength: number): number {
   const lengthScale = MAX_FULL_SIZE_LENGTH / textLength;
-  const scale = Math.max(lengthScale, MIN_SCALE, MIN_FONT_SIZE / fontSize);
-  return {fontSize: fontSize * scale, lineHeight: lineHeight * scale};
+  return Math.max(lengthScale, MIN_SCALE, MIN_FONT_SIZE / fontSize);
+}
+
+/** The scale at which the amount fills one line of a card. */
+function useWindowScale(fontSize: number, textLength: number): number {
+  const {width, fontScale} = useWindowDimensions();
+  const textWidth = textLength * CHARACTER_WIDTH_EM * fontSize * fontScale;
+  return (width - HORIZONTAL_INSETS) / textWidth;
 }
 
 /** A long amount shrinks and then wraps; it is never truncated. */
@@ -29,6 +41,7 @@ export function Money({
   currency,
   signed = false,
   struckThrough = false,
+  fullWidth = false,
   variant = 'bodyStrong',
   style,
   ...textProps
@@ -37,14 +50,20 @@ export function Money({
   const text = signed
     ? formatSignedMoney(amountMinor, currency)
     : formatMoney(amountMinor, currency);
+  const {fontSize, lineHeight} = TYPOGRAPHY[variant];
+  const windowScale = useWindowScale(fontSize, text.length);
+  const columnScale = fullWidth ? 1 : getColumnScale(fontSize, text.length);
+  const scale = Math.min(windowScale, columnScale);
   return (
     <Text
       {...textProps}
       variant={variant}
       style={[
         styles.amount,
-        text.length > MAX_FULL_SIZE_LENGTH &&
-          getFittedSize(variant, text.length),
+        scale < 1 && {
+          fontSize: fontSize * scale,
+          lineHeight: lineHeight * scale,
+        },
         struckThrough && styles.struckThrough,
         style,
       ]}>

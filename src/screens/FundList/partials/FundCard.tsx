@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@components/atoms/Card';
 import {Text} from '@components/atoms/Text';
 import {IntegrityBadge} from '@components/molecules/IntegrityBadge';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import {useOpenFund} from '@hooks/useOpenFund';
 import {useToday} from '@hooks/useToday';
 import type {FundDetails} from '@ledger/documents/funds';
@@ -21,12 +22,15 @@ export const FundCard = memo(function FundCardView({
 }): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const openFund = useOpenFund();
   const status = useAppSelector(state => selectIntegrityStatus(state, fund.id));
   return (
     <Card style={styles.card} onPress={() => openFund(fund.id)}>
       <View style={styles.row}>
-        <Text variant="title" style={styles.name}>
+        <Text
+          variant="title"
+          style={[styles.name, hasLargeText && styles.fullWidth]}>
           {fund.name}
         </Text>
         <IntegrityBadge status={status} />

@@ -34,10 +34,10 @@ export function FundProgress({
       <View>
         <View style={styles.figures}>
           <Money
+            fullWidth
             variant="figure"
             amountMinor={collected}
             currency={currency}
-            style={styles.collected}
           />
           <View style={[styles.row, styles.targetAndPercent]}>
             <Text color="muted" style={styles.target}>
