@@ -95,7 +95,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
   },
-  outlined: {borderWidth: 1},
+  // The border replaces padding, so that all variants have the same height.
+  outlined: {borderWidth: 1, paddingVertical: SPACING.sm - 1},
   compact: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10},
   disabled: {opacity: 0.45},
   label: {flexShrink: 1},

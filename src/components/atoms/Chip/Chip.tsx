@@ -93,6 +93,7 @@ const themedStyles = defineStyles(({colors}) => ({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.button,
   },
 }));

@@ -27,7 +27,7 @@ export function SearchField({
   const styles = useStyles(themedStyles);
   const hasLargeText = useHasLargeText();
   return (
-    <View>
+    <View style={styles.container}>
       {hasLargeText && (
         <Text aria-hidden variant="caption" color="muted">
           {label}
@@ -61,6 +61,7 @@ export function SearchField({
 }
 
 const themedStyles = defineStyles(({colors}) => ({
+  container: {gap: SPACING.xs},
   field: {
     flexDirection: 'row',
     alignItems: 'center',

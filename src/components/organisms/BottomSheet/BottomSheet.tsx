@@ -124,5 +124,5 @@ const themedStyles = defineStyles(({colors}) => ({
     paddingTop: SPACING.md,
     paddingLeft: SPACING.lg,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING.xs},
 }));

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/atoms/IconButton';
 import {Text} from '@components/atoms/Text';
@@ -22,6 +22,9 @@ const MAX_FULL_SIZE_LENGTH = 22;
 // The header does not scroll, so its already large text scales less than the body.
 const MAX_FONT_SCALE = 1.3;
 
+const TWO_LINE_HEIGHT =
+  TYPOGRAPHY.heading.lineHeight + TYPOGRAPHY.subheading.lineHeight;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -31,9 +34,14 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
   const hasLargeText = useHasLargeText();
+  const {fontScale} = useWindowDimensions();
+  const hasLongTitle = title.length > MAX_FULL_SIZE_LENGTH;
+  // The button keeps its position when the heading or `trailing` wraps.
+  const maxLeadingHeight =
+    TWO_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={[styles.header, (onBack ?? onMenu) && styles.withButton]}>
-      <View style={styles.leading}>
+      <View style={[styles.leading, {maxHeight: maxLeadingHeight}]}>
         {onBack && (
           <IconButton
             icon="chevronLeft"
@@ -57,14 +65,16 @@ export function ScreenHeader({
           role="heading"
           style={[styles.heading, hasLargeText && styles.wideHeading]}>
           <Text
-            variant={title.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'heading'}
+            variant={hasLongTitle ? 'title' : 'heading'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </Text>
           {subtitle ? (
             <Text
               variant={
-                subtitle.length > MAX_FULL_SIZE_LENGTH ? 'body' : 'subheading'
+                hasLongTitle || subtitle.length > MAX_FULL_SIZE_LENGTH
+                  ? 'body'
+                  : 'subheading'
               }
               maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {subtitle}
@@ -84,15 +94,12 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   withButton: {gap: SPACING.xs, paddingLeft: SPACING.md},
-  // The button keeps its position when the heading or `trailing` wraps.
-  leading: {
-    maxHeight: TYPOGRAPHY.heading.lineHeight + TYPOGRAPHY.subheading.lineHeight,
-    justifyContent: 'center',
-  },
+  leading: {justifyContent: 'center'},
   content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
