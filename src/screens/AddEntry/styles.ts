@@ -15,9 +15,9 @@ export const styles = StyleSheet.create({
   pickerHeader: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
   detailsButton: {alignSelf: 'flex-start'},
   suggestions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
-  note: {marginTop: 'auto'},
   // One row of fixed proportions leaves the most room above the keyboard.
   saveButtons: {flexDirection: 'row', gap: SPACING.sm},
+  stackedSaveButtons: {gap: SPACING.sm},
   continueButton: {flex: 2, paddingVertical: SPACING.xs},
   recordButton: {
     flex: 3,

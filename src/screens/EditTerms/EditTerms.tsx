@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
-import {Text} from '@components/atoms/Text';
+import {FormNote} from '@components/atoms/FormNote';
 import {Banner} from '@components/molecules/Banner';
 import {ErrorBanner} from '@components/molecules/ErrorBanner';
 import {useFund} from '@hooks/useFund';
@@ -20,7 +20,7 @@ export function EditTerms(): ReactElement {
       banners={
         !canManage && (
           <Banner
-            variant="info"
+            variant="error"
             message={t(
               isArchived
                 ? 'createFund.edit.archived'
@@ -41,9 +41,7 @@ export function EditTerms(): ReactElement {
         </>
       }>
       <TermsFields currencyDisabled control={control} />
-      <Text variant="caption" color="muted" align="center">
-        {t('createFund.edit.notice')}
-      </Text>
+      {canManage && <FormNote text={t('createFund.edit.notice')} />}
     </FundScreen>
   );
 }

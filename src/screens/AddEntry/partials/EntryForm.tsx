@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Text} from '@components/atoms/Text';
+import {FormNote} from '@components/atoms/FormNote';
 import {Banner} from '@components/molecules/Banner';
 import {useFund} from '@hooks/useFund';
 import type {EntryFormValues} from '@ledger/forms/entryForm';
 import {FundScreen} from '@screens/shared/FundScreen';
-import {styles} from '../styles';
 import {useAddEntry} from '../useAddEntry';
 import {AmountCard} from './AmountCard';
 import {EntryTextField} from './EntryTextField';
@@ -70,9 +69,7 @@ export function EntryForm({
       )}
       <EntryTextField form={form} name="memo" />
       <OptionalFields form={form} />
-      <Text variant="caption" color="muted" align="center" style={styles.note}>
-        {t('entryForm.visibilityNote', {name: fund.name})}
-      </Text>
+      <FormNote text={t('entryForm.visibilityNote', {name: fund.name})} />
     </FundScreen>
   );
 }

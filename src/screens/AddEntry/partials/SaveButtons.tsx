@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import {styles} from '../styles';
 import type {EntryFormProps} from '../types';
 import {useAmountPreview} from '../useAmountPreview';
@@ -25,6 +26,7 @@ export function SaveButtons({
 }: SaveButtonsProps): ReactElement {
   const {t} = useTranslation();
   const amount = useAmountPreview(form);
+  const isStacked = useHasLargeText();
   if (isCorrection) {
     return (
       <Button
@@ -35,14 +37,14 @@ export function SaveButtons({
     );
   }
   return (
-    <View style={styles.saveButtons}>
+    <View style={isStacked ? styles.stackedSaveButtons : styles.saveButtons}>
       <Button
         variant="outline"
         compact
         label={t('entryForm.saveAndAddAnother')}
         disabled={disabled}
         onPress={onSaveAndContinue}
-        style={styles.continueButton}
+        style={!isStacked && styles.continueButton}
       />
       <Button
         label={
@@ -52,7 +54,7 @@ export function SaveButtons({
         }
         disabled={disabled}
         onPress={onSave}
-        style={styles.recordButton}
+        style={!isStacked && styles.recordButton}
       />
     </View>
   );

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/atoms/Button';
 import {Card} from '@components/atoms/Card';
+import {FormNote} from '@components/atoms/FormNote';
 import {SectionHeading} from '@components/atoms/SectionHeading';
-import {Text} from '@components/atoms/Text';
 import {ListRow} from '@components/molecules/ListRow';
 import {RowError} from '@components/molecules/RowError';
 import {TextField} from '@components/molecules/TextField';
@@ -40,16 +40,11 @@ export function SourceStep({
       title={t('sheetImport.title')}
       subtitle={t('sheetImport.subtitles.source')}
       footer={
-        <>
-          <Text variant="caption" color="muted" align="center">
-            {t('sheetImport.source.notice')}
-          </Text>
-          <Button
-            label={t('sheetImport.source.preview')}
-            busy={pasteAction.isBusy}
-            onPress={pasteAction.start}
-          />
-        </>
+        <Button
+          label={t('sheetImport.source.preview')}
+          busy={pasteAction.isBusy}
+          onPress={pasteAction.start}
+        />
       }>
       <SectionHeading title={t('sheetImport.source.pasteHeading')} />
       <TextField
@@ -81,6 +76,7 @@ export function SourceStep({
         />
         <RowError message={fileAction.errorMessage} />
       </Card>
+      <FormNote text={t('sheetImport.source.notice')} />
     </FundScreen>
   );
 }

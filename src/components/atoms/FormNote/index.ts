@@ -1,0 +1,1 @@
+export {FormNote} from './FormNote';
