@@ -37,10 +37,6 @@ async function confirmChatList(page: Page, t: TFunction) {
   await confirmDialog(page, t('common.confirm'));
 }
 
-async function scrollToText(page: Page, text: string) {
-  await page.getByText(text).evaluate(element => element.scrollIntoView());
-}
-
 test('export, with drafts left out and when Broken', async ({
   openDevice,
   t,
@@ -83,9 +79,15 @@ test('import of a chat list, twice', async ({openDevice, t}) => {
 
   await previewChatList(page, t);
   await captureScreen(page, 'import-preview');
-  await pressMatchingButton(page, t('sheetImport.preview.sectionHints.people'));
-  await scrollToText(page, t('sheetImport.preview.allRows'));
-  await captureScreen(page, 'import-rows');
+  await pressMatchingButton(
+    page,
+    t('sheetImport.preview.sectionHints.people', {count: 2}),
+  );
+  await captureScreen(
+    page,
+    'import-rows',
+    page.getByRole('checkbox', {name: 'Chidi'}),
+  );
 
   await page.route(
     '**/commitEntry',
@@ -108,7 +110,7 @@ test('import of a chat list, twice', async ({openDevice, t}) => {
   await previewChatList(page, t);
   await pressMatchingButton(
     page,
-    t('sheetImport.preview.sectionHints.imported'),
+    t('sheetImport.preview.sectionHints.imported', {count: 3}),
   );
   await captureScreen(page, 'import-repeated');
 });
@@ -124,13 +126,16 @@ test('import of a sheet with problems and the longest values', async ({
   await openDashboard(page);
   await openFromSettings(page, t, 'import');
   await pickSheet(page, Buffer.from('José,20', 'latin1'), buttonName);
-  await page.getByText(t('sheetImport.problems.undecodable')).waitFor();
-  await captureScreen(page, 'import-error');
+  await captureScreen(
+    page,
+    'import-error',
+    page.getByText(t('sheetImport.problems.undecodable')),
+  );
 
   await pickSheet(page, EXTREME_SHEET, buttonName);
   await pressMatchingButton(
     page,
-    t('sheetImport.preview.sectionHints.columns'),
+    t('sheetImport.preview.sectionHints.columns', {count: 5}),
   );
   await captureScreen(page, 'import-dates');
 
@@ -142,10 +147,9 @@ test('import of a sheet with problems and the longest values', async ({
 
   await pressMatchingButton(
     page,
-    t('sheetImport.preview.sectionHints.columns'),
+    t('sheetImport.preview.sectionHints.columns', {count: 5}),
   );
-  await scrollToText(page, t('sheetImport.preview.allRows'));
-  await captureScreen(page, 'import-longest');
+  await captureScreen(page, 'import-longest', page.getByText('Hardware shop'));
 
   await pressMatchingButton(page, t('sheetImport.preview.import', {count: 2}));
   await captureScreen(page, 'import-confirm');

@@ -29,7 +29,7 @@ export const sheetImport = {
     saving: 'Saving the rows…',
     overspend:
       'This would leave the fund overspent by {{amount}}, counting any entries waiting to sync.',
-    defaultType: 'Rows without a type are',
+    defaultType: 'Record rows without a type as',
     dateOrder: 'The date {{text}} means',
     dateOrders: {
       dayFirst: 'Day first',
@@ -54,12 +54,17 @@ export const sheetImport = {
       skipped_other: '{{count, number}} rows skipped',
     },
     sectionHints: {
-      columns: 'Check or change what each one means',
-      people: 'As people without the app',
-      imported: 'These won’t be added again',
-      skipped: 'These won’t be recorded',
+      columns_one: 'Check or change what it means',
+      columns_other: 'Check or change what each one means',
+      people_one: 'As a person without the app',
+      people_other: 'As people without the app',
+      imported_one: 'It won’t be added again',
+      imported_other: 'These won’t be added again',
+      skipped_one: 'It won’t be recorded',
+      skipped_other: 'These won’t be recorded',
     },
     column: 'Column {{number}}',
+    columnQuestion: 'What is in “{{name}}”?',
     line: 'Line {{line}}',
     newPerson: 'New person',
     allRows: 'Rows to record',
@@ -106,7 +111,8 @@ export const sheetImport = {
       message: 'Everyone in the fund can now see these entries.',
     },
     failed: {
-      title: 'Some rows weren’t recorded',
+      title_one: '{{count}} row wasn’t recorded',
+      title_other: '{{count, number}} rows weren’t recorded',
       message:
         'A row that failed stays on this phone, with its reason, until you delete it.',
     },
@@ -123,7 +129,7 @@ export const sheetImport = {
     malformedQuotes:
       'Line {{line}} has a stray or unclosed quotation mark. Remove it and try again.',
     noAmountColumn:
-      'It isn’t clear which column holds the amounts. Choose it, or head it “Amount”.',
+      'It isn’t clear which column holds the amounts. Choose it, or name it “Amount”.',
     ambiguousDates:
       'The date {{text}} on line {{line}} can be read two ways. Does the day or the month come first?',
     noRows:

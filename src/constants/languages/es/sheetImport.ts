@@ -31,7 +31,7 @@ export const sheetImport: Translation<typeof english> = {
     saving: 'Guardando las filas…',
     overspend:
       'El fondo quedaría con {{amount}} gastados de más, contando los movimientos por sincronizar.',
-    defaultType: 'Las filas sin tipo son',
+    defaultType: 'Registrar las filas sin tipo como',
     dateOrder: 'La fecha {{text}} significa',
     dateOrders: {
       dayFirst: 'Primero el día',
@@ -56,12 +56,17 @@ export const sheetImport: Translation<typeof english> = {
       skipped_other: '{{count, number}} filas omitidas',
     },
     sectionHints: {
-      columns: 'Revisa o cambia qué significa cada una',
-      people: 'Como personas sin la app',
-      imported: 'No se añadirán otra vez',
-      skipped: 'No se registrarán',
+      columns_one: 'Revisa o cambia qué significa',
+      columns_other: 'Revisa o cambia qué significa cada una',
+      people_one: 'Como persona sin la app',
+      people_other: 'Como personas sin la app',
+      imported_one: 'No se añadirá otra vez',
+      imported_other: 'No se añadirán otra vez',
+      skipped_one: 'No se registrará',
+      skipped_other: 'No se registrarán',
     },
     column: 'Columna {{number}}',
+    columnQuestion: '¿Qué contiene «{{name}}»?',
     line: 'Línea {{line}}',
     newPerson: 'Persona nueva',
     allRows: 'Filas que se registrarán',
@@ -109,7 +114,8 @@ export const sheetImport: Translation<typeof english> = {
       message: 'Todos en el fondo ya pueden ver estos movimientos.',
     },
     failed: {
-      title: 'Algunas filas no se registraron',
+      title_one: '{{count}} fila no se registró',
+      title_other: '{{count, number}} filas no se registraron',
       message:
         'Una fila que falla se queda en este teléfono, con su motivo, hasta que la elimines.',
     },

@@ -46,7 +46,7 @@ export function ColumnRow({
       />
       <PickerSheet
         visible={isPickerOpen}
-        title={title}
+        title={t('sheetImport.preview.columnQuestion', {name: title})}
         options={COLUMN_MEANINGS.map(value => ({
           value,
           label: t(`sheetImport.meanings.${value}`),

@@ -33,7 +33,10 @@ export function ProgressStep({
   const {fund} = useFund();
   const openFund = useOpenFund();
   const {phase, recordedCount, failedDrafts} = useImportProgress(clientIds);
-  const title = t(`sheetImport.progress.${phase}.title`);
+  const unrecordedCount = clientIds.size - recordedCount;
+  const title = t(`sheetImport.progress.${phase}.title`, {
+    count: unrecordedCount,
+  });
   const countText = t('sheetImport.progress.recordedCount', {
     recorded: formatNumber(recordedCount),
     total: formatNumber(clientIds.size),

@@ -31,7 +31,7 @@ export function SectionRow({
       first
       last={!isExpanded}
       title={t(`sheetImport.preview.sections.${name}`, {count})}
-      subtitle={t(`sheetImport.preview.sectionHints.${name}`)}
+      subtitle={t(`sheetImport.preview.sectionHints.${name}`, {count})}
       aria-expanded={isExpanded}
       onPress={onPress}
       trailing={
