@@ -39,6 +39,7 @@ test('sign-in', async ({openDevice, t}) => {
   await page.route(FIRESTORE_REQUESTS, route => route.abort());
   await codeField.fill(await readSignInCode(email));
   await page.getByText(t('signIn.name.loading')).waitFor();
+  await page.getByText(t('signIn.code.resent')).waitFor({state: 'hidden'});
   await captureScreen(page, 'choose-name-loading');
 
   await device.goOffline();

@@ -23,16 +23,13 @@ function buildSpending(amountMinor: number, category: string | null) {
   } as const;
 }
 
-async function scrollToHeading(page: Page, name: string) {
-  await page
-    .getByRole('heading', {name})
-    .evaluate(heading => heading.scrollIntoView());
-}
-
 async function captureWithCharts(page: Page, t: TFunction, name: string) {
   await captureScreen(page, name);
-  await scrollToHeading(page, t('dashboard.history.title'));
-  await captureScreen(page, `${name}-charts`);
+  // This heading is between the two charts.
+  const heading = page.getByRole('heading', {
+    name: t('dashboard.categories.title'),
+  });
+  await captureScreen(page, `${name}-charts`, heading);
 }
 
 test('dashboard of an empty fund, as a member', async ({openDevice, t}) => {
@@ -62,8 +59,11 @@ test('dashboard in use, offline and archived', async ({openDevice, t}) => {
   const {page} = device;
   await openDashboard(page);
   await captureWithCharts(page, t, 'dashboard-filled');
-  await scrollToHeading(page, t('dashboard.about'));
-  await captureScreen(page, 'dashboard-about');
+  await captureScreen(
+    page,
+    'dashboard-about',
+    page.getByRole('button', {name: t('settings.record.inviteHint')}),
+  );
 
   await device.goOffline();
   await page

@@ -227,6 +227,9 @@ test('fund list with unsent drafts', async ({openDevice, t}) => {
   ]);
   await page.getByText(t('fundList.newEntries', {count: 1})).waitFor();
   await device.goOffline();
+  await expect(
+    page.getByText(t('entryForm.saved', {summary: ''})),
+  ).toBeHidden();
   await captureScreen(page, 'fund-list-offline');
 
   await organizer.call('archiveFund', {fundId: trip.fundId});

@@ -27,8 +27,11 @@ test('screens of a fund whose entries are still being read', async ({
   await blockCachedEntryReads(page);
   await device.restartApp();
   await pressMatchingButton(page, 'Roof repair');
-  await page.getByText(t('dashboard.loadingCharts')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'dashboard-loading');
+  await captureScreen(
+    page,
+    'dashboard-loading',
+    page.getByText(t('dashboard.loadingCharts')),
+  );
 
   await openTab(page, t('navigation.tabs.Trail'));
   await captureWhenVisible(page, t('common.loading'), 'trail-loading');
