@@ -4,6 +4,9 @@ import {Money} from '@components/atoms/Money';
 import {Donut} from '@components/molecules/Donut';
 import {ListRow} from '@components/molecules/ListRow';
 import {SearchField} from '@components/molecules/SearchField';
+import {EntryRow} from '@components/organisms/EntryRow';
+import {textContext} from '../app/ui/entryTextContext';
+import {spending} from '../ledger/trail/replicas';
 import {renderWithUi} from './support/renderWithUi';
 
 function changeWindow({width = 400, fontScale}) {
@@ -72,4 +75,23 @@ test('a truncated row title gets twice the lines', async () => {
   changeWindow({fontScale: 2});
 
   expect(screen.getByText('Bake sale')).toHaveProp('numberOfLines', 6);
+});
+
+test('an entry title has no line limit', async () => {
+  await renderWithUi(
+    <EntryRow
+      entry={{...spending, seq: 1, createdAt: 0, committedAt: 0}}
+      textContext={textContext}
+      signedAmountMinor={-320_00}
+      balanceMinor={0}
+      linkStatus="valid"
+    />,
+  );
+
+  changeWindow({width: 320, fontScale: 2});
+
+  expect(screen.getByText('Hardware shop')).not.toHaveProp(
+    'numberOfLines',
+    expect.any(Number),
+  );
 });

@@ -77,7 +77,6 @@ export const EntryRow = memo(function EntryRowView({
       {...rowProps}
       aria-label={joinParts(labelParts, ', ')}
       title={title}
-      titleLineCount={3}
       subtitle={subtitle}
       onPress={() => onPress(entry)}
       leading={
