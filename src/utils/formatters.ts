@@ -30,6 +30,7 @@ export interface Formatters {
   formatCalendarDate(calendarDate: string): string;
   /** "Today", "Yesterday", or the weekday and date, with the year if it differs. */
   formatDayHeading(timestamp: number, now?: number): string;
+  /** Uses no-break spaces, so that "PM" wraps together with its time. */
   formatTime(timestamp: number): string;
   formatDateTime(timestamp: number): string;
   getCurrencyName(currency: string): string;
@@ -41,6 +42,8 @@ const DAY_OPTIONS = {weekday: 'long', day: 'numeric', month: 'long'} as const;
 
 // A tampered record can hold an invalid date, on which Intl throws.
 const INVALID_DATE_TEXT = '—';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 function getDateLocale({language, deviceLocale}: FormatterOptions): string {
   const region = getRegionSubtag(deviceLocale);
@@ -81,6 +84,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
   const numberFormat = new Intl.NumberFormat(locale);
   const percentFormat = new Intl.NumberFormat(locale, {style: 'percent'});
   const formatUtcDate = createUtcFormatter(dateLocale, DATE_OPTIONS);
+  const formatLocalTime = createLocalFormatter(dateLocale, TIME_OPTIONS);
   const formatDay = createLocalFormatter(dateLocale, DAY_OPTIONS);
   const formatDayWithYear = createLocalFormatter(dateLocale, {
     ...DAY_OPTIONS,
@@ -116,7 +120,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatCalendarDate: calendarDate =>
       formatUtcDate(new Date(`${calendarDate}T00:00:00Z`)),
     formatDayHeading,
-    formatTime: createLocalFormatter(dateLocale, TIME_OPTIONS),
+    formatTime: timestamp =>
+      formatLocalTime(timestamp).replace(/\s/g, NO_BREAK_SPACE),
     formatDateTime: createLocalFormatter(dateLocale, {
       ...DATE_OPTIONS,
       ...TIME_OPTIONS,

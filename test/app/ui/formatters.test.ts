@@ -36,6 +36,12 @@ test('formatTime shows the local time', () => {
   expect(spanish.formatTime(parseLocalTime('2027-07-04T18:05'))).toBe('18:05');
 });
 
+test('formatTime joins the time and its day period with a no-break space', () => {
+  expect(english.formatTime(parseLocalTime('2027-07-04T18:05'))).toBe(
+    '6:05\u00a0PM',
+  );
+});
+
 test.each([
   ['2027-01-08T00:00', 'Today'],
   ['2027-01-07T23:59', 'Yesterday'],
