@@ -10,6 +10,10 @@ export interface LabeledValue {
   value: string;
 }
 
+export function formatLabeledValue({label, value}: LabeledValue): string {
+  return `${label}: ${value}`;
+}
+
 function formatPayload(entry: Entry, context: EntryTextContext): string {
   if (entry.type === 'settings') {
     return describeEntry(entry, context);

@@ -1,13 +1,9 @@
 import type {TFunction} from 'i18next';
 import type {Fund} from '@ledger/documents/funds';
-import type {LabeledValue} from '@utils/entryFields';
+import {formatLabeledValue} from '@utils/entryFields';
 import {joinParts} from '@utils/joinParts';
 import type {Report} from './buildReport';
 import type {DifferenceText} from './describeDifference';
-
-function formatLine({label, value}: LabeledValue): string {
-  return `${label}: ${value}`;
-}
 
 function formatDifference(difference: DifferenceText, t: TFunction): string {
   const rows =
@@ -17,7 +13,7 @@ function formatDifference(difference: DifferenceText, t: TFunction): string {
           label,
           value: t(`integrity.evidence.${source}`, {expected, current}),
         }));
-  return [difference.heading, ...rows.map(formatLine)].join('\n');
+  return [difference.heading, ...rows.map(formatLabeledValue)].join('\n');
 }
 
 /** The report as plain text for the share sheet. */
@@ -37,7 +33,7 @@ export function composeEvidence(
   return joinParts(
     [
       t('integrity.evidence.title', {name: fund.name}),
-      summary.map(formatLine).join('\n'),
+      summary.map(formatLabeledValue).join('\n'),
       ...report.differences.map(difference => formatDifference(difference, t)),
       report.differencesNote,
       report.status !== 'broken' && t('integrity.advice.meaning'),

@@ -59,7 +59,7 @@ export const trail = {
     pending: 'Pending',
     failed: 'Failed',
     delete: 'Delete draft',
-    deleteAll: 'Delete all {{count}} failed drafts',
+    deleteAll: 'Delete {{count}} failed drafts',
     deleteTitle_one: 'Delete this draft?',
     deleteTitle_other: 'Delete {{count}} drafts?',
     deleteMessage_one:

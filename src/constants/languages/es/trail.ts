@@ -62,7 +62,7 @@ export const trail: Translation<typeof english> = {
     pending: 'Pendiente',
     failed: 'Rechazado',
     delete: 'Eliminar borrador',
-    deleteAll: 'Eliminar los {{count}} borradores rechazados',
+    deleteAll: 'Eliminar {{count}} borradores rechazados',
     deleteTitle_one: '¿Eliminar este borrador?',
     deleteTitle_other: '¿Eliminar {{count}} borradores?',
     deleteMessage_one: 'No llegó al registro y solo está en este teléfono.',
