@@ -28,8 +28,10 @@ export function ForgetFundButton(): ReactElement | null {
       destructive: true,
     });
     if (isConfirmed) {
-      await dispatch(forgetFund(fund.id));
-      navigation.navigate('Main', {screen: 'FundList'}, {pop: true});
+      await run(async () => {
+        await dispatch(forgetFund(fund.id));
+        navigation.navigate('Main', {screen: 'FundList'}, {pop: true});
+      });
     }
   }
 
@@ -44,7 +46,7 @@ export function ForgetFundButton(): ReactElement | null {
         icon="trash"
         label={t('integrity.forget.action')}
         busy={isBusy}
-        onPress={() => run(removeFund)}
+        onPress={removeFund}
       />
     </>
   );

@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {FieldMessage} from '@components/atoms/FieldMessage';
 import {ProgressBar} from '@components/atoms/ProgressBar';
-import {Text} from '@components/atoms/Text';
+import {defineStyles, SPACING} from '@constants/theme';
 import {useAnnouncement} from '@hooks/useAnnouncement';
+import {useStyles} from '@hooks/useStyles';
 import type {RecheckState} from '../useRecheck';
 
 interface RecheckStatusProps {
@@ -15,23 +18,35 @@ export function RecheckStatus({
   progress,
 }: RecheckStatusProps): ReactElement | null {
   const {t} = useTranslation();
+  const styles = useStyles(themedStyles);
   const message =
     state === 'idle' ? undefined : t(`integrity.recheckState.${state}`);
-  useAnnouncement(message);
+  const hasFailed = state === 'failed';
+  // `FieldMessage` announces an error.
+  useAnnouncement(hasFailed ? undefined : message);
   if (message === undefined) {
     return null;
   }
   return (
-    <>
+    <View style={styles.status}>
       {state === 'running' && (
         <ProgressBar label={message} progress={progress} />
       )}
-      <Text
-        variant="caption"
-        color={state === 'failed' ? 'alarm' : 'muted'}
-        align="center">
-        {message}
-      </Text>
-    </>
+      {hasFailed ? (
+        <FieldMessage error={message} />
+      ) : (
+        <FieldMessage hint={message} align="center" />
+      )}
+    </View>
   );
 }
+
+const themedStyles = defineStyles(({colors}) => ({
+  // The border separates the message from the paragraphs that scroll above it.
+  status: {
+    gap: SPACING.xs,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.accentTint,
+  },
+}));
