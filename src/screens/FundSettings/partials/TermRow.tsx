@@ -25,7 +25,7 @@ export function TermRow({
     <DetailRow
       label={label}
       value={
-        <View style={[styles.values, !hasLargeText && styles.besideLabel]}>
+        <View style={hasLargeText ? styles.belowLabel : styles.besideLabel}>
           <Text variant="bodyStrong">{value}</Text>
           <Text variant="caption" color="muted">
             {t('settings.terms.pending', {value: valueWithPending})}
@@ -37,6 +37,6 @@ export function TermRow({
 }
 
 const styles = StyleSheet.create({
-  values: {maxWidth: '100%'},
-  besideLabel: {alignItems: 'flex-end'},
+  belowLabel: {width: '100%'},
+  besideLabel: {maxWidth: '100%', alignItems: 'flex-end'},
 });

@@ -33,13 +33,11 @@ export function AccountSection(): ReactElement {
           subtitle={profile?.email}
         />
         <ListRow
-          chevron
           icon="rightFromBracket"
           title={t('profile.signOut.action')}
           onPress={signOut}
         />
         <ListRow
-          chevron
           last
           icon="trash"
           tone="moneyOut"
