@@ -1,4 +1,4 @@
-import {expect, test, type Page} from '@playwright/test';
+import {expect, test, type Locator, type Page} from '@playwright/test';
 import {
   findAxeViolations,
   findSmallTargets,
@@ -17,11 +17,17 @@ const LAYOUT_SETTLE_MS = 250;
  * Saves `<name>-<theme>-<width>.png` for both themes and widths, and
  * `<name>-large-text.png`, under `.cache/screenshots/<locale>`. Fails the test
  * on a serious axe-core violation, a small touch target or clipped large text.
+ * `scrollTarget` is scrolled into view for each image.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+) {
   async function saveImage(variant: string) {
     const {locale} = test.info().project.use;
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${locale}/${name}-${variant}.png`,
       // Completes the colour transitions that a change of theme starts.

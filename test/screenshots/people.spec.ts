@@ -77,8 +77,7 @@ test('members and their pages', async ({openDevice, t}) => {
   await captureScreen(page, 'person-remove');
   device.setBackendReachable(false);
   await pressMatchingButton(page, t('person.remove.confirm'));
-  await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'person-error');
+  await captureScreen(page, 'person-error', page.getByRole('alert'));
   await pressMatchingButton(page, t('common.back'));
 
   await device.goOffline();
@@ -187,10 +186,11 @@ test('fund settings', async ({openDevice, t}) => {
     window.tallypotDev.notifications.setPermission('denied'),
   );
   await page.getByRole('switch', {name: t('reminders.onTheDay')}).check();
-  await page
-    .getByRole('button', {name: t('settings.archive.title')})
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-unavailable-actions');
+  await captureScreen(
+    page,
+    'settings-unavailable-actions',
+    page.getByRole('button', {name: t('settings.archive.title')}),
+  );
 
   await device.goOnline();
   await pressMatchingButton(page, t('settings.archive.title'));

@@ -186,8 +186,11 @@ test('entry detail', async ({openDevice, t}) => {
   await pressMatchingButton(page, t('common.close'));
 
   await getEntryReference(entries[4]).update({amountMinor: 520_00});
-  await page.getByText(t('entryDetail.mismatch')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'entry-detail-mismatch');
+  await captureScreen(
+    page,
+    'entry-detail-mismatch',
+    page.getByText(t('entryDetail.mismatch')),
+  );
   await getEntryReference(entries[4]).delete();
   await captureWhenVisible(
     page,
@@ -274,6 +277,11 @@ test('report of a Broken fund', async ({openDevice, t}) => {
     'integrity-terms',
   );
 
+  await getFundReference(fundId).update({
+    targetMinor: 1800_00,
+    status: 'active',
+  });
+  await page.getByText(t('integrity.verified')).waitFor();
   await getFundReference(fundId).delete();
   await captureWhenVisible(
     page,
