@@ -6,7 +6,7 @@ function collectVariables(translation: object): object {
     Object.entries(translation).map(([key, value]) => [
       key,
       typeof value === 'string'
-        ? new Set(value.match(/{{(?!count}})\w+}}/g))
+        ? new Set(value.match(/{{(?!count\b)[^}]+}}/g))
         : collectVariables(value),
     ]),
   );

@@ -123,9 +123,10 @@ export const sheetImport = {
     empty: 'There is nothing to import. Paste a list or choose another file.',
     undecodable:
       'This file’s text can’t be read. In your spreadsheet, save it as CSV UTF-8 and try again.',
-    tooLarge: 'This is larger than 2 MB. Split it and import each part.',
+    tooLarge:
+      'This is larger than {{sheetMegabytes}} MB. Split it and import each part.',
     tooManyRows:
-      'This has more than 5,000 rows. Split it and import each part.',
+      'This has more than {{sheetRows, number}} rows. Split it and import each part.',
     malformedQuotes:
       'Line {{line}} has a stray or unclosed quotation mark. Remove it and try again.',
     noAmountColumn:
@@ -135,7 +136,7 @@ export const sheetImport = {
     noRows:
       'No row can be imported. Each needs a name and an amount, such as “Flat 1 - 50”.',
     tooManyPeople:
-      'A fund holds at most 1,000 people. Untick some of the rows with new names.',
+      'A fund holds at most {{peoplePerFund, number}} people. Untick some of the rows with new names.',
     fundFull:
       'The fund has no room for all of these rows. Untick some, or start a new fund.',
   },

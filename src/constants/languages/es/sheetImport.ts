@@ -126,8 +126,10 @@ export const sheetImport: Translation<typeof english> = {
     empty: 'No hay nada que importar. Pega una lista o elige otro archivo.',
     undecodable:
       'No se puede leer el texto de este archivo. En tu hoja de cálculo, guárdalo como CSV UTF-8 y vuelve a intentarlo.',
-    tooLarge: 'Ocupa más de 2 MB. Divídelo e importa cada parte.',
-    tooManyRows: 'Tiene más de 5000 filas. Divídelo e importa cada parte.',
+    tooLarge:
+      'Ocupa más de {{sheetMegabytes}} MB. Divídelo e importa cada parte.',
+    tooManyRows:
+      'Tiene más de {{sheetRows, number}} filas. Divídelo e importa cada parte.',
     malformedQuotes:
       'La línea {{line}} tiene comillas sueltas o sin cerrar. Quítalas y vuelve a intentarlo.',
     noAmountColumn:
@@ -137,7 +139,7 @@ export const sheetImport: Translation<typeof english> = {
     noRows:
       'No se puede importar ninguna fila. Cada una necesita un nombre y un importe, como «Piso 1 - 50».',
     tooManyPeople:
-      'Un fondo admite hasta 1000 personas. Desmarca algunas filas con nombres nuevos.',
+      'Un fondo admite hasta {{peoplePerFund, number}} personas. Desmarca algunas filas con nombres nuevos.',
     fundFull:
       'En el fondo no caben todas estas filas. Desmarca algunas o crea otro fondo.',
   },
