@@ -64,7 +64,6 @@ export async function startEmulators({
     '--only=auth,firestore,functions',
     `--project=${PROJECT_ID}`,
     '--non-interactive',
-    '--log-verbosity=INFO',
   ];
   if (dataDirectory) {
     mkdirSync(dataDirectory, {recursive: true});

@@ -98,23 +98,23 @@ async function runBrowserSuite(run: TestRun, project: string) {
   return runPlaywright(run, project);
 }
 
-/** Each stage holds enough independent work to keep two cores busy. */
+/** Overlaps just enough suites to keep two cores busy. */
 async function runAllSuites(run: TestRun) {
   findChromium();
-  const [nativeResult] = await Promise.all([
-    runJest(run, ['native'], ['--runInBand']),
-    prepareBackendAndApp(run),
-  ]);
-  const triggerStageResults = await Promise.all([
-    runEmulatorProject(run, 'server'),
-    runEmulatorProject(
-      run,
-      'tampering',
-      `--testPathIgnorePatterns=${NO_TRIGGERS_PATTERN}`,
-    ),
-    runPlaywright(run, 'browser*'),
-  ]);
-  const finalStageResults = await Promise.all([
+  const nativeSuite = runJest(run, ['native'], ['--runInBand']);
+  await prepareBackendAndApp(run);
+  const tamperingSuite = runEmulatorProject(
+    run,
+    'tampering',
+    `--testPathIgnorePatterns=${NO_TRIGGERS_PATTERN}`,
+  );
+  const results = [
+    await runEmulatorProject(run, 'server'),
+    await runPlaywright(run, 'browser*'),
+    await nativeSuite,
+    await tamperingSuite,
+  ];
+  const finalResults = await Promise.all([
     runEmulatorProject(
       run,
       'tampering',
@@ -122,9 +122,7 @@ async function runAllSuites(run: TestRun) {
     ),
     runJest(run, ['unit'], ['--maxWorkers=2']),
   ]);
-  return [nativeResult, ...triggerStageResults, ...finalStageResults].every(
-    Boolean,
-  );
+  return [...results, ...finalResults].every(Boolean);
 }
 
 const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {

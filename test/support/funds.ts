@@ -32,8 +32,10 @@ export async function createFund(
 
 /** An empty fund that Ana organizes and Ben has joined. */
 export async function createSharedFund(terms: Partial<Terms> = {}) {
-  const organizer = await createAccount('Ana');
-  const member = await createAccount('Ben');
+  const [organizer, member] = await Promise.all([
+    createAccount('Ana'),
+    createAccount('Ben'),
+  ]);
   const fund = await createFund(organizer, {members: [member], ...terms});
   return {...fund, organizer, member};
 }

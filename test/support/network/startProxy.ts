@@ -1,19 +1,12 @@
 import {once} from 'node:events';
 import {
-  Agent,
   createServer,
   request as sendRequest,
   type ClientRequest,
 } from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {getLoopbackUrl, LOOPBACK_HOST} from '../../../dev/ports';
-import {ports} from '../ports';
 import {LISTEN_URL, ListenSessions} from './ListenSessions';
-
-const FIRESTORE_ORIGIN = getLoopbackUrl(ports.firestore);
-
-// Only for Firestore: the other servers close idle connections, which can reset a request.
-const keepAliveAgent = new Agent({keepAlive: true});
 
 /**
  * Starts an HTTP proxy for one client of the test stack. `getUpstreamUrl` returns
@@ -41,11 +34,12 @@ export async function startProxy(
     const {method, headers} = request;
     // Compression only costs CPU time on loopback.
     delete headers['accept-encoding'];
-    const agent = new URL(url).origin === FIRESTORE_ORIGIN && keepAliveAgent;
+    // No keep-alive agent: the Firestore emulator closes reused connections.
     const upstream = sendRequest(
       url,
-      {method, headers, agent},
+      {method, headers, agent: false},
       reply => {
+        reply.on('error', () => response.destroy());
         reply.pipe(response.writeHead(reply.statusCode ?? 502, reply.headers));
       },
     );

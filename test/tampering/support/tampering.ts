@@ -160,7 +160,7 @@ export async function deleteAlarm(fund: TestFund) {
   await updateFund(fund, {alarm: FieldValue.delete()});
 }
 
-/** Uses one batch: the parallel writes of `recursiveDelete` corrupt the emulator's listener streams. */
+/** Deletes everything in one commit, unlike `recursiveDelete`. */
 export async function deleteFundRecursively({fundId}: TestFund) {
   const fundReference = getFundReference(fundId);
   const batch = adminFirestore.batch().delete(fundReference);

@@ -1,7 +1,11 @@
 import type {Fund} from '@ledger/documents/funds';
 import type {DraftInput} from '../../../dev/client/commitDrafts';
-import {createAccount, type Account} from '../../support/accounts';
-import {commitDrafts, createFund, getFundReference} from '../../support/funds';
+import type {Account} from '../../support/accounts';
+import {
+  commitDrafts,
+  createSharedFund,
+  getFundReference,
+} from '../../support/funds';
 
 export const HEAD_SEQ = 4;
 export const SPENDING_SEQ = 3;
@@ -29,11 +33,7 @@ export async function readFund(fundId: string) {
  * contribution, a spending, then contributions.
  */
 export async function createTestFund(entryCount = HEAD_SEQ) {
-  const [organizer, member] = await Promise.all([
-    createAccount('Ana'),
-    createAccount('Ben'),
-  ]);
-  const {fundId} = await createFund(organizer, {members: [member]});
+  const {fundId, organizer, member} = await createSharedFund();
   const earlierEntries = await commitDrafts(organizer, fundId, [
     {type: 'pledge', amountMinor: 500_00, memberId: member.userId},
     {type: 'contribution', amountMinor: 400_00, memberId: member.userId},
