@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Text} from '@components/atoms/Text';
 import {SearchField} from '@components/molecules/SearchField';
 import {
@@ -10,6 +10,7 @@ import {SPACING} from '@constants/theme';
 import {useAnnouncement} from '@hooks/useAnnouncement';
 import {useEntryTextContext} from '@hooks/useEntryTextContext';
 import {useFundSelector} from '@hooks/useFund';
+import {useHasLargeText} from '@hooks/useHasLargeText';
 import {ENTRY_TYPES, type EntryType} from '@ledger/documents/entries';
 import type {EntryFilter} from '@ledger/queries/entryFilter';
 import {selectPeople} from '@store/funds/peopleSelectors';
@@ -30,6 +31,7 @@ export function FilterBar({
   onChange,
 }: FilterBarProps): ReactElement {
   const {t, getPersonName} = useEntryTextContext();
+  const hasLargeText = useHasLargeText();
   const people = useFundSelector(selectPeople);
   const links = useFundSelector(selectLinksWithPending);
   const matchSummary =
@@ -62,7 +64,17 @@ export function FilterBar({
           onChangeText={query => onChange({query})}
         />
       )}
-      <View style={styles.chips}>
+      {/* With large text, wrapped chips would leave no height for the list. */}
+      <ScrollView
+        horizontal={hasLargeText}
+        scrollEnabled={hasLargeText}
+        scrollsToTop={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipArea}
+        contentContainerStyle={[
+          styles.chips,
+          !hasLargeText && styles.wrapping,
+        ]}>
         <FilterChip
           title={t('trail.filters.type')}
           anyLabel={t('trail.filters.allTypes')}
@@ -84,17 +96,19 @@ export function FilterBar({
             {matchSummary}
           </Text>
         ) : null}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: SPACING.lg},
+  chipArea: {flexGrow: 0, marginHorizontal: -SPACING.lg},
   chips: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
   },
+  wrapping: {flexWrap: 'wrap'},
 });
