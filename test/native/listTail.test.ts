@@ -11,13 +11,11 @@ test('starts with the last items', () => {
   expect(renderTail([1, 2, 3, 4, 5]).result.current.tail).toEqual([4, 5]);
 });
 
-test('doubles until it reaches the first item', () => {
+test('extends to the first item in one step', () => {
   const {result} = renderTail([1, 2, 3, 4, 5]);
 
   act(() => result.current.extendTail());
-  expect(result.current.tail).toEqual([2, 3, 4, 5]);
 
-  act(() => result.current.extendTail());
   expect(result.current.tail).toEqual([1, 2, 3, 4, 5]);
 });
 

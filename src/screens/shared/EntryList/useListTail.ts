@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 
 interface ListTail<Item> {
   tail: readonly Item[];
-  /** Doubles the tail, up to the whole list. */
+  /** Extends the tail to the whole list. */
   extendTail: () => void;
 }
 
@@ -15,9 +15,5 @@ export function useListTail<Item>(
   const [requestedStartIndex, setRequestedStartIndex] = useState(maxStartIndex);
   const startIndex = Math.min(requestedStartIndex, maxStartIndex);
   const tail = useMemo(() => items.slice(startIndex), [items, startIndex]);
-  return {
-    tail,
-    extendTail: () =>
-      setRequestedStartIndex(Math.max(0, startIndex - tail.length)),
-  };
+  return {tail, extendTail: () => setRequestedStartIndex(0)};
 }
