@@ -25,12 +25,20 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   'ThirdPartyStoragePartitioning',
 ];
 
+const V8_FLAGS = [
+  // A page lives too briefly to recover the cost of optimizing its code.
+  '--max-opt=1',
+  // The next page in the same renderer reuses the bytecode.
+  '--no-flush-bytecode',
+  // Megabytes. A heap that starts large needs fewer garbage collections.
+  '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   // Compositing on the CPU costs less than emulating a GPU.
   '--disable-gpu',
   '--disable-software-rasterizer',
-  // A page lives too briefly to recover the cost of optimizing its code, but the
-  // next page in its renderer can reuse the bytecode.
-  '--js-flags=--max-opt=1 --no-flush-bytecode',
+  `--js-flags=${V8_FLAGS.join(' ')}`,
   `--disable-features=${[...TOOLBAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
 ];
