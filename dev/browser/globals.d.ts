@@ -8,7 +8,6 @@ declare global {
     tallypotDev: BrowserServices & {
       listenerTracker: ListenerTracker;
       signInWithToken(customToken: string): Promise<void>;
-      stopApp(): void;
     };
   }
 }

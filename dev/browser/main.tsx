@@ -38,7 +38,6 @@ window.tallypotDev = {
   async signInWithToken(customToken) {
     await signInWithCustomToken(clients.auth, customToken);
   },
-  stopApp: () => root.unmount(),
 };
 
 // The next server may run with --fresh, and this page would report its funds

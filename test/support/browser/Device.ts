@@ -10,7 +10,7 @@ const FIRESTORE_REQUESTS = `${getLoopbackUrl(ports.firestore)}/**`;
 /** One person's phone: a page in its own browser context. */
 export class Device {
   readonly page: Page;
-  private readonly proxy: DeviceProxy;
+  protected readonly proxy: DeviceProxy;
 
   constructor(page: Page, proxy: DeviceProxy) {
     this.page = page;
