@@ -143,7 +143,7 @@ export async function verifySnapshot(
       organizerIds: snapshot.arePeopleAtHead
         ? listOrganizerIds(people.memberships)
         : null,
-      alreadyHashed:
+      validPrefix:
         previous && shouldReuseHashes
           ? {
               currency: previous.fund.currency,

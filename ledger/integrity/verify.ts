@@ -16,25 +16,32 @@ export interface VerificationInput {
   checkpoints: readonly ChainPosition[];
   /** Null when unknown, or not read at the same head as `fund`. */
   organizerIds: readonly string[] | null;
-  /** Entries whose hashes the caller has recomputed. Identical ones are not hashed again. */
-  alreadyHashed?: {currency: string; entries: readonly Entry[]};
+  /** Leading entries that passed an earlier verification. Identical ones are not hashed again. */
+  validPrefix?: {currency: string; entries: readonly Entry[]};
 }
 
-function hasValidContent(
-  entry: Entry,
-  {fund, alreadyHashed}: VerificationInput,
-): boolean {
-  if (entry.isMalformed || entry.fundId !== fund.id) {
-    return false;
+/** The index of the first entry that differs from `validPrefix` or follows it. */
+function findStartIndex({
+  fund,
+  entries,
+  validPrefix,
+}: VerificationInput): number {
+  if (validPrefix?.currency !== fund.currency) {
+    return 0;
   }
-  const hashedEntry =
-    alreadyHashed?.currency === fund.currency
-      ? alreadyHashed.entries[entry.seq - 1]
-      : undefined;
-  if (hashedEntry && isSameEntry(entry, hashedEntry)) {
-    return true;
-  }
-  return hashEntry(entry, fund.currency) === entry.hash;
+  const changedIndex = entries.findIndex((entry, index) => {
+    const validEntry = validPrefix.entries[index];
+    return !validEntry || !isSameEntry(entry, validEntry);
+  });
+  return changedIndex === -1 ? entries.length : changedIndex;
+}
+
+function hasValidContent(entry: Entry, fund: FundHeader): boolean {
+  return (
+    !entry.isMalformed &&
+    entry.fundId === fund.id &&
+    hashEntry(entry, fund.currency) === entry.hash
+  );
 }
 
 function getHashAt(entries: readonly Entry[], seq: number): string | undefined {
@@ -57,7 +64,7 @@ function findEntryFault(
     if (entry.prevHash !== getHashAt(input.entries, expectedSeq - 1)) {
       return {kind: 'link', firstBadSeq: expectedSeq};
     }
-    if (!hasValidContent(entry, input)) {
+    if (!hasValidContent(entry, input.fund)) {
       return {kind: 'content', firstBadSeq: expectedSeq};
     }
     expectedSeq += 1;
@@ -109,7 +116,10 @@ function findFundFault(input: VerificationInput): Fault | null {
 
 /** Returns the first fault, or null when the fund verifies. Never throws. */
 export function verifyFund(input: VerificationInput): Fault | null {
-  return findEntryFault(input, 0, input.entries.length) ?? findFundFault(input);
+  return (
+    findEntryFault(input, findStartIndex(input), input.entries.length) ??
+    findFundFault(input)
+  );
 }
 
 /** As `verifyFund`, awaiting `pause` between slices so that the screen can draw. */
@@ -118,7 +128,7 @@ export async function verifyFundInSlices(
   pause: () => Promise<void>,
 ): Promise<Fault | null> {
   for (
-    let index = 0;
+    let index = findStartIndex(input);
     index < input.entries.length;
     index += ENTRIES_PER_SLICE
   ) {

@@ -107,6 +107,9 @@ export function addToSums(
   contents: readonly EntryContent[],
   entries: readonly Entry[],
 ): Sums {
+  if (contents.length === 0) {
+    return sums;
+  }
   const fund = {...sums.fund};
   const byMemberId = new Map(
     [...sums.byMemberId].map(([id, amounts]) => [id, {...amounts}]),

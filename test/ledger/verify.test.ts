@@ -80,9 +80,9 @@ test('reusing computed hashes gives the verdict of recomputing every hash', () =
           fund: {...original.fund, currency},
           entries: edits.reduce(applyEdit, original.entries),
         };
-        const alreadyHashed = {currency: 'EUR', entries: original.entries};
+        const validPrefix = {currency: 'EUR', entries: original.entries};
 
-        expect(verifyWith({...tampered, alreadyHashed})).toEqual(
+        expect(verifyWith({...tampered, validPrefix})).toEqual(
           verifyWith(tampered),
         );
       },
