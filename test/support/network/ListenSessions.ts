@@ -1,4 +1,9 @@
-import type {ClientRequest, IncomingMessage} from 'node:http';
+import {once} from 'node:events';
+import {
+  request as sendRequest,
+  type ClientRequest,
+  type IncomingMessage,
+} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {getLoopbackUrl, PROJECT_ID} from '../../../dev/ports';
 import {ports} from '../ports';
@@ -49,13 +54,17 @@ async function removeTargets(sessionId: string, messages: ListenRequest[]) {
     RID: '0',
     AID: '0',
   });
-  const response = await fetch(`${LISTEN_URL}?${query}`, {
+  const request = sendRequest(`${LISTEN_URL}?${query}`, {
     method: 'POST',
-    body: form,
+    headers: {'Content-Type': 'application/x-www-form-urlencoded'},
+    // `fetch` would reuse a connection that the emulator is closing.
+    agent: false,
   });
-  if (!response.ok) {
+  const [response] = await once(request.end(form.toString()), 'response');
+  response.resume();
+  if (response.statusCode !== 200) {
     console.warn(
-      `Removing the targets of session ${sessionId} failed with HTTP status ${response.status}.`,
+      `Removing the targets of session ${sessionId} failed with HTTP status ${response.statusCode}.`,
     );
   }
 }
