@@ -1,16 +1,10 @@
 // Props that react-native-web accepts in forms that the native components do not.
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Snackbar} from 'react-native-paper';
-import {Button} from '@components/atoms/Button';
 import {CodeField} from '@components/molecules/CodeField';
 import {SwitchRow} from '@components/molecules/SwitchRow';
-import {useToast} from '@hooks/useToast';
 import {renderWithUi} from './support/renderWithUi';
-
-function SaveButton() {
-  const showToast = useToast();
-  return <Button label="Save" onPress={() => showToast('Saved')} />;
-}
+import {ToastButton} from './support/ToastButton';
 
 beforeAll(() => jest.useFakeTimers());
 
@@ -34,7 +28,7 @@ test('a code field keeps the caret, which the paste menu needs', async () => {
 });
 
 test('a toast is inside a view that takes no touches', async () => {
-  await renderWithUi(<SaveButton />);
+  await renderWithUi(<ToastButton />);
 
   fireEvent.press(screen.getByRole('button', {name: 'Save'}));
 

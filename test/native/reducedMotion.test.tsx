@@ -3,11 +3,10 @@ import {AccessibilityInfo, Animated, Text} from 'react-native';
 import {DrawerProgressContext} from '@react-navigation/drawer';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getAnimatedStyle, makeMutable} from 'react-native-reanimated';
-import {Button} from '@components/atoms/Button';
-import {useToast} from '@hooks/useToast';
 import {DrawerPanel} from '@navigation/MainDrawer/partials/DrawerPanel';
 import {DRAWER_WIDTH} from '@navigation/MainDrawer/styles';
 import {renderWithUi} from './support/renderWithUi';
+import {ToastButton} from './support/ToastButton';
 
 function setReducedMotionAtLaunch(isEnabled) {
   jest
@@ -20,11 +19,6 @@ function emitReducedMotionChange(isEnabled) {
     .mocked(AccessibilityInfo.addEventListener)
     .mock.calls.findLast(([eventName]) => eventName === 'reduceMotionChanged');
   act(() => listener(isEnabled));
-}
-
-function SaveButton() {
-  const showToast = useToast();
-  return <Button label="Save" onPress={() => showToast('Saved')} />;
 }
 
 function measureToastAnimationMs() {
@@ -57,7 +51,7 @@ test.each([
   async (isEnabled, expectedMs) => {
     setReducedMotionAtLaunch(isEnabled);
 
-    await renderWithUi(<SaveButton />);
+    await renderWithUi(<ToastButton />);
 
     expect(measureToastAnimationMs()).toBe(expectedMs);
   },
@@ -65,7 +59,7 @@ test.each([
 
 test('a change of the setting applies without a restart', async () => {
   setReducedMotionAtLaunch(false);
-  await renderWithUi(<SaveButton />);
+  await renderWithUi(<ToastButton />);
 
   emitReducedMotionChange(true);
 

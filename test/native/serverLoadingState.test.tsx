@@ -3,9 +3,7 @@ import {I18nextProvider} from 'react-i18next';
 import {ServerLoadingState} from '@screens/shared/ServerLoadingState';
 import {createI18n} from '@utils/i18n';
 
-// Reanimated needs its native module, and this state shows no progress bar.
-jest.mock('@components/atoms/ProgressBar', () => ({}));
-jest.useFakeTimers();
+beforeAll(() => jest.useFakeTimers());
 
 test.each([
   [9_999, 'Loading your funds'],

@@ -40,16 +40,11 @@ describe('the privacy policy', () => {
 
   beforeEach(() => openUrl.mockReset().mockResolvedValue(undefined));
 
-  test('opens from Sign-in', async () => {
-    await renderScreens({SignIn}, {privacyPolicy});
-
-    await pressButton('Privacy policy');
-
-    expect(openUrl.mock.calls).toEqual([[POLICY_URL]]);
-  });
-
-  test('opens from Profile', async () => {
-    await renderScreens({Profile}, {privacyPolicy});
+  test.each([
+    ['Sign-in', {SignIn}],
+    ['Profile', {Profile}],
+  ])('opens from %s', async (_, screens) => {
+    await renderScreens(screens, {privacyPolicy});
 
     await pressButton('Privacy policy');
 
