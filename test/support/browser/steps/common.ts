@@ -1,5 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
+const LISTENER_POLL_OPTIONS = {polling: 50};
+
 export async function goBack(page: Page) {
   await page.getByRole('button', {name: 'Back', exact: true}).click();
 }
@@ -26,10 +28,19 @@ export async function confirmDialog(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
+/** Precedes a write, which the emulator can lose to a listener that is still attaching. */
+export async function waitForListeners(page: Page) {
+  await page.waitForFunction(
+    () => window.tallypotDev.listenerTracker.areListenersAttached(),
+    undefined,
+    LISTENER_POLL_OPTIONS,
+  );
+}
+
 /**
- * Ends each step that opens a fund, because the emulator loses a write to a
- * listener that is still attaching. A later change of the entry window is safe:
- * the listener of the fund document stays attached.
+ * Also waits for the app to start a fund's listener, which follows the download.
+ * A later change of the entry window is safe: the listener of the fund document
+ * stays attached.
  */
 export async function waitForFundListeners(page: Page) {
   await page.waitForFunction(
@@ -39,6 +50,6 @@ export async function waitForFundListeners(page: Page) {
       return hasFundListener() && areListenersAttached();
     },
     undefined,
-    {polling: 50},
+    LISTENER_POLL_OPTIONS,
   );
 }

@@ -3,7 +3,7 @@ import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {toCalendarDate} from '@ledger/calendar';
 import {normalizeCode} from '@ledger/text';
-import {waitForFundListeners} from './common';
+import {waitForFundListeners, waitForListeners} from './common';
 
 export function getFundCards(page: Page) {
   return page.getByRole('button').filter({hasText: '%'});
@@ -49,6 +49,7 @@ export async function fillNewFund(
   await selectCurrency(page, currency);
   await page.getByRole('button', {name: 'Deadline:'}).click();
   await selectCalendarDate(page, addDays(Date.now(), daysAhead));
+  await waitForListeners(page);
 }
 
 export async function readInviteCode(page: Page) {
@@ -66,6 +67,7 @@ export async function submitNewFund(page: Page) {
 
 export async function openJoinFund(page: Page) {
   await page.getByRole('button', {name: 'Join', exact: true}).click();
+  await waitForListeners(page);
 }
 
 /** Submits `code` on Join Fund and waits for the server's reply. */
