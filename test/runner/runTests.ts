@@ -28,7 +28,10 @@ interface TestRun {
   extraArguments: string[];
 }
 
-// This file switches triggers off for the whole stack, so it runs alone.
+/** Project names; empty if every test passed. */
+type FailedProjects = string[];
+
+// This file switches triggers off, so no other test may use the stack meanwhile.
 const NO_TRIGGERS_PATTERN = 'withoutTriggers';
 
 function getTestEnvironment({ports}: TestStack) {
@@ -38,26 +41,31 @@ function getTestEnvironment({ports}: TestStack) {
   };
 }
 
-function runJest(
+async function runJest(
   {stack, extraArguments}: TestRun,
-  projects: string[],
+  project: string,
   options: string[],
-) {
+): Promise<FailedProjects> {
   // `options` ends the list of projects, which would swallow a path pattern.
-  return runProgram(
+  const hasPassed = await runProgram(
     'jest',
-    ['--selectProjects', ...projects, ...options, ...extraArguments],
+    ['--selectProjects', project, ...options, ...extraArguments],
     getTestEnvironment(stack),
   );
+  return hasPassed ? [] : [project];
 }
 
-function runPlaywright({stack, extraArguments}: TestRun, project: string) {
-  return runProgram(
+async function runPlaywright(
+  {stack, extraArguments}: TestRun,
+  projectPrefix: string,
+): Promise<FailedProjects> {
+  const hasPassed = await runProgram(
     'playwright',
-    ['test', ...extraArguments, `--project=${project}`],
+    ['test', ...extraArguments, `--project=${projectPrefix}*`],
     // Tests compute dates in the time zone that devices use by default.
     {...getTestEnvironment(stack), TZ: 'UTC'},
   );
+  return hasPassed ? [] : [projectPrefix];
 }
 
 function runEmulatorProject(
@@ -65,17 +73,13 @@ function runEmulatorProject(
   project: string,
   ...options: string[]
 ) {
-  return runJest(
-    run,
-    [project],
-    [
-      // Server tests share per-IP counters, and tampering tests switch triggers.
-      '--runInBand',
-      // The Firestore SDK leaves a 45 s timer behind each closed WebChannel.
-      '--forceExit',
-      ...options,
-    ],
-  );
+  return runJest(run, project, [
+    // Server tests share per-IP counters, and tampering tests switch triggers.
+    '--runInBand',
+    // The Firestore SDK leaves a 45 s timer behind each closed WebChannel.
+    '--forceExit',
+    ...options,
+  ]);
 }
 
 async function prepareBackend({stack, isStackServed}: TestRun) {
@@ -92,16 +96,16 @@ async function runServerSuite(run: TestRun, project: string) {
   return runEmulatorProject(run, project);
 }
 
-async function runBrowserSuite(run: TestRun, project: string) {
+async function runBrowserSuite(run: TestRun, projectPrefix: string) {
   findChromium();
   await prepareBackendAndApp(run);
-  return runPlaywright(run, project);
+  return runPlaywright(run, projectPrefix);
 }
 
 /** Overlaps just enough suites to keep two cores busy. */
 async function runAllSuites(run: TestRun) {
   findChromium();
-  const nativeSuite = runJest(run, ['native'], ['--runInBand']);
+  const nativeSuite = runJest(run, 'native', ['--runInBand']);
   await prepareBackendAndApp(run);
   const tamperingSuite = runEmulatorProject(
     run,
@@ -110,7 +114,7 @@ async function runAllSuites(run: TestRun) {
   );
   const results = [
     await runEmulatorProject(run, 'server'),
-    await runPlaywright(run, 'browser*'),
+    await runPlaywright(run, 'browser'),
     await nativeSuite,
     await tamperingSuite,
   ];
@@ -120,17 +124,17 @@ async function runAllSuites(run: TestRun) {
       'tampering',
       `--testPathPattern=${NO_TRIGGERS_PATTERN}`,
     ),
-    runJest(run, ['unit'], ['--maxWorkers=2']),
+    runJest(run, 'unit', ['--maxWorkers=2']),
   ]);
-  return [...results, ...finalResults].every(Boolean);
+  return [...new Set([...results, ...finalResults].flat())];
 }
 
-const SUITES: Record<string, (run: TestRun) => Promise<boolean>> = {
+const SUITES: Record<string, (run: TestRun) => Promise<FailedProjects>> = {
   all: runAllSuites,
   server: run => runServerSuite(run, 'server'),
   tampering: run => runServerSuite(run, 'tampering'),
-  browser: run => runBrowserSuite(run, 'browser*'),
-  screenshots: run => runBrowserSuite(run, 'screenshots-*'),
+  browser: run => runBrowserSuite(run, 'browser'),
+  screenshots: run => runBrowserSuite(run, 'screenshots'),
 };
 
 async function serveStack() {
@@ -161,9 +165,10 @@ runCommand(async () => {
   const servedStack = await findServedStack();
   const stack = servedStack ?? (await allocateStack());
   const isStackServed = servedStack !== null;
-  if (!(await runSuite({stack, isStackServed, extraArguments}))) {
+  const failedProjects = await runSuite({stack, isStackServed, extraArguments});
+  if (failedProjects.length > 0) {
     console.error(
-      `\n${formatLogTail(stack.projectDirectory)}\n\nTests failed.`,
+      `\n${formatLogTail(stack.projectDirectory)}\n\nTests failed in: ${failedProjects.join(', ')}.`,
     );
     return 1;
   }
