@@ -9,6 +9,7 @@ export const test = base.extend<{t: TFunction}>({
     await provide(createI18n(language).t);
   },
 
+  // A setting also prevents reuse, so these tests may change the viewport and the clock.
   async openDevice({openDevice, locale}, provide) {
     await provide(options => openDevice({locale, ...options}));
   },
