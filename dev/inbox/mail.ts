@@ -28,7 +28,7 @@ export async function fetchMail(
   return response.json();
 }
 
-/** Returns the code in the newest mail sent to `address`. */
+/** Returns the newest code sent to `address`. It arrives before `requestSignInCode` replies. */
 export async function fetchSignInCode(
   ports: Ports,
   address: string,

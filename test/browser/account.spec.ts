@@ -1,5 +1,6 @@
 import {Timestamp} from 'firebase-admin/firestore';
 import {DEVELOPMENT_KEYS} from '../../dev/backend/settings';
+import {fetchMail, fetchSignInCode} from '../../dev/inbox/mail';
 import {computeHmac} from '../../functions/src/common/hmac';
 import {getSignInCodeRef} from '../../functions/src/firestore/references';
 import {createAccount} from '../support/accounts';
@@ -13,8 +14,9 @@ import {
 import {confirmDialog} from '../support/browser/steps/common';
 import {openDashboard} from '../support/browser/steps/dashboard';
 import {recordEntry} from '../support/browser/steps/entryForm';
+import {createUniqueAddress} from '../support/createUniqueAddress';
 import {createFund, readEntries} from '../support/funds';
-import {createUniqueAddress, readMail, readSignInCode} from '../support/inbox';
+import {ports} from '../support/ports';
 
 function expireSignInCode(email: string) {
   const emailHash = computeHmac(DEVELOPMENT_KEYS.SIGN_IN_CODE_KEY, [
@@ -30,7 +32,7 @@ test('a refused code shows its reason inline', async ({openDevice}) => {
   const email = createUniqueAddress();
   const {page} = await openDevice();
   await requestSignInCode(page, email);
-  const code = await readSignInCode(email);
+  const code = await fetchSignInCode(ports, email);
 
   await page.getByLabel('Sign-in code').fill('000000');
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
@@ -71,7 +73,7 @@ test('the chosen language survives a restart and applies to the sign-in mail', a
   await page.getByRole('button', {name: 'Enviar código'}).click();
   await page.getByLabel('Código de acceso').waitFor();
 
-  const [mail] = await readMail(account.email);
+  const [mail] = await fetchMail(ports, account.email);
   expect(mail.subject).toContain('código');
 });
 

@@ -1,6 +1,5 @@
 import {writeFileSync} from 'node:fs';
 import Papa from 'papaparse';
-import {createAccount} from '../support/accounts';
 import type {Device} from '../support/browser/Device';
 import {expect, test} from '../support/browser/fixtures';
 import {getDetailRow, goBack} from '../support/browser/steps/common';
@@ -25,7 +24,7 @@ import {getBrokenBanner} from '../support/browser/steps/trail';
 import {extractText} from '../support/extractText';
 import {
   commitDrafts,
-  createFund,
+  createSharedFund,
   getEntryReference,
   readEntries,
 } from '../support/funds';
@@ -65,10 +64,7 @@ function sumCsvColumn(csv: string, header: string) {
 }
 
 async function createFundWithContribution() {
-  const member = await createAccount('Ben');
-  const {fundId} = await createFund(await createAccount('Ana'), {
-    members: [member],
-  });
+  const {fundId, member} = await createSharedFund();
   const [entry] = await commitDrafts(member, fundId, [
     {type: 'contribution', memberId: member.userId, amountMinor: 150_00},
   ]);
@@ -76,10 +72,7 @@ async function createFundWithContribution() {
 }
 
 test('The record goes out and comes in', async ({openDevice}) => {
-  const organizer = await createAccount('Ana');
-  const {fundId} = await createFund(organizer, {
-    members: [await createAccount('Ben')],
-  });
+  const {fundId, organizer} = await createSharedFund();
   const device = await openDevice({account: organizer});
   const {page} = device;
   await openDashboard(page);

@@ -15,13 +15,13 @@ import {
   submitInviteCode,
   submitNewFund,
 } from '../support/browser/steps/funds';
+import {createUniqueAddress} from '../support/createUniqueAddress';
 import {
   commitDrafts,
   createFund,
   createSharedFund,
   getFundReference,
 } from '../support/funds';
-import {createUniqueAddress} from '../support/inbox';
 
 async function createFundWithLostReply(device: Device) {
   const {page} = device;

@@ -1,8 +1,10 @@
 import {RESEND_DELAY_SECONDS} from '@ledger/api';
+import {fetchSignInCode} from '../../dev/inbox/mail';
 import {createAccount} from '../support/accounts';
 import {confirmDialog} from '../support/browser/steps/common';
+import {createUniqueAddress} from '../support/createUniqueAddress';
 import {createFund} from '../support/funds';
-import {createUniqueAddress, readSignInCode} from '../support/inbox';
+import {ports} from '../support/ports';
 import {captureScreen, captureWhenVisible} from './captureScreen';
 import {test} from './fixtures';
 import {FIRESTORE_REQUESTS, pressButton} from './steps';
@@ -37,7 +39,7 @@ test('sign-in', async ({openDevice, t}) => {
   await captureScreen(page, 'sign-in-code-resent');
 
   await page.route(FIRESTORE_REQUESTS, route => route.abort());
-  await codeField.fill(await readSignInCode(email));
+  await codeField.fill(await fetchSignInCode(ports, email));
   await page.getByText(t('signIn.name.loading')).waitFor();
   await page.getByText(t('signIn.code.resent')).waitFor({state: 'hidden'});
   await captureScreen(page, 'choose-name-loading');

@@ -1,7 +1,7 @@
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
 import * as logger from 'firebase-functions/logger';
 import {createUuid} from '@ledger/ids';
-import {createUniqueAddress} from '../support/inbox';
+import {createUniqueAddress} from '../support/createUniqueAddress';
 import {seedAttempts} from './support/attempts';
 import {auth, clock, createClient, firestore, sentMail} from './support/host';
 import {countOutcomes, createArray, getOutcome} from './support/outcomes';

@@ -2,22 +2,18 @@ import type {DocumentReference} from 'firebase-admin/firestore';
 import {REQUEST_SCHEMAS, type CallableName} from '@ledger/api';
 import {DEVELOPMENT_PARAMETERS} from '../../dev/backend/settings';
 import {createCallableClient} from '../../dev/client/createCallableClient';
-import {callAuthApi} from '../../dev/client/sessions';
-import {
-  createAccount,
-  signedOutClient,
-  signInByMail,
-  type Account,
-} from '../support/accounts';
+import {callAuthApi, openSessionByMail} from '../../dev/client/sessions';
+import {fetchMail} from '../../dev/inbox/mail';
+import {signedOutClient, type Account} from '../support/accounts';
 import {adminFirestore} from '../support/admin';
+import {createUniqueAddress} from '../support/createUniqueAddress';
 import {
   commitDrafts,
-  createFund,
+  createSharedFund,
   getEntryReference,
   getFundReference,
   readEntries,
 } from '../support/funds';
-import {createUniqueAddress, readMail} from '../support/inbox';
 import {ports} from '../support/ports';
 import {waitForValue} from '../support/waitForValue';
 import {seedAttempts} from './support/attempts';
@@ -38,7 +34,7 @@ async function waitForField(
 
 describe('sessions', () => {
   test('a code sent by SMTP opens a session that callables accept', async () => {
-    const session = await signInByMail(createUniqueAddress());
+    const session = await openSessionByMail(ports, createUniqueAddress());
     expect(
       await getOutcome(session.call('createFund', createFundRequest())),
     ).toBe('ok');
@@ -47,7 +43,7 @@ describe('sessions', () => {
   test('the mail goes from MAIL_FROM to the one address', async () => {
     const email = createUniqueAddress();
     await signedOutClient.call('requestSignInCode', {email});
-    const [mail] = await readMail(email);
+    const [mail] = await fetchMail(ports, email);
     expect(mail?.to).toEqual([email]);
     expect(mail?.from.replaceAll('"', '')).toBe(
       DEVELOPMENT_PARAMETERS.MAIL_FROM,
@@ -105,11 +101,7 @@ describe('in a fund', () => {
   let membershipRef: DocumentReference;
 
   beforeEach(async () => {
-    [organizer, member] = await Promise.all([
-      createAccount('Ana'),
-      createAccount('Ben'),
-    ]);
-    ({fundId} = await createFund(organizer, {members: [member]}));
+    ({fundId, organizer, member} = await createSharedFund());
     fundRef = getFundReference(fundId);
     membershipRef = fundRef.collection('memberships').doc(member.userId);
   });

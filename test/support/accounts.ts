@@ -1,12 +1,8 @@
 import {COLLECTIONS} from '@ledger/documents/collections';
 import {createCallableClient} from '../../dev/client/createCallableClient';
-import {
-  openSession,
-  openSessionByMail,
-  type Session,
-} from '../../dev/client/sessions';
+import {openSession, type Session} from '../../dev/client/sessions';
 import {adminAuth, adminFirestore} from './admin';
-import {createUniqueAddress} from './inbox';
+import {createUniqueAddress} from './createUniqueAddress';
 import {ports} from './ports';
 
 export interface Account extends Session {
@@ -15,11 +11,6 @@ export interface Account extends Session {
 }
 
 export const signedOutClient = createCallableClient(ports);
-
-/** Signs in through both callables and the inbox. Counts towards the send limits. */
-export function signInByMail(address: string) {
-  return openSessionByMail(ports, address);
-}
 
 /** Mints the custom token that `confirmSignInCode` would return. */
 export function createSessionToken(userId: string) {

@@ -3,6 +3,7 @@ import {selectEntries, selectReplica} from '@store/funds/fundSelectors';
 import {selectIntegrityStatus} from '@store/funds/integritySelectors';
 import {waitForValue} from '../support/waitForValue';
 import {
+  restartOffline,
   startPhone,
   startVerifiedPhone,
   stopPhones,
@@ -55,11 +56,7 @@ describe('after an entry is altered', () => {
   });
 
   test('an exact restore clears a phone that was offline during it', async () => {
-    const storageItems = await phone.stop();
-    const restartedPhone = await startPhone(fund, {
-      storageItems,
-      isOnline: false,
-    });
+    const restartedPhone = await restartOffline(fund, phone);
     await restoreEntry();
     await restartedPhone.setOnline(true);
     await restartedPhone.expectVerified(HEAD_SEQ);
@@ -79,11 +76,7 @@ describe('after an entry is altered', () => {
   });
 
   test('an offline restart keeps the status and the original entries', async () => {
-    const storageItems = await phone.stop();
-    const restartedPhone = await startPhone(fund, {
-      storageItems,
-      isOnline: false,
-    });
+    const restartedPhone = await restartOffline(fund, phone);
     await restartedPhone.expectState(
       (state, fundId) => selectEntries(state, fundId).length,
       HEAD_SEQ,

@@ -177,9 +177,14 @@ export async function startVerifiedPhone(
 
 /** Starts a phone that has verified the fund and has since been restarted offline. */
 export async function startOfflinePhone(fund: TestFund) {
-  const phone = await startVerifiedPhone(fund);
-  const storageItems = await phone.stop();
-  return startVerifiedPhone(fund, {storageItems, isOnline: false});
+  const phone = await restartOffline(fund, await startVerifiedPhone(fund));
+  await phone.expectVerified(fund.entries.length);
+  return phone;
+}
+
+/** Stops the member's `phone` and starts another from its storage, without a network. */
+export async function restartOffline(fund: TestFund, phone: Phone) {
+  return startPhone(fund, {storageItems: await phone.stop(), isOnline: false});
 }
 
 export async function stopPhones() {

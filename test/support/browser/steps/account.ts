@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
-import {readSignInCode} from '../../inbox';
+import {fetchSignInCode} from '../../../../dev/inbox/mail';
+import {ports} from '../../ports';
 
 export async function requestSignInCode(page: Page, email: string) {
   await page.getByRole('textbox', {name: 'E-mail address'}).fill(email);
@@ -10,7 +11,8 @@ export async function requestSignInCode(page: Page, email: string) {
 /** Pass `displayName` for a first sign-in, which asks for it. */
 export async function signIn(page: Page, email: string, displayName?: string) {
   await requestSignInCode(page, email);
-  await page.getByLabel('Sign-in code').fill(await readSignInCode(email));
+  const code = await fetchSignInCode(ports, email);
+  await page.getByLabel('Sign-in code').fill(code);
   if (displayName) {
     await page.getByLabel('Your name').fill(displayName);
     await page.getByRole('button', {name: 'Continue'}).click();

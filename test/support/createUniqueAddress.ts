@@ -1,0 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
+export function createUniqueAddress() {
+  return `user-${randomUUID().slice(0, 13)}@example.test`;
+}
